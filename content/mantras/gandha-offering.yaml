@@ -1,0 +1,21 @@
+title: { hi: "चंदन अर्पण मंत्र", en: "Offering of Sandal Paste" }
+deity: ishvara
+original: |
+  श्रीखण्डं चन्दनं दिव्यं गन्धाढ्यं सुमनोहरम्।
+  विलेपनं सुरश्रेष्ठ चन्दनं प्रतिगृह्यताम्॥
+meaning:
+  hi: "हे देवों में श्रेष्ठ, यह दिव्य श्रीखंड चंदन सुगंध से भरा और मनोहर है। इसका लेप स्वीकार कीजिए।"
+  en: "O best of gods, here is fine, heavenly sandalwood, rich in scent and delightful. Please accept this paste."
+wordBreakdown: |
+  श्रीखण्डम् | उत्तम श्रीखंड | finest sandalwood
+  चन्दनम् | चंदन | sandal
+  दिव्यम् | दिव्य | heavenly
+  गन्धाढ्यम् | सुगंध से भरा | rich in scent
+  सुमनोहरम् | बहुत मनोहर | delightful
+  विलेपनम् | लेप | paste
+  सुरश्रेष्ठ | हे देवों में श्रेष्ठ | O best of gods
+  चन्दनम् | चंदन | sandal
+  प्रतिगृह्यताम् | स्वीकार कीजिए | please accept
+provenance:
+  editions: [gitapress-samskara-prakash]
+  match: all
