@@ -20,4 +20,7 @@ wordBreakdown: |
   भव | होइए | be
 provenance:
   editions: [gitapress-nitya-karma-puja-prakash]
-  match: none
+  match: all
+  note:
+    hi: "संस्करण के ‘वरदो’ को यहाँ देवी के लिए स्त्रीलिंग ‘वरदा’ किया गया है।"
+    en: "The edition's ‘varado’ is given here in its feminine form, ‘varada’, for the Goddess."

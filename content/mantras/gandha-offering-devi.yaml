@@ -18,4 +18,4 @@ wordBreakdown: |
   प्रतिगृह्यताम् | स्वीकार कीजिए | please accept
 provenance:
   editions: [gitapress-nitya-karma-puja-prakash]
-  match: none
+  match: all
