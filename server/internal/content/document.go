@@ -1,0 +1,102 @@
+package content
+
+import (
+	"bytes"
+	"errors"
+	"fmt"
+	"io"
+	"io/fs"
+
+	"go.yaml.in/yaml/v4"
+)
+
+const maxFileBytes = 1 << 20
+
+// loadDocument returns the top-level value of a YAML file. If the file cannot be parsed, it reports
+// the cause and returns a value that reports nothing more.
+func (l *loader) loadDocument(path string) value {
+	document := value{name: rootName, path: path, line: 1}
+	data, err := readLimitedFile(l.fileSystem, path)
+	if err != nil {
+		l.errors.addf(path, 1, "%v", err)
+		return document
+	}
+	root, err := parseYAML(data)
+	if syntaxError, ok := errors.AsType[*yaml.LoadError](err); ok {
+		l.errors.addf(path, syntaxError.Mark.Line, "invalid YAML: %s", describeSyntaxError(syntaxError))
+		return document
+	}
+	if err != nil {
+		l.errors.addf(path, 1, "invalid YAML: %v", err)
+		return document
+	}
+	// Without aliases, the work of reading a file is bounded by its size.
+	if alias := findAlias(root); alias != nil {
+		l.errors.addf(path, alias.Line, "YAML alias *%s is not allowed; write the value out", alias.Value)
+		return document
+	}
+	document.node, document.errors = root, &l.errors
+	return document
+}
+
+// loadOptionalList returns no elements if the file is missing or empty.
+func (l *loader) loadOptionalList(path string) []value {
+	if _, err := fs.Stat(l.fileSystem, path); errors.Is(err, fs.ErrNotExist) {
+		return nil
+	}
+	return l.loadDocument(path).readOptionalList()
+}
+
+func readLimitedFile(fileSystem fs.FS, path string) ([]byte, error) {
+	info, err := fs.Stat(fileSystem, path)
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, errors.New("file is missing")
+	}
+	if err != nil {
+		return nil, err
+	}
+	if info.Size() > maxFileBytes {
+		return nil, fmt.Errorf("file has %d bytes, and the limit is %d", info.Size(), maxFileBytes)
+	}
+	return fs.ReadFile(fileSystem, path)
+}
+
+// parseYAML returns the root node of the only document in data. Empty input gives a null node.
+func parseYAML(data []byte) (*yaml.Node, error) {
+	decoder := yaml.NewDecoder(bytes.NewReader(data))
+	var document, nextDocument yaml.Node
+	err := decoder.Decode(&document)
+	if err != nil && !errors.Is(err, io.EOF) {
+		return nil, err
+	}
+	if len(document.Content) == 0 {
+		return &yaml.Node{Kind: yaml.ScalarNode, Tag: "!!null"}, nil
+	}
+	err = decoder.Decode(&nextDocument)
+	if err == nil {
+		return nil, fmt.Errorf("a second document begins on line %d", nextDocument.Line)
+	}
+	if !errors.Is(err, io.EOF) {
+		return nil, err
+	}
+	return document.Content[0], nil
+}
+
+func describeSyntaxError(err *yaml.LoadError) string {
+	if err.ContextMsg == "" || err.ContextMark.Line == err.Mark.Line {
+		return err.Message
+	}
+	return fmt.Sprintf("%s %s from line %d", err.Message, err.ContextMsg, err.ContextMark.Line)
+}
+
+func findAlias(node *yaml.Node) *yaml.Node {
+	if node.Kind == yaml.AliasNode {
+		return node
+	}
+	for _, child := range node.Content {
+		if alias := findAlias(child); alias != nil {
+			return alias
+		}
+	}
+	return nil
+}
