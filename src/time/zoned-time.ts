@@ -69,15 +69,19 @@ export function getIsoWeekday(date: IsoDate): IsoWeekday {
   return (new Date(getUtcMidnightMs(date)).getUTCDay() || 7) as IsoWeekday;
 }
 
-// The functions below take an IANA zone and call Intl, which is slow on Hermes: keep them out of loops.
+// The functions below call Intl, which is slow on Hermes: keep them out of loops.
 
 export function isTimeZone(tz: string): boolean {
   // Intl reads an undefined zone as the device's. `create` caches its validation per name.
   return Boolean(tz) && IANAZone.create(tz).isValid;
 }
 
-function getZone(tz: string): IANAZone {
+export function validateTimeZone(tz: string): void {
   if (!isTimeZone(tz)) throw new RangeError(`tz must be an IANA time zone, received "${tz}"`);
+}
+
+function getZone(tz: string): IANAZone {
+  validateTimeZone(tz);
   return IANAZone.create(tz);
 }
 
