@@ -27,11 +27,11 @@ const (
 
 var errUsage = errors.New("invalid usage")
 
-// application holds the streams and the environment of the process.
+// application holds the streams and the configuration of the process.
 type application struct {
 	stdout io.Writer
 	stderr io.Writer
-	getenv func(name string) string
+	config config
 }
 
 // run executes one command and returns its exit status.
@@ -64,6 +64,12 @@ func (app application) runCommand(ctx context.Context, arguments []string) error
 		return app.runValidate(options)
 	case "export":
 		return app.runExport(options)
+	case "migrate":
+		return app.runMigrate(ctx, options)
+	case "publish":
+		return app.runPublish(ctx, options)
+	case "serve":
+		return app.runServe(ctx, options)
 	case "help", "-h", "--help":
 		return flag.ErrHelp
 	default:

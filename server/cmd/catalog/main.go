@@ -10,9 +10,8 @@ import (
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	// After the first signal, a second one terminates the process at once.
-	context.AfterFunc(ctx, stop)
-
-	app := application{stdout: os.Stdout, stderr: os.Stderr, getenv: os.Getenv}
-	os.Exit(app.run(ctx, os.Args[1:]))
+	app := application{stdout: os.Stdout, stderr: os.Stderr, config: loadConfig()}
+	exitStatus := app.run(ctx, os.Args[1:])
+	stop()
+	os.Exit(exitStatus)
 }

@@ -2,7 +2,7 @@ package devanagari
 
 import "strings"
 
-// Word is a sequence of espeak-ng phoneme mnemonics. A vowel begins with the stress mark '.
+// Word is a sequence of espeak-ng phoneme mnemonics.
 type Word []string
 
 // Phrase is a run of words that is spoken without a pause.
@@ -10,6 +10,11 @@ type Phrase struct {
 	Words []Word
 	// PauseMs is the pause of the punctuation that ends the phrase, or 0 if there is none.
 	PauseMs int
+}
+
+// IsVowel reports whether a phoneme of a Word is a vowel.
+func IsVowel(phoneme string) bool {
+	return strings.HasPrefix(phoneme, "'")
 }
 
 // Phonemize returns the pronunciation of the line.

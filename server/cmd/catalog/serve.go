@@ -1,0 +1,41 @@
+package main
+
+import (
+	"context"
+	"flag"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+
+	"vidhivat/server/internal/httpserver"
+	"vidhivat/server/internal/postgres"
+)
+
+func (app application) runServe(ctx context.Context, options []string) error {
+	if err := parseOptions(&flag.FlagSet{}, options); err != nil {
+		return err
+	}
+	store, err := postgres.Open(ctx, app.config.databaseURL)
+	if err != nil {
+		return err
+	}
+	defer store.Close()
+
+	// The server may start before the first publish.
+	if err := os.MkdirAll(app.config.audioDirectory, 0o755); err != nil {
+		return fmt.Errorf("create AUDIO_DIRECTORY: %w", err)
+	}
+	audioRoot, err := os.OpenRoot(app.config.audioDirectory)
+	if err != nil {
+		return fmt.Errorf("open AUDIO_DIRECTORY: %w", err)
+	}
+	defer audioRoot.Close()
+
+	listener, err := net.Listen("tcp", app.config.listenAddress)
+	if err != nil {
+		return fmt.Errorf("%w; set LISTEN_ADDRESS to a free address such as :8090", err)
+	}
+	logger := slog.New(slog.NewTextHandler(app.stderr, nil))
+	return httpserver.New(store, audioRoot, logger).Serve(ctx, listener)
+}
