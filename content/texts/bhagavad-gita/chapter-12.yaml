@@ -122,7 +122,7 @@ verses:
       देहवद्भिः | देहधारियों द्वारा | by the embodied
       अवाप्यते | पाई जाती है | is attained
   - original: |
-      ये तु सर्वाणि कर्माणि मयि सन्न्यस्य मत्पराः।
+      ये तु सर्वाणि कर्माणि मयि संन्यस्य मत्पराः।
       अनन्येनैव योगेन मां ध्यायन्त उपासते॥
     translations:
       simple:
@@ -137,7 +137,7 @@ verses:
       सर्वाणि | सब | all
       कर्माणि | कर्मों को | actions
       मयि | मुझमें | to me
-      सन्न्यस्य | सौंपकर | having resigned
+      संन्यस्य | सौंपकर | having resigned
       मत्पराः | मेरे परायण | holding me supreme
       अनन्येन | अनन्य | undivided
       एव | ही | only
