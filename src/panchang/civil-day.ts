@@ -50,6 +50,13 @@ export function containsDay(range: DayRange, epochDay: EpochDay): boolean {
   return range.firstDay <= epochDay && epochDay <= range.lastDay;
 }
 
+export function intersectDayRanges(first: DayRange, second: DayRange): DayRange {
+  return {
+    firstDay: Math.max(first.firstDay, second.firstDay),
+    lastDay: Math.min(first.lastDay, second.lastDay),
+  };
+}
+
 function getWeeklyOffsetMinutes(weekIndex: number, tz: string): number {
   return weeklyOffsetCache.getOrCompute(`${weekIndex},${tz}`, () =>
     getUtcOffsetMinutes(weekIndex * MS_PER_WEEK, tz),

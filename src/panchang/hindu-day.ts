@@ -2,11 +2,8 @@ import { getIsoWeekday, MS_PER_DAY, type IsoDate, type IsoWeekday } from '@/time
 
 import { getLocalHourMs, toIsoDate, type EpochDay } from './civil-day';
 import { validateLocation, type GeoLocation } from './geo-location';
-import { calculateSunTimes, getSunriseMs } from './sun-times';
-import { containsInstant, getInstantAtFraction, type TimeRange } from './time-range';
-
-/** Sun times in which a conventional value replaces each event that does not occur. */
-export type NominalSunTimes = { sunrise: number; sunset: number; nextSunrise: number };
+import { getSunriseMs } from './sun-times';
+import type { TimeRange } from './time-range';
 
 /** The local hour at which a day without a sunrise begins. This is not a traditional rule. */
 const FALLBACK_SUNRISE_HOUR = 6;
@@ -33,21 +30,6 @@ export function findHinduDay(instantMs: number, location: GeoLocation): EpochDay
   while (instantMs < getHinduDayStartMs(epochDay, location)) epochDay--;
   while (instantMs >= getHinduDayStartMs(epochDay + 1, location)) epochDay++;
   return epochDay;
-}
-
-/** For date rules only, so that a festival has a date at every latitude. Never displayed. */
-export function calculateNominalSunTimes(
-  epochDay: EpochDay,
-  location: GeoLocation,
-): NominalSunTimes {
-  const dayRange = getHinduDayRange(epochDay, location);
-  const { sunset } = calculateSunTimes(epochDay, location);
-  const hasSunset = sunset !== null && containsInstant(dayRange, sunset);
-  return {
-    sunrise: dayRange.startMs,
-    sunset: hasSunset ? sunset : getInstantAtFraction(dayRange, 1 / 2),
-    nextSunrise: dayRange.endMs,
-  };
 }
 
 /** The date of the Hindu day in force at `instantMs`: the previous civil date until sunrise. */

@@ -1,6 +1,16 @@
 export { calculateMoonElongationDeg } from './angles';
 export { getDayChoghadiya, getNightChoghadiya } from './choghadiya';
 export type { Choghadiya, ChoghadiyaName, ChoghadiyaRating } from './choghadiya';
+export { calculateFestivalDates } from './date-rule';
+export { calculateDayWindow } from './day-window';
+export { calculateEkadashiDates, calculateEkadashis } from './ekadashi';
+export type { Ekadashi, EkadashiId } from './ekadashi';
+export {
+  findFestivalsBetween,
+  findUpcomingFestivals,
+  resolveFestivalDates,
+} from './festival-dates';
+export type { FestivalOccurrence, FestivalSchedule } from './festival-dates';
 export type { GeoLocation } from './geo-location';
 export { getHinduDate, getHinduWeekday } from './hindu-day';
 export { getGulikaKaal, getRahuKaal, getYamaganda } from './kaal';
@@ -15,10 +25,14 @@ export {
 } from './lunar-date';
 export type { LunarDate, MonthSystem, Paksha } from './lunar-date';
 export type { LunarMonth } from './lunar-month';
+export { calculateMonthGrid } from './month-grid';
+export type { MonthGridDay } from './month-grid';
 export { getAbhijitMuhurat, getBrahmaMuhurat } from './muhurats';
 export type { Muhurat, MuhuratName } from './muhurats';
 export { calculatePanchang, getCachedPanchang } from './panchang';
 export type { Panchang } from './panchang';
+export { suggestPoojaWindow } from './pooja-window';
+export type { PoojaTiming, PoojaWindow, PoojaWindowReason } from './pooja-window';
 export { findSegmentAt } from './segments';
 export type { PanchangElement, Segment, SegmentList } from './segments';
 export { getDaytime } from './sun-times';

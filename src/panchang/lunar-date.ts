@@ -1,3 +1,4 @@
+import { floorMod } from './arithmetic';
 import { getLunarMonthAt, MONTHS_PER_YEAR, type LunarMonth } from './lunar-month';
 import { calculateSegmentIndex } from './segments';
 
@@ -9,6 +10,7 @@ export type LunarDate = LunarMonth & { tithi: number; paksha: Paksha };
 export const PURNIMA_TITHI = 15;
 export const AMAVASYA_TITHI = 30;
 const TITHIS_PER_PAKSHA = 15;
+const TITHIS_PER_MONTH = 30;
 
 export function getPaksha(tithi: number): Paksha {
   return tithi <= TITHIS_PER_PAKSHA ? 'shukla' : 'krishna';
@@ -17,6 +19,12 @@ export function getPaksha(tithi: number): Paksha {
 /** The number of `tithi` within its paksha, 1 to 15. */
 export function getPakshaTithi(tithi: number): number {
   return ((tithi - 1) % TITHIS_PER_PAKSHA) + 1;
+}
+
+/** The kshaya tithi that begins and ends between two consecutive sunrises, or null. */
+export function findSkippedTithi(sunriseTithi: number, nextSunriseTithi: number): number | null {
+  const boundaryCount = floorMod(nextSunriseTithi - sunriseTithi, TITHIS_PER_MONTH);
+  return boundaryCount > 1 ? (sunriseTithi % TITHIS_PER_MONTH) + 1 : null;
 }
 
 /**

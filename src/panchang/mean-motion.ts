@@ -1,6 +1,8 @@
+import { MS_PER_DAY } from '@/time/zoned-time';
+
 import { SIDEREAL_YEAR_MS, SYNODIC_MONTH_MS } from './angles';
 import { listIntegers } from './arithmetic';
-import type { TimeRange } from './time-range';
+import type { DayRange } from './civil-day';
 
 /** A uniform approximation of an angle, which is 0° in cycle 0 at `epochMs`. */
 export type MeanMotion = { epochMs: number; periodMs: number };
@@ -23,6 +25,9 @@ export const MEAN_SUN_LONGITUDE: MeanMotion = {
   periodMs: SIDEREAL_YEAR_MS,
 };
 
+/** Covers the error of a mean motion, the UTC offset and a rule's move to an adjacent day. */
+const MAX_OBSERVANCE_DISTANCE_DAYS = 3;
+
 /** The number of cycles since the epoch, with its fraction. */
 export function countCycles(motion: MeanMotion, instantMs: number): number {
   return (instantMs - motion.epochMs) / motion.periodMs;
@@ -32,14 +37,16 @@ export function estimateCrossingMs(motion: MeanMotion, cycle: number, angleDeg: 
   return motion.epochMs + (cycle + angleDeg / 360) * motion.periodMs;
 }
 
-/** The cycles in which the mean angle reaches `angleDeg` within `range`. */
-export function listCrossingCycles(
+/** The cycles in which an observance at `angleDeg` can fall within `range`, in any time zone. */
+export function listCandidateCycles(
   motion: MeanMotion,
   angleDeg: number,
-  range: TimeRange,
+  range: DayRange,
 ): number[] {
+  const startMs = (range.firstDay - MAX_OBSERVANCE_DISTANCE_DAYS) * MS_PER_DAY;
+  const endMs = (range.lastDay + 1 + MAX_OBSERVANCE_DISTANCE_DAYS) * MS_PER_DAY;
   return listIntegers(
-    Math.ceil(countCycles(motion, range.startMs) - angleDeg / 360),
-    Math.floor(countCycles(motion, range.endMs) - angleDeg / 360),
+    Math.ceil(countCycles(motion, startMs) - angleDeg / 360),
+    Math.floor(countCycles(motion, endMs) - angleDeg / 360),
   );
 }

@@ -36,3 +36,10 @@ export function getEqualPart(range: TimeRange, partNumber: number, partCount: nu
 export function createTimeRange(startMs: number | null, endMs: number | null): TimeRange | null {
   return startMs === null || endMs === null ? null : { startMs, endMs };
 }
+
+/** The non-empty parts of `range` before and after `excluded`. */
+export function subtractRange(range: TimeRange, excluded: TimeRange): TimeRange[] {
+  const before = { startMs: range.startMs, endMs: Math.min(range.endMs, excluded.startMs) };
+  const after = { startMs: Math.max(range.startMs, excluded.endMs), endMs: range.endMs };
+  return [before, after].filter((part) => getDurationMs(part) > 0);
+}
