@@ -27,5 +27,5 @@ preparationChecklist:
     text: { hi: "दीयों के लिए परदों, बच्चों और पालतू पशुओं से दूर जगह चुनें", en: "Choose places for the lamps away from curtains, children and pets" }
 provenance:
   note:
-    hi: "यह विवरण उत्तर भारत की घरेलू परंपरा पर आधारित है; आपके परिवार की रीति अलग हो सकती है। भारत के लिए जिस वर्ष की प्रकाशित तारीख़ उपलब्ध है, वही दी गई है; बाक़ी तारीख़ें आपके स्थान के लिए गणना से निकाली गई हैं।"
-    en: "This account follows North Indian household practice; your family’s custom may differ. For India, a published date is used where one is available; other dates are calculated for your location."
+    hi: "यह विवरण उत्तर भारत की घरेलू परंपरा पर आधारित है। अमावस्या दो शामों को मिले तो वह शाम ली गई है जिसमें वह अधिक देर रहती है; ऐसे वर्ष में कुछ पंचांग दूसरा दिन देते हैं।"
+    en: "This account follows North Indian household practice. When Amavasya touches two evenings, the one that it covers more fully is taken; in such a year some almanacs give the other day."
