@@ -10,6 +10,9 @@ introduction:
 provenance:
   editions: [gitapress-hanuman-chalisa, gitapress-aarti-sangrah]
   match: all
+  note:
+    hi: "कुछ परिवार अंत में ‘लंक विध्वंस’ से शुरू होने वाला एक पद और गाते हैं। वह इन संस्करणों में नहीं है और यहाँ नहीं दिया गया।"
+    en: "Some families end with one more couplet, beginning ‘Lank vidhwans’. It is in neither edition and is not given here."
 chapters:
   - verses:
       - label: refrain
