@@ -12,12 +12,12 @@ import (
 
 const maxFileBytes = 1 << 20
 
-// loadDocument returns the top-level value of a YAML file. If the file cannot be parsed, it reports
-// the cause and returns a value that reports nothing more.
+// loadDocument returns the top-level value of a YAML file, which is null if the file is empty or
+// missing. If the file cannot be parsed, it reports the cause and returns a value without a node.
 func (l *loader) loadDocument(path string) value {
 	document := value{name: rootName, path: path, line: 1}
 	data, err := readLimitedFile(l.fileSystem, path)
-	if err != nil {
+	if err != nil && !errors.Is(err, fs.ErrNotExist) {
 		l.errors.addf(path, 1, "%v", err)
 		return document
 	}
@@ -39,19 +39,8 @@ func (l *loader) loadDocument(path string) value {
 	return document
 }
 
-// loadOptionalList returns no elements if the file is missing or empty.
-func (l *loader) loadOptionalList(path string) []value {
-	if _, err := fs.Stat(l.fileSystem, path); errors.Is(err, fs.ErrNotExist) {
-		return nil
-	}
-	return l.loadDocument(path).readOptionalList()
-}
-
 func readLimitedFile(fileSystem fs.FS, path string) ([]byte, error) {
 	info, err := fs.Stat(fileSystem, path)
-	if errors.Is(err, fs.ErrNotExist) {
-		return nil, errors.New("file is missing")
-	}
 	if err != nil {
 		return nil, err
 	}

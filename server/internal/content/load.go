@@ -2,6 +2,7 @@
 package content
 
 import (
+	"errors"
 	"fmt"
 	"io/fs"
 
@@ -42,17 +43,21 @@ func Load(fileSystem fs.FS) (*Catalog, error) {
 	if l.files, err = indexFiles(fileSystem, &l.errors); err != nil {
 		return nil, fmt.Errorf("list content files: %w", err)
 	}
+	// Publishing the wrong directory must not withdraw the whole catalog.
+	if len(l.files.itemPathByID) == 0 {
+		return nil, errors.New("the content directory holds no pooja, havan, mantra, text or festival")
+	}
 
 	// Each stage refers only to the stages before it.
-	l.deities = l.loadDeities()
-	l.editions = l.loadNamedReferences(editionsPath)
-	l.translations = l.loadNamedReferences(translationsPath)
+	l.deities = loadDefinitions(l, deitiesPath, readDeity)
+	l.editions = loadDefinitions(l, editionsPath, readNamedReference)
+	l.translations = loadDefinitions(l, translationsPath, readNamedReference)
 	l.riteFiles = l.registerRiteFiles()
 	l.mantras = loadItems(l.files, api.KindMantra, l.loadMantra)
 	l.texts = loadItems(l.files, api.KindText, l.loadText)
 	l.festivals = loadItems(l.files, api.KindFestival, l.loadFestival)
-	l.sharedSteps = l.loadSharedSteps()
-	l.sharedSamagri = l.loadSharedSamagri()
+	l.sharedSteps = loadDefinitions(l, stepsPath, l.readSharedStep)
+	l.sharedSamagri = loadDefinitions(l, samagriPath, readSharedSamagriItem)
 	catalog := &Catalog{
 		Deities:   l.deities.listDefinitions(),
 		Poojas:    l.loadRites(),

@@ -5,6 +5,8 @@ type registry[T any] struct {
 	location string // The file or directory that holds the definitions.
 	ids      []string
 	byID     map[string]T
+	// isUnreadable means that location could not be parsed, so references to it cannot be checked.
+	isUnreadable bool
 }
 
 func newRegistry[T any](location string) registry[T] {
@@ -22,7 +24,7 @@ func (r *registry[T]) add(id string, definition T) {
 // readReference returns the id that reference holds, and reports it if it is not defined.
 func (r registry[T]) readReference(reference value) string {
 	id := reference.readString()
-	if _, found := r.byID[id]; id != "" && !found {
+	if _, found := r.byID[id]; id != "" && !found && !r.isUnreadable {
 		reference.reportf("%q is not defined in %s", id, r.location)
 	}
 	return id

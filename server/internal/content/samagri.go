@@ -7,14 +7,9 @@ var (
 	samagriKeys       = append([]string{"ref"}, sharedSamagriKeys...)
 )
 
-func (l *loader) loadSharedSamagri() registry[mapping] {
-	shared := newRegistry[mapping](samagriPath)
-	ids := idSet{}
-	for _, element := range l.loadOptionalList(samagriPath) {
-		fields := element.readMapping(sharedSamagriKeys...)
-		shared.add(readSamagriItem(fields, ids).ID, fields)
-	}
-	return shared
+func readSharedSamagriItem(v value, ids idSet) (string, mapping) {
+	fields := v.readMapping(sharedSamagriKeys...)
+	return readSamagriItem(fields, ids).ID, fields
 }
 
 func (l *loader) readSamagri(v value) []api.SamagriItem {

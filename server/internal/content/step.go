@@ -20,14 +20,9 @@ var (
 	stepKeys = append([]string{"ref"}, sharedStepKeys...)
 )
 
-func (l *loader) loadSharedSteps() registry[mapping] {
-	shared := newRegistry[mapping](stepsPath)
-	ids := idSet{}
-	for _, element := range l.loadOptionalList(stepsPath) {
-		fields := element.readMapping(sharedStepKeys...)
-		shared.add(l.readStep(fields, ids).ID, fields)
-	}
-	return shared
+func (l *loader) readSharedStep(v value, ids idSet) (string, mapping) {
+	fields := v.readMapping(sharedStepKeys...)
+	return l.readStep(fields, ids).ID, fields
 }
 
 func (l *loader) readSteps(v value) []api.Step {

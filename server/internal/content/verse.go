@@ -65,6 +65,9 @@ func readKathaParagraph(fields mapping) string {
 }
 
 func (l *loader) readTranslations(v value, rules verseRules) map[string]api.Translation {
+	if l.translations.isUnreadable {
+		return nil
+	}
 	fields := v.readMapping(l.translations.ids...)
 	fields.get(SimpleTranslationID).requirePresent()
 	if rules.isKids {
