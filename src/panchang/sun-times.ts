@@ -4,7 +4,7 @@ import { BoundedCache } from './bounded-cache';
 import { getCivilDayRange, type EpochDay } from './civil-day';
 import { formatLocationKey, type GeoLocation } from './geo-location';
 import { findHorizonCrossingMs } from './rise-set';
-import { createTimeRange, type TimeRange } from './time-range';
+import { createTimeRange, getDurationMs, type TimeRange } from './time-range';
 
 /** Epoch milliseconds, or null where the event does not occur (polar day and night). */
 export type SunTimes = {
@@ -44,7 +44,11 @@ export function getDaytime({ sunrise, sunset }: SunTimes): TimeRange | null {
   return createTimeRange(sunrise, sunset);
 }
 
-/** Sunset to the next sunrise, or null if either is missing. */
+/**
+ * Sunset to the next sunrise, or null if either is missing. Also null on a date with a second
+ * sunrise just before midnight, as near polar day, where `nextSunrise` is over 24 hours away.
+ */
 export function getNighttime({ sunset, nextSunrise }: SunTimes): TimeRange | null {
-  return createTimeRange(sunset, nextSunrise);
+  const nighttime = createTimeRange(sunset, nextSunrise);
+  return nighttime && getDurationMs(nighttime) < MS_PER_DAY ? nighttime : null;
 }
