@@ -47,7 +47,7 @@ export const LONGITUDE_SUM: CyclicAngle = {
   meanPeriodMs: 1 / (1 / SIDEREAL_MONTH_MS + 1 / SIDEREAL_YEAR_MS),
 };
 
-/** The instant nearest to `estimateMs` at which `angle` equals `targetDeg`, by the secant method. */
+/** The instant nearest `estimateMs` at which `angle` equals `targetDeg`, by the secant method. */
 export function findCrossingMs(angle: CyclicAngle, targetDeg: number, estimateMs: number): number {
   let instantMs = estimateMs;
   let remainingDeg = subtractAngles(targetDeg, angle.calculateDeg(instantMs));

@@ -48,8 +48,9 @@ function createNodes(body: CelestialBody, utcDay: number): InterpolationNode[] {
 }
 
 /**
- * The position of `body` within 1″ of `calculatePosition`, interpolated between cached samples at
- * 00:00 UTC. All searches of one Panchang thereby share about eight evaluations of the lunar series.
+ * The position of `body`, interpolated between cached samples at 00:00 UTC, so that all searches of
+ * one Panchang share about eight evaluations of the lunar series. It differs from
+ * `calculatePosition` by under 1″ in longitude and 5″ in the equatorial coordinates.
  */
 export function interpolatePosition(body: CelestialBody, instantMs: number): BodyPosition {
   const utcDay = Math.floor(instantMs / MS_PER_DAY);
