@@ -1,0 +1,37 @@
+import type { components } from './api.gen';
+
+type Schemas = components['schemas'];
+
+export type AudioFile = Schemas['AudioFile'];
+export type AudioSource = Schemas['AudioSource'];
+export type CatalogIndex = Schemas['CatalogIndex'];
+export type Chapter = Schemas['Chapter'];
+export type DateException = Schemas['DateException'];
+export type DateRule = Schemas['DateRule'];
+export type DayWindow = Schemas['DayWindow'];
+export type Deity = Schemas['Deity'];
+export type EmblemId = Schemas['EmblemId'];
+export type Festival = Schemas['Festival'];
+export type IllustrationId = Schemas['IllustrationId'];
+export type IndexItem = Schemas['IndexItem'];
+export type Kind = Schemas['Kind'];
+export type LocalizedText = Schemas['LocalizedText'];
+export type Mantra = Schemas['Mantra'];
+export type Occasion = Schemas['Occasion'];
+export type OriginalLanguage = Schemas['OriginalLanguage'];
+export type Pooja = Schemas['Pooja'];
+export type PoojaCategory = Schemas['PoojaCategory'];
+export type Provenance = Schemas['Provenance'];
+export type SamagriItem = Schemas['SamagriItem'];
+export type SankalpPurpose = Schemas['SankalpPurpose'];
+export type SearchDocument = Schemas['SearchDocument'];
+export type SearchDocuments = Schemas['SearchDocuments'];
+export type Step = Schemas['Step'];
+export type Text = Schemas['Text'];
+export type TextCategory = Schemas['TextCategory'];
+export type TieBreak = Schemas['TieBreak'];
+export type TimeOfDay = Schemas['TimeOfDay'];
+export type Translation = Schemas['Translation'];
+export type Verse = Schemas['Verse'];
+export type VerseLabel = Schemas['VerseLabel'];
+export type Word = Schemas['Word'];
