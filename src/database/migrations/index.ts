@@ -1,0 +1,5 @@
+import { USER_RECORDS } from './001-user-records';
+import { CATALOG_STORAGE } from './002-catalog-storage';
+
+/** Migration N sets `user_version` to N. A released migration is never edited; add another. */
+export const MIGRATIONS: readonly string[] = [USER_RECORDS, CATALOG_STORAGE];

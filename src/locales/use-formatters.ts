@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createFormatters, type Formatters } from './formatters';
+
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  return useMemo(() => createFormatters(t), [t]);
+}

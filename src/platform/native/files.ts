@@ -1,0 +1,57 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FilePath, FileService } from '../platform-services';
+
+function splitPath(path: FilePath): [Directory, ...string[]] {
+  const [root, ...segments] = path.split('/');
+  return [root === 'cache' ? Paths.cache : Paths.document, ...segments];
+}
+
+const getFile = (path: FilePath) => new File(...splitPath(path));
+const getDirectory = (path: FilePath) => new Directory(...splitPath(path));
+
+function prepareDestination(path: FilePath): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const files: FileService = {
+  getUri: (path) => getFile(path).uri,
+  hasFile: (path) => getFile(path).exists,
+  getMd5: async (path) => getFile(path).md5,
+  async listFiles(path) {
+    const directory = getDirectory(path);
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map((file) => ({ name: file.name, bytes: file.size }));
+  },
+  getFreeBytes: () => Paths.availableDiskSpace,
+  async download(url, path, { signal, onProgress }) {
+    await File.downloadFileAsync(url, prepareDestination(path), {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+  },
+  async move(sourcePath, destinationPath) {
+    await getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true });
+  },
+  writeText: async (path, text) => prepareDestination(path).write(text),
+  writeBase64: async (path, base64) =>
+    prepareDestination(path).write(base64, { encoding: 'base64' }),
+  async deleteFile(path) {
+    const file = getFile(path);
+    if (file.exists) file.delete();
+  },
+  async deleteDirectory(path) {
+    const directory = getDirectory(path);
+    if (directory.exists) directory.delete();
+  },
+  async pickFile() {
+    const { result: file } = await File.pickFileAsync({});
+    return file && { bytes: file.size, readBytes: () => file.bytes() };
+  },
+};

@@ -1,0 +1,15 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Database } from '@/database/database';
+import type { PlatformServices } from '@/platform/platform-services';
+import type { SettingsStore } from '@/store/settings-store';
+
+/** The state of one run of the app. No module keeps such state itself, so a restart resets all. */
+export interface AppServices {
+  platform: PlatformServices;
+  database: Database;
+  settingsStore: SettingsStore;
+  queryClient: QueryClient;
+  /** Stops all work and closes the database. */
+  dispose(): Promise<void>;
+}
