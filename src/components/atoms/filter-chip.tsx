@@ -1,0 +1,39 @@
+import { radii, spacing } from '@/styles/theme';
+import { createThemedStyles } from '@/styles/theme-context';
+
+import { AppPressable, type AppPressableProps } from './app-pressable';
+import { AppText } from './app-text';
+
+interface FilterChipProps extends Omit<AppPressableProps, 'children'> {
+  label: string;
+  isSelected: boolean;
+}
+
+export function FilterChip({ label, isSelected, style, ...pressableProps }: FilterChipProps) {
+  const styles = useStyles();
+  return (
+    <AppPressable
+      role="tab"
+      aria-selected={isSelected}
+      hitSlop={2}
+      {...pressableProps}
+      style={[styles.chip, isSelected && styles.selectedChip, style]}
+    >
+      <AppText variant="bodyStrong" color={isSelected ? 'onAccent' : 'textSecondary'}>
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedChip: { backgroundColor: colors.accent },
+}));

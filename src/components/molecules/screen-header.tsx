@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing, type ColorName } from '@/styles/theme';
+
+import { AppText } from '../atoms/app-text';
+import { IconButton } from '../atoms/icon-button';
+
+const MAX_HEADER_SCALE = 1.3;
+
+/** Goes back, or to Today when a link opened this screen directly. */
+export function navigateBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function BackButton({ color }: { color?: ColorName }) {
+  const { t } = useTranslation();
+  return <IconButton icon="chevron-back" label={t('back')} color={color} onPress={navigateBack} />;
+}
+
+interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  color?: ColorName;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function ScreenHeader({ title, subtitle, color, leading, actions }: ScreenHeaderProps) {
+  const textProps = { align: 'center', numberOfLines: 2, maxScale: MAX_HEADER_SCALE } as const;
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{leading ?? <BackButton color={color} />}</View>
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <AppText role="heading" variant="subtitle" color={color} {...textProps}>
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && (
+          <AppText variant="bodySmall" color={color ?? 'textSecondary'} {...textProps}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.side}>{actions}</View>
+    </View>
+  );
+}
+
+interface TabHeaderProps {
+  tab: 'poojas' | 'jaap' | 'library' | 'sadhana';
+  actions?: ReactNode;
+}
+
+/** The header of a tab. In English the Hindi name follows the title. */
+export function TabHeader({ tab, actions }: TabHeaderProps) {
+  const { t, i18n } = useTranslation();
+  return (
+    <View style={styles.tabHeader}>
+      <View style={styles.tabTitles}>
+        <AppText role="heading" variant="title">
+          {t(`tabs.${tab}`)}
+        </AppText>
+        {i18n.language === 'en' && (
+          <AppText aria-hidden variant="translation" color="textAccent" maxScale={MAX_HEADER_SCALE}>
+            {t(`tabs.${tab}`, { lng: 'hi' })}
+          </AppText>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
+  tabHeader: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  tabTitles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});
