@@ -1,0 +1,51 @@
+import { Asset } from 'expo-asset';
+
+import type { AudioEvent, AudioInput, AudioService } from '@/platform/platform-services';
+
+const resolveUri = (input: AudioInput) =>
+  typeof input === 'string' ? input : Asset.fromModule(input).uri;
+
+export function createBrowserAudio(): AudioService {
+  const listeners = new Set<(event: AudioEvent) => void>();
+  const emitEvent = (event: AudioEvent) => listeners.forEach((listener) => listener(event));
+  // Attached to the document so that end-to-end tests can observe real playback.
+  const element = document.body.appendChild(new Audio());
+
+  function reportProgress() {
+    if (element.paused || element.seeking || element.readyState < element.HAVE_FUTURE_DATA) return;
+    const [positionMs, durationMs] = [element.currentTime * 1000, element.duration * 1000];
+    emitEvent({ type: 'playing', positionMs, durationMs });
+  }
+
+  function startPlayback() {
+    // Other rejections are an abort by a later command, or a failure that `error` reports.
+    element.play().catch((error: DOMException) => {
+      if (error.name === 'NotAllowedError') emitEvent({ type: 'interrupted' });
+    });
+  }
+
+  element.addEventListener('playing', reportProgress);
+  element.addEventListener('timeupdate', reportProgress);
+  element.addEventListener('ended', () => emitEvent({ type: 'ended' }));
+  element.addEventListener('error', () => emitEvent({ type: 'failed' }));
+
+  return {
+    play(input, { rate, startMs }) {
+      element.src = resolveUri(input);
+      element.playbackRate = rate;
+      element.currentTime = startMs / 1000;
+      startPlayback();
+    },
+    pause: () => element.pause(),
+    resume: startPlayback,
+    setLockScreen(metadata) {
+      navigator.mediaSession.metadata =
+        metadata && new MediaMetadata({ title: metadata.title, artist: metadata.subtitle });
+    },
+    playEffect: (input) => void new Audio(resolveUri(input)).play(),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

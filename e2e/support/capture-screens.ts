@@ -1,0 +1,58 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { createI18n } from '@/locales/i18n';
+import type { Language } from '@/store/settings';
+
+import { openApp, type OpenAppOptions } from './open-app';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const ANIMATION_DURATION_MS = 600;
+
+const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
+const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
+
+const VARIANTS = [
+  { name: 'en-light', language: 'en', theme: 'light', fontScale: 1, device: PHONE },
+  { name: 'hi-dark', language: 'hi', theme: 'dark', fontScale: 1, device: PHONE },
+  { name: 'hi-large', language: 'hi', theme: 'light', fontScale: 1.6, device: SMALL_PHONE },
+] as const;
+
+interface Scenario {
+  page: Page;
+  language: Language;
+  /** Translates a key such as `poojas:start` into the variant's language. */
+  t(key: string, values?: object): string;
+  openPath(path: string, options?: OpenAppOptions): Promise<void>;
+  /** Writes `<name>.<variant>.png`. */
+  saveScreenshot(name: string): Promise<void>;
+}
+
+/** Declares one test per variant, each of which runs `runScenario`. */
+export function captureScreens(title: string, runScenario: (scenario: Scenario) => Promise<void>) {
+  for (const { name: variantName, device, ...variantSettings } of VARIANTS) {
+    test(`${title} (${variantName})`, async ({ page, context }) => {
+      const pageErrors: Error[] = [];
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await page.setViewportSize(device.viewport);
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+
+      await runScenario({
+        page,
+        language: variantSettings.language,
+        t: createI18n(variantSettings.language).t,
+        openPath: (path, options) =>
+          openApp(page, path, {
+            ...options,
+            settings: { ...variantSettings, ...options?.settings },
+          }),
+        async saveScreenshot(name) {
+          await page.waitForTimeout(ANIMATION_DURATION_MS);
+          await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png` });
+        },
+      });
+
+      expect(pageErrors).toEqual([]);
+    });
+  }
+}

@@ -1,0 +1,41 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from '@/components';
+import type { PlatformServices } from '@/platform/platform-services';
+import { useServices } from '@/services/services-context';
+
+import { RenderErrorBoundary } from './render-error-boundary';
+import { ServicesProvider } from './services-provider';
+import { ThemeProvider } from './theme-provider';
+
+function InterfaceProviders({ children }: PropsWithChildren) {
+  return (
+    <QueryClientProvider client={useServices().queryClient}>
+      <ThemeProvider>
+        <RenderErrorBoundary>
+          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <ToastHost />
+        </RenderErrorBoundary>
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}
+
+export function AppProviders({
+  platform,
+  children,
+}: PropsWithChildren<{ platform: PlatformServices }>) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesProvider platform={platform}>
+          <InterfaceProviders>{children}</InterfaceProviders>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

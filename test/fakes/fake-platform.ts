@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+
+import { FakeAudio } from './fake-audio';
+import { FakeClock } from './fake-clock';
+import { FakeDatabaseService } from './fake-database';
+import {
+  createFakeTimePicker,
+  FakeHaptics,
+  FakeKeepAwake,
+  FakeKeyValueStorage,
+  FakeLifecycle,
+  FakeLocation,
+  FakeNetwork,
+  FakeSharing,
+} from './fake-device';
+import { FakeNotifications } from './fake-notifications';
+import { FakeSpeech } from './fake-speech';
+
+/** One phone. Its storage outlives each launch of the app. */
+export function createFakePlatform() {
+  const clock = new FakeClock();
+  return {
+    appVersion: '1.0.0',
+    createUuid: () => randomUUID(),
+    audio: new FakeAudio(),
+    clock,
+    database: new FakeDatabaseService(),
+    haptics: new FakeHaptics(),
+    keepAwake: new FakeKeepAwake(),
+    lifecycle: new FakeLifecycle(),
+    location: new FakeLocation(),
+    network: new FakeNetwork(),
+    notifications: new FakeNotifications(clock),
+    settingsStorage: new FakeKeyValueStorage(),
+    sharing: new FakeSharing(),
+    speech: new FakeSpeech(),
+    timePicker: createFakeTimePicker(),
+  };
+}
+
+export type FakePlatform = ReturnType<typeof createFakePlatform>;
