@@ -41,7 +41,7 @@ const importZones = [
 const MISSING_IN_HERMES = 'Hermes lacks this, although Node has it.';
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'data', 'server', 'test-results', '**/.expo', '**/*.gen.*']),
+  globalIgnores(['build', 'data', 'server', 'test-results', '**/.expo', '**/dist', '**/*.gen.*']),
   expoConfig,
   { settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
