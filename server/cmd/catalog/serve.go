@@ -7,10 +7,15 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime/debug"
 
 	"vidhivat/server/internal/httpserver"
 	"vidhivat/server/internal/postgres"
 )
+
+// serveGCPercent is below Go's default of 100 because most of the heap is response bodies, which
+// hold no pointers and so cost the collector almost nothing to mark.
+const serveGCPercent = 40
 
 func (app application) runServe(ctx context.Context, options []string) error {
 	if err := parseOptions(&flag.FlagSet{}, options); err != nil {
@@ -35,6 +40,9 @@ func (app application) runServe(ctx context.Context, options []string) error {
 	listener, err := net.Listen("tcp", app.config.listenAddress)
 	if err != nil {
 		return fmt.Errorf("%w; set LISTEN_ADDRESS to a free address such as :8090", err)
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(serveGCPercent)
 	}
 	logger := slog.New(slog.NewTextHandler(app.stderr, nil))
 	return httpserver.New(store, audioRoot, logger).Serve(ctx, listener)
