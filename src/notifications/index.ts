@@ -1,0 +1,2 @@
+export { useEnableAlerts } from './use-enable-alerts';
+export { useNotificationPermission } from './use-notification-permission';
