@@ -126,7 +126,7 @@ steps:
     instruction:
       hi: "आज ही के दिन श्रीराम ने रावण पर विजय पाई थी। हाथ जोड़कर धनुषधारी राम का ध्यान करें, जिनके साथ सीता जी और लक्ष्मण हैं और चरणों में हनुमान जी।"
       en: "This is the day on which Rama overcame Ravana. Join your palms and picture him with his bow, Sita and Lakshmana beside him and Hanuman at his feet."
-    mantraId: ram-darbar-dhyana
+    mantraId: ram-darbar-vandana
     pauseSec: 10
   - id: offer-victory-tilak
     title: { hi: "श्रीराम को विजय-तिलक करें", en: "Give Rama the mark of victory" }
