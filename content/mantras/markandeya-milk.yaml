@@ -4,7 +4,7 @@ original: |
   सतिलं गुडसम्मिश्रमञ्जल्यर्धमितं पयः।
   मार्कण्डेयाद्वरं लब्ध्वा पिबाम्यायुर्विवृद्धये॥
 meaning:
-  hi: "मार्कंडेय जी से वर पाकर, आयु की वृद्धि के लिए तिल और गुड़ मिला यह आधी अंजलि दूध मेरे द्वारा पिया जा रहा है।"
+  hi: "मार्कंडेय जी से वर पाकर, आयु की वृद्धि के लिए तिल और गुड़ मिला यह आधी अंजलि दूध हम ग्रहण करते हैं।"
   en: "Having received Markandeya's blessing, I drink this half handful of milk, mixed with sesame and jaggery, for length of life."
 wordBreakdown: |
   सतिलम् | तिल सहित | with sesame

@@ -4,7 +4,7 @@ original: |
   अनन्तं सर्वनागानामधिपं विश्वरूपिणम्।
   जगतां शान्तिकर्तारं मण्डले स्थापयाम्यहम्॥
 meaning:
-  hi: "सब नागों के स्वामी, विश्वरूप और जगत को शांति देने वाले अनंत की इस पूजा-मंडल में मेरे द्वारा स्थापना है।"
+  hi: "सब नागों के स्वामी, विश्वरूप और जगत को शांति देने वाले भगवान अनंत को हम इस पूजा-मंडल में स्थापित करते हैं।"
   en: "In this place of worship I seat Ananta, lord of all serpents, whose form is the universe and who brings peace to the worlds."
 wordBreakdown: |
   अनन्तम् | अनंत, शेषनाग को | Ananta, or Shesha
