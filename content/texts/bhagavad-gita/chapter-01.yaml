@@ -393,8 +393,8 @@ verses:
       सौभद्रश्च महाबाहुः शङ्खान्दध्मुः पृथक्पृथक्॥
     translations:
       simple:
-        hi: "महाराज, द्रुपद, द्रौपदी के बेटों और बलवान अभिमन्यु ने भी चारों ओर से अपने-अपने शंख बजाए।"
-        en: "My king, Drupada, the sons of Draupadi and strong Abhimanyu each blew his own conch, until the sound came from every side."
+        hi: "हे राजन्! द्रुपद, द्रौपदी के बेटों और बलवान अभिमन्यु ने भी चारों ओर से अपने-अपने शंख बजाए।"
+        en: "On every side, my king, more conches sounded: Drupada, the sons of Draupadi and strong Abhimanyu each blew his own."
       literal:
         hi: "हे पृथ्वीपति, द्रुपद और द्रौपदी के पुत्रों तथा महाबाहु सुभद्रापुत्र ने सब ओर से अलग-अलग शंख बजाए।"
         en: "Drupada and the sons of Draupadi, O lord of the earth, and the mighty-armed son of Subhadra, on all sides blew their conches, each separately."
@@ -462,7 +462,7 @@ verses:
     translations:
       simple:
         hi: "महाराज, तब अर्जुन श्रीकृष्ण से बोले, “हे कृष्ण, मेरा रथ दोनों सेनाओं के बीच ले जाकर खड़ा कर दीजिए।”"
-        en: "Then, my king, Arjuna turned to Krishna and said, “Krishna, please take my chariot out between the two armies and stop there.”"
+        en: "It was then, my king, that Arjuna said to Krishna, “Please take my chariot out between the two armies and stop there.”"
       literal:
         hi: "हे महीपति, तब उन्होंने हृषीकेश से यह वाक्य कहा, “हे अच्युत, दोनों सेनाओं के मध्य में मेरा रथ स्थापित कीजिए।”"
         en: "To Hrishikesha he then spoke these words, O lord of the earth: “In the middle of both armies station my chariot, O Achyuta.”"
@@ -575,10 +575,10 @@ verses:
     translations:
       simple:
         hi: "अर्जुन ने देखा कि वहाँ उनके अपने ताऊ-चाचा, दादा, गुरु, मामा, भाई, बेटे, पोते और मित्र खड़े हैं।"
-        en: "Standing there, Arjuna saw, were his own people: uncles on his father’s and his mother’s side, grandfathers, teachers, brothers, sons, grandsons and friends."
+        en: "Arjuna saw his own people standing there: uncles on his father’s and his mother’s side, grandfathers, teachers, brothers, sons, grandsons and friends."
       literal:
         hi: "वहाँ पार्थ ने खड़े हुए पितृतुल्य जनों को और पितामहों, आचार्यों, मामाओं, भाइयों, पुत्रों, पौत्रों तथा सखाओं को देखा।"
-        en: "There Partha saw standing fathers and grandfathers, teachers, maternal uncles, brothers, sons, grandsons and companions as well."
+        en: "Partha saw, standing there, fathers and grandfathers, teachers, maternal uncles, brothers, sons, grandsons and companions as well."
     words: |
       तत्र | वहाँ | there
       अपश्यत् | देखा | saw
@@ -602,7 +602,7 @@ verses:
         hi: "दोनों ही सेनाओं में उन्हें ससुर और हितैषी भी दिखाई दिए। अर्जुन वहाँ खड़े अपने उन सब संबंधियों को देखते रह गए।"
         en: "In both armies he saw fathers-in-law and well-wishers too. Arjuna gazed at all those relatives standing before him."
       literal:
-        hi: "दोनों ही सेनाओं में ससुरों और सुहृदों को भी देखा। उन कुंतीपुत्र ने वहाँ उपस्थित उन सब बंधुओं को भली भाँति निहारा।"
+        hi: "दोनों ही सेनाओं में ससुरों और सुहृदों को भी देखा। कुंतीपुत्र ने वहाँ उपस्थित उन सब बंधुओं को भली भाँति निहारा।"
         en: "Fathers-in-law and well-wishers also he saw, in both the armies. He, the son of Kunti, looked closely on all those kinsmen standing there."
     words: |
       श्वशुरान् | ससुरों को | fathers-in-law
@@ -805,7 +805,7 @@ verses:
         hi: "हे कृष्ण, ये मुझे मार डालें, तब भी मैं इन्हें मारना नहीं चाहता। तीनों लोकों का राज्य मिले तब भी नहीं, फिर इस धरती की तो बात ही क्या!"
         en: "Krishna, even if they kill me, I do not want to kill them. I would not do it to rule all three worlds, let alone this earth."
       literal:
-        hi: "हे मधुसूदन, प्रहार करते हुए भी इन्हें मैं मारना नहीं चाहता, तीनों लोकों के राज्य के हेतु भी नहीं; फिर पृथ्वी के लिए तो क्या!"
+        hi: "हे मधुसूदन, ये प्रहार करें तो भी मैं इन्हें मारना नहीं चाहता, तीनों लोकों के राज्य के हेतु भी नहीं; फिर पृथ्वी के लिए तो क्या!"
         en: "These I do not wish to slay, even though they slay, O Madhusudana, even for the sake of kingship of the three worlds; how then for the earth?"
     words: |
       एतान् | इन्हें | these
@@ -829,8 +829,8 @@ verses:
         hi: "हे कृष्ण, कौरवों को मारकर हमें कौन-सी खुशी मिलेगी? ये अत्याचारी हैं, फिर भी इन्हें मारने से हमें पाप ही लगेगा।"
         en: "What happiness could we get from killing the Kauravas, Krishna? They are the aggressors, yet killing them would bring us nothing but sin."
       literal:
-        hi: "हे जनार्दन, धृतराष्ट्र के पुत्रों को मारकर हमें क्या प्रसन्नता होगी? इन आततायियों को मारकर पाप ही हमारा आश्रय लेगा।"
-        en: "Having slain the sons of Dhritarashtra, what delight would be ours, O Janardana? Sin alone would settle on us, having slain these aggressors."
+        hi: "हे जनार्दन, धृतराष्ट्र के पुत्रों को मारकर हमें क्या प्रसन्नता होगी? इन आततायियों को मारने पर पाप ही हमारा आश्रय लेगा।"
+        en: "Having slain the sons of Dhritarashtra, what delight would be ours, O Janardana? Sin alone would settle on us for slaying these aggressors."
     words: |
       निहत्य | मारकर | having slain
       धार्तराष्ट्रान् | धृतराष्ट्र-पुत्रों को | Dhritarashtra’s sons
@@ -854,12 +854,12 @@ verses:
         hi: "इसलिए कौरवों को मारना हमें शोभा नहीं देता; वे हमारे ही भाई हैं। हे कृष्ण, अपने ही परिवार को मारकर हम सुख से कैसे रह पाएँगे?"
         en: "So it is not right for us to kill the Kauravas, who are our own cousins. How could we ever be happy, Krishna, after killing our family?"
       literal:
-        hi: "अतः हम अपने बांधव धृतराष्ट्रपुत्रों को मारने के योग्य नहीं हैं; क्योंकि हे माधव, स्वजनों को मारकर हम कैसे सुखी होंगे?"
+        hi: "अतः हम अपने बांधव धृतराष्ट्रपुत्रों को मारने के अधिकारी नहीं हैं; क्योंकि हे माधव, स्वजनों को मारकर हम कैसे सुखी होंगे?"
         en: "Therefore we are not entitled to slay the sons of Dhritarashtra, our own kinsmen; for how, having slain our own people, could we be happy, O Madhava?"
     words: |
       तस्मात् | इसलिए | therefore
       न | नहीं | not
-      अर्हाः | योग्य | entitled
+      अर्हाः | अधिकारी | entitled
       वयम् | हम | we
       हन्तुम् | मारने के | to slay
       धार्तराष्ट्रान् | धृतराष्ट्र-पुत्रों को | Dhritarashtra’s sons
@@ -964,7 +964,7 @@ verses:
         hi: "यह मिश्रण कुल को भी नरक में ले जाता है और उसका नाश करने वालों को भी। पिंडदान और तर्पण बंद हो जाने से उनके पितरों की भी अधोगति होती है।"
         en: "That mixing leads both the family and its destroyers to hell. Their ancestors fall too, because no one makes the offerings of rice and water for them."
       literal:
-        hi: "संकर कुलघातियों के और कुल के नरक के लिए ही होता है; क्योंकि पिंड और जल की क्रिया से वंचित इनके पितर गिर जाते हैं।"
+        hi: "संकर कुलघातियों को और कुल को नरक में ही ले जाने वाला होता है; क्योंकि पिंड और जल की क्रिया से वंचित इनके पितर गिर जाते हैं।"
         en: "Mixture leads only to hell for the slayers of the family and for the family; for their ancestors fall, deprived of the rites of rice-ball and water."
     words: |
       सङ्करः | वर्णों का मिश्रण | mixture

@@ -36,7 +36,7 @@ verses:
         en: "Arjuna, where has this gloom come from, at such a critical hour? It does not suit a noble person. It will not lead to heaven, and it will bring you disgrace."
       literal:
         hi: "हे अर्जुन, विषम समय में तुम्हें यह मोह कहाँ से प्राप्त हुआ, जो अनार्यों द्वारा सेवित, स्वर्ग न देने वाला और अपकीर्ति करने वाला है?"
-        en: "From where has this dejection come upon you in a crisis, favoured by the ignoble, not leading to heaven, causing disgrace, O Arjuna?"
+        en: "From where, O Arjuna, has there come upon you in a crisis this dejection, favoured by the ignoble, not leading to heaven, causing disgrace?"
     words: |
       कुतः | कहाँ से | from where
       त्वा | तुम्हें | upon you
@@ -44,7 +44,7 @@ verses:
       इदम् | यह | this
       विषमे | संकट के समय | in a crisis
       समुपस्थितम् | आ गया | has come
-      अनार्यजुष्टम् | श्रेष्ठ जनों के अयोग्य | favoured by the ignoble
+      अनार्यजुष्टम् | अश्रेष्ठ जनों का अपनाया | favoured by the ignoble
       अस्वर्ग्यम् | स्वर्ग न देने वाला | not leading to heaven
       अकीर्तिकरम् | अपयश देने वाला | causing disgrace
       अर्जुन | हे अर्जुन | O Arjuna
@@ -54,7 +54,7 @@ verses:
     translations:
       simple:
         hi: "अर्जुन, कायर मत बनो; यह तुम्हें शोभा नहीं देता। तुम तो शत्रुओं को कँपाने वाले हो। मन की यह तुच्छ कमज़ोरी छोड़ो और खड़े हो जाओ।"
-        en: "Do not give in to cowardice, Arjuna. It is not like you, whom enemies fear. Shake off this small-hearted weakness and stand up."
+        en: "Do not give in to cowardice, Arjuna. It does not befit someone whose enemies fear him. Shake off this small-hearted weakness and stand up."
       literal:
         hi: "हे पार्थ, पौरुषहीनता को मत प्राप्त हो; यह तुममें उचित नहीं है। हे परंतप, हृदय की क्षुद्र दुर्बलता को त्यागकर उठो।"
         en: "Do not go to unmanliness, O Partha; this is not fitting in you. Abandoning petty weakness of heart, arise, O scorcher of foes."
@@ -106,7 +106,7 @@ verses:
         en: "I would rather live by begging than kill these noble teachers. If I killed them, all the wealth and pleasure I enjoyed in this world would be stained with their blood."
       literal:
         hi: "महानुभाव गुरुओं को न मारकर इस लोक में भिक्षा का अन्न खाना भी निश्चय ही श्रेयस्कर है; गुरुओं को मारकर तो मैं यहीं रुधिर से सने अर्थ और कामरूप भोगों को भोगूँगा।"
-        en: "For, not slaying the teachers of great dignity, it is better to eat even alms in this world; but having slain the teachers, I would enjoy here itself wealth and desires, enjoyments smeared with blood."
+        en: "For, not slaying the teachers of great dignity, it is better to eat even alms in this world; but having slain the teachers, I would enjoy in this very world wealth and desires, enjoyments smeared with blood."
     words: |
       गुरून् | गुरुओं को | the teachers
       अहत्वा | न मारकर | not slaying
@@ -123,7 +123,7 @@ verses:
       तु | तो | but
       गुरून् | गुरुओं को | the teachers
       इह | यहाँ | here
-      एव | ही | itself
+      एव | ही | indeed
       भुञ्जीय | भोगूँगा | I would enjoy
       भोगान् | भोगों को | enjoyments
       रुधिरप्रदिग्धान् | रक्त से सने | smeared with blood
@@ -174,8 +174,7 @@ verses:
         hi: "दीनता के दोष से आहत स्वभाव वाला, धर्म के विषय में मोहित चित्त वाला मैं आपसे पूछता हूँ। जो निश्चित कल्याणकारी हो, वह मुझसे कहिए। मैं आपका शिष्य हूँ; आपकी शरण में आए मुझको शिक्षा दीजिए।"
         en: "My nature stricken by the fault of wretchedness, my mind confused about dharma, I ask you. What would be better, tell me that decisively. I am your disciple; instruct me, who have taken refuge in you."
     words: |
-      कार्पण्यदोषोपहत | दीनता के दोष से आहत | hit by the fault of wretchedness
-      स्वभावः | स्वभाव वाला | in my nature
+      कार्पण्यदोषोपहतस्वभावः | दीनता-दोष से आहत स्वभाव वाला | nature marred by wretchedness
       पृच्छामि | पूछता हूँ | I ask
       त्वाम् | आपसे | you
       धर्मसम्मूढचेताः | धर्म में भ्रमित चित्त वाला | confused about dharma
@@ -357,17 +356,16 @@ verses:
       आगमापायिनोऽनित्यास्तांस्तितिक्षस्व भारत॥
     translations:
       simple:
-        hi: "अर्जुन, इंद्रियाँ जब संसार की वस्तुओं से मिलती हैं, तब सर्दी-गर्मी और सुख-दुख का अनुभव होता है। ये आते-जाते रहते हैं, टिकते नहीं। इन्हें धैर्य से सहो।"
+        hi: "अर्जुन, इंद्रियाँ जब संसार की वस्तुओं से मिलती हैं, तब सर्दी-गर्मी और सुख-दुःख का अनुभव होता है। ये आते-जाते रहते हैं, टिकते नहीं। इन्हें धैर्य से सहो।"
         en: "Arjuna, we feel cold and heat, pleasure and pain, when our senses meet the world. These feelings come and go, and none of them lasts. Bear them patiently."
       literal:
-        hi: "हे कौंतेय, इंद्रियों और विषयों के स्पर्श तो शीत-उष्ण और सुख-दुख देने वाले, आने-जाने वाले और अनित्य हैं; हे भारत, उन्हें सहन करो।"
+        hi: "हे कौंतेय, इंद्रियों और विषयों के स्पर्श तो शीत-उष्ण और सुख-दुःख देने वाले, आने-जाने वाले और अनित्य हैं; हे भारत, उन्हें सहन करो।"
         en: "But the contacts of the senses, O son of Kunti, giving cold and heat, pleasure and pain, are coming and departing, impermanent; endure them, O Bharata."
     words: |
       मात्रास्पर्शाः | इंद्रिय-विषय के संयोग | sense contacts
       तु | तो | but
       कौन्तेय | हे कुंतीपुत्र | O son of Kunti
-      शीतोष्ण | सर्दी-गर्मी | cold and heat
-      सुखदुःखदाः | सुख-दुख देने वाले | giving pleasure and pain
+      शीतोष्णसुखदुःखदाः | सर्दी-गर्मी, सुख-दुःख देने वाले | giving cold, heat, joy, pain
       आगमापायिनः | आने-जाने वाले | coming and departing
       अनित्याः | अनित्य | impermanent
       तान् | उन्हें | them
@@ -378,10 +376,10 @@ verses:
       समदुःखसुखं धीरं सोऽमृतत्वाय कल्पते॥
     translations:
       simple:
-        hi: "अर्जुन, जो धीर मनुष्य इन अनुभवों से व्याकुल नहीं होता और सुख-दुख में एक-सा रहता है, वही अमरता पाने के योग्य बनता है।"
+        hi: "अर्जुन, जो धीर मनुष्य इन अनुभवों से व्याकुल नहीं होता और सुख-दुःख में एक-सा रहता है, वही अमरता पाने के योग्य बनता है।"
         en: "Someone who is not shaken by these feelings, Arjuna, and stays calm in both joy and sorrow, is ready for immortality."
       literal:
-        hi: "क्योंकि हे पुरुषश्रेष्ठ, दुख-सुख में सम जिस धीर पुरुष को ये व्यथित नहीं करते, वह अमृतत्व के योग्य होता है।"
+        hi: "क्योंकि हे पुरुषश्रेष्ठ, दुःख-सुख में सम जिस धीर पुरुष को ये व्यथित नहीं करते, वह अमृतत्व के योग्य होता है।"
         en: "For the person whom these do not distress, O bull among men, steadfast, the same in pain and pleasure, he is fit for deathlessness."
     words: |
       यम् | जिस | whom
@@ -391,7 +389,7 @@ verses:
       एते | ये | these
       पुरुषम् | पुरुष को | the person
       पुरुषर्षभ | हे पुरुषश्रेष्ठ | O bull among men
-      समदुःखसुखम् | दुख-सुख में सम | same in pain and pleasure
+      समदुःखसुखम् | दुःख-सुख में सम | same in pain and pleasure
       धीरम् | धीर | steadfast
       सः | वह | he
       अमृतत्वाय | अमरता के | for deathlessness
@@ -401,7 +399,7 @@ verses:
       उभयोरपि दृष्टोऽन्तस्त्वनयोस्तत्त्वदर्शिभिः॥
     translations:
       simple:
-        hi: "जो असत् है वह टिकता नहीं, और जो सत् है वह कभी मिटता नहीं। सत्य को देखने वालों ने इन दोनों का यही सार जाना है।"
+        hi: "जो वास्तविक नहीं है वह टिकता नहीं, और जो वास्तविक है वह कभी मिटता नहीं। सत्य को देखने वालों ने इन दोनों का यही सार जाना है।"
         en: "What is unreal has no lasting existence, and what is real never stops existing. Those who see the truth have understood this about them both."
       literal:
         hi: "असत् का भाव नहीं है और सत् का अभाव नहीं है; इन दोनों का ही निर्णय तत्त्वदर्शियों द्वारा देखा गया है।"
@@ -456,12 +454,12 @@ verses:
         hi: "अंत तो इन शरीरों का होता है। इनमें रहने वाली आत्मा सदा रहती है; न उसका नाश होता है, न उसे मापा जा सकता है। इसलिए अर्जुन, युद्ध करो।"
         en: "It is these bodies that come to an end. The self that lives in them is eternal, and can be neither destroyed nor measured. So fight, Arjuna."
       literal:
-        hi: "नित्य, अविनाशी और अप्रमेय शरीरधारी के ये देह अंत वाले कहे गए हैं; इसलिए हे भारत, युद्ध करो।"
+        hi: "नित्य, अविनाशी और अप्रमेय शरीरधारी के ये शरीर अंत वाले कहे गए हैं; इसलिए हे भारत, युद्ध करो।"
         en: "These bodies of the eternal, undying, immeasurable embodied one are said to have an end; therefore fight, O Bharata."
     words: |
       अन्तवन्तः | अंत वाले | having an end
       इमे | ये | these
-      देहाः | देह | bodies
+      देहाः | शरीर | bodies
       नित्यस्य | नित्य | of the eternal
       उक्ताः | कहे गए हैं | are said
       शरीरिणः | शरीरधारी के | embodied one
@@ -562,8 +560,8 @@ verses:
   - original: |
       वासांसि जीर्णानि यथा विहाय
       नवानि गृह्णाति नरोऽपराणि।
-      तथा शरीराणि विहाय जीर्णान्य्
-      अन्यानि संयाति नवानि देही॥
+      तथा शरीराणि विहाय जीर्णा-
+      न्यन्यानि संयाति नवानि देही॥
     translations:
       simple:
         hi: "कपड़े पुराने हो जाएँ तो मनुष्य उन्हें उतारकर नए पहन लेता है। इसी तरह आत्मा भी पुराना शरीर छोड़कर नए शरीर में चली जाती है।"
@@ -620,7 +618,7 @@ verses:
       नित्यः सर्वगतः स्थाणुरचलोऽयं सनातनः॥
     translations:
       simple:
-        hi: "आत्मा का स्वरूप ही ऐसा है कि वह कटती, जलती, भीगती या सूखती नहीं। वह सदा रहने वाली, सब जगह पहुँची हुई, स्थिर, अटल और अनादि है।"
+        hi: "आत्मा का स्वरूप ही ऐसा है कि वह कटती, जलती, भीगती या सूखती नहीं। वह सदा रहने वाली, सब जगह व्याप्त, स्थिर, अटल और अनादि है।"
         en: "By its very nature the self is beyond cutting, burning, wetting and drying. It lasts for ever and reaches everywhere. It is firm, unmoving and timeless."
       literal:
         hi: "यह अच्छेद्य है, यह अदाह्य, अक्लेद्य और अशोष्य ही है; यह नित्य, सर्वगत, स्थिर, अचल और सनातन है।"
@@ -648,7 +646,7 @@ verses:
         hi: "कहा गया है कि आत्मा न दिखाई देती है, न सोच की पकड़ में आती है और न कभी बदलती है। उसे ऐसा जान लेने पर तुम्हें शोक नहीं करना चाहिए।"
         en: "The self, it is taught, cannot be seen, cannot be grasped by thought and cannot be changed. Once you know this, you have no reason to grieve."
       literal:
-        hi: "यह अव्यक्त, यह अचिंत्य और यह अविकारी कहा जाता है; इसलिए इसे ऐसा जानकर तुम शोक करने के योग्य नहीं हो।"
+        hi: "यह अव्यक्त, यह अचिंत्य और यह अविकारी कहा जाता है; इसलिए इसे ऐसा जानकर तुम्हें शोक करना उचित नहीं।"
         en: "This one is called unmanifest, this one unthinkable, this one unchangeable; therefore, knowing it thus, you ought not to grieve."
     words: |
       अव्यक्तः | अप्रकट | unmanifest
@@ -673,7 +671,7 @@ verses:
         hi: "और अर्जुन, यदि तुम यह मानो कि आत्मा बार-बार जन्म लेती और मरती रहती है, तब भी तुम्हारा इस तरह शोक करना ठीक नहीं।"
         en: "And suppose you believe that the self is born and dies over and over. Even then, Arjuna, you should not grieve like this."
       literal:
-        hi: "और यदि तुम इसे नित्य जन्मने वाला अथवा नित्य मरने वाला मानते हो, तो भी हे महाबाहु, तुम इस प्रकार शोक करने के योग्य नहीं हो।"
+        hi: "और यदि तुम इसे नित्य जन्मने वाला अथवा नित्य मरने वाला मानते हो, तो भी हे महाबाहु, तुम्हें इस प्रकार शोक करना उचित नहीं।"
         en: "And if you think this one constantly born, or constantly dead, even so, O mighty-armed one, you ought not to grieve thus."
     words: |
       अथ | यदि | if
@@ -686,12 +684,12 @@ verses:
       मृतम् | मरने वाला | dead
       तथा | तो | so
       अपि | भी | even
-      त्वम् | तुम | you
+      त्वम् | तुम्हें | you
       महाबाहो | हे महाबाहु | O mighty-armed one
       न | नहीं | not
       एवम् | इस प्रकार | thus
-      शोचितुम् | शोक करने के | to grieve
-      अर्हसि | योग्य हो | ought
+      शोचितुम् | शोक करना | to grieve
+      अर्हसि | उचित है | ought
   - original: |
       जातस्य हि ध्रुवो मृत्युर्ध्रुवं जन्म मृतस्य च।
       तस्मादपरिहार्येऽर्थे न त्वं शोचितुमर्हसि॥
@@ -700,7 +698,7 @@ verses:
         hi: "जो जन्मा है वह अवश्य मरेगा, और जो मरा है वह अवश्य जन्म लेगा। जिसे टाला ही नहीं जा सकता, उसके लिए तुम्हें शोक नहीं करना चाहिए।"
         en: "Whoever is born is sure to die, and whoever dies is sure to be born. Do not grieve over what no one can prevent."
       literal:
-        hi: "क्योंकि जन्मे हुए की मृत्यु निश्चित है और मरे हुए का जन्म निश्चित है; इसलिए अपरिहार्य विषय में तुम शोक करने के योग्य नहीं हो।"
+        hi: "क्योंकि जन्मे हुए की मृत्यु निश्चित है और मरे हुए का जन्म निश्चित है; इसलिए अपरिहार्य विषय में तुम्हें शोक करना उचित नहीं।"
         en: "For of the born, death is certain, and certain is the birth of the dead; therefore, in an unavoidable matter, you ought not to grieve."
     words: |
       जातस्य | जन्मे हुए की | of the born
@@ -715,9 +713,9 @@ verses:
       अपरिहार्ये | न टलने वाले | unavoidable
       अर्थे | विषय में | in a matter
       न | नहीं | not
-      त्वम् | तुम | you
-      शोचितुम् | शोक करने के | to grieve
-      अर्हसि | योग्य हो | ought
+      त्वम् | तुम्हें | you
+      शोचितुम् | शोक करना | to grieve
+      अर्हसि | उचित है | ought
   - original: |
       अव्यक्तादीनि भूतानि व्यक्तमध्यानि भारत।
       अव्यक्तनिधनान्येव तत्र का परिदेवना॥
@@ -782,7 +780,7 @@ verses:
         hi: "अर्जुन, हर शरीर में रहने वाली आत्मा को कभी मारा नहीं जा सकता। इसलिए तुम्हें किसी भी प्राणी के लिए शोक नहीं करना चाहिए।"
         en: "The self that lives in each body can never be killed, Arjuna. So there is no creature for whom you need to grieve."
       literal:
-        hi: "हे भारत, सबकी देह में यह देहधारी नित्य अवध्य है; इसलिए तुम सभी प्राणियों के लिए शोक करने के योग्य नहीं हो।"
+        hi: "हे भारत, सबकी देह में यह देहधारी नित्य अवध्य है; इसलिए तुम्हें किसी भी प्राणी के लिए शोक करना उचित नहीं।"
         en: "This embodied one in the body of everyone is ever unslayable, O Bharata; therefore you ought not to grieve for any beings."
     words: |
       देही | देहधारी | the embodied one
@@ -796,18 +794,18 @@ verses:
       सर्वाणि | सभी | all
       भूतानि | प्राणियों के लिए | beings
       न | नहीं | not
-      त्वम् | तुम | you
-      शोचितुम् | शोक करने के | to grieve for
-      अर्हसि | योग्य हो | ought
+      त्वम् | तुम्हें | you
+      शोचितुम् | शोक करना | to grieve for
+      अर्हसि | उचित है | ought
   - original: |
       स्वधर्ममपि चावेक्ष्य न विकम्पितुमर्हसि।
       धर्म्याद्धि युद्धाच्छ्रेयोऽन्यत्क्षत्रियस्य न विद्यते॥
     translations:
       simple:
         hi: "अपने कर्तव्य को देखो, तब भी तुम्हें डगमगाना नहीं चाहिए। क्षत्रिय के लिए धर्म के पक्ष में लड़ने से बढ़कर कोई भलाई नहीं है।"
-        en: "Think of your own duty too, and you will not waver. For a warrior there is nothing better than to fight in a just cause."
+        en: "When you think of your own duty, too, you should not waver. For a warrior there is nothing better than to fight in a just cause."
       literal:
-        hi: "और स्वधर्म को देखकर भी तुम विचलित होने के योग्य नहीं हो; क्योंकि क्षत्रिय के लिए धर्मयुक्त युद्ध से बढ़कर अन्य कल्याण नहीं है।"
+        hi: "और स्वधर्म को देखकर भी तुम्हें विचलित होना उचित नहीं; क्योंकि क्षत्रिय के लिए धर्मयुक्त युद्ध से बढ़कर अन्य कल्याण नहीं है।"
         en: "And looking also to your own dharma, you ought not to tremble; for to a kshatriya there exists nothing else better than a battle in accord with dharma."
     words: |
       स्वधर्मम् | अपने धर्म को | your own dharma
@@ -925,7 +923,7 @@ verses:
       निन्दन्तस्तव सामर्थ्यं ततो दुःखतरं नु किम्॥
     translations:
       simple:
-        hi: "तुम्हारे शत्रु तुम्हारी शक्ति की हँसी उड़ाएँगे और बहुत-सी ऐसी बातें कहेंगे जो कहने लायक नहीं। इससे बड़ा दुख और क्या होगा?"
+        hi: "तुम्हारे शत्रु तुम्हारी शक्ति की हँसी उड़ाएँगे और बहुत-सी ऐसी बातें कहेंगे जो कहने लायक नहीं। इससे बड़ा दुःख और क्या होगा?"
         en: "Your enemies will mock your strength and say many things that should never be said. What could hurt more than that?"
       literal:
         hi: "और तुम्हारे शत्रु तुम्हारे सामर्थ्य की निंदा करते हुए बहुत से न कहने योग्य वचन कहेंगे; उससे अधिक दुखद भला क्या है?"
@@ -973,13 +971,13 @@ verses:
       ततो युद्धाय युज्यस्व नैवं पापमवाप्स्यसि॥
     translations:
       simple:
-        hi: "सुख हो या दुख, लाभ हो या हानि, जीत हो या हार, सबको एक-सा मानो और फिर युद्ध में उतरो। ऐसा करोगे तो तुम्हें पाप नहीं लगेगा।"
+        hi: "सुख हो या दुःख, लाभ हो या हानि, जीत हो या हार, सबको एक-सा मानो और फिर युद्ध में उतरो। ऐसा करोगे तो तुम्हें पाप नहीं लगेगा।"
         en: "Meet joy and sorrow, gain and loss, winning and losing with the same mind, and then go into battle. If you do, no sin will touch you."
       literal:
-        hi: "सुख-दुख, लाभ-अलाभ और जय-पराजय को समान करके फिर युद्ध के लिए जुट जाओ; इस प्रकार पाप को प्राप्त नहीं होगे।"
+        hi: "सुख-दुःख, लाभ-अलाभ और जय-पराजय को समान करके फिर युद्ध के लिए जुट जाओ; इस प्रकार पाप को प्राप्त नहीं होगे।"
         en: "Having made pleasure and pain the same, gain and non-gain, victory and defeat, then yoke yourself for battle; thus you will not incur sin."
     words: |
-      सुखदुःखे | सुख-दुख को | pleasure and pain
+      सुखदुःखे | सुख-दुःख को | pleasure and pain
       समे | समान | the same
       कृत्वा | करके | having made
       लाभालाभौ | लाभ-हानि को | gain and loss
@@ -1129,7 +1127,7 @@ verses:
       निर्द्वन्द्वो नित्यसत्त्वस्थो निर्योगक्षेम आत्मवान्॥
     translations:
       simple:
-        hi: "वेद प्रकृति के तीन गुणों से बने संसार की बात करते हैं। अर्जुन, तुम इन गुणों से ऊपर उठो। सुख-दुख की खींचतान और पाने-बचाने की चिंता छोड़ो, सदा निर्मल भाव में टिको और अपने आप में स्थिर रहो।"
+        hi: "वेद प्रकृति के तीन गुणों से बने संसार की बात करते हैं। अर्जुन, तुम इन गुणों से ऊपर उठो। सुख-दुःख की खींचतान और पाने-बचाने की चिंता छोड़ो, सदा निर्मल भाव में टिको और अपने आप में स्थिर रहो।"
         en: "The Vedas deal with the world of the three gunas, the qualities of nature. Rise above these, Arjuna. Be free from the pull of opposites and from worry about getting and keeping. Stay always in what is pure and true, master of yourself."
       literal:
         hi: "वेद तीन गुणों के विषय वाले हैं; हे अर्जुन, तुम तीनों गुणों से रहित, द्वंद्वरहित, नित्य सत्त्व में स्थित, योगक्षेम से मुक्त और आत्मवान बनो।"
@@ -1263,7 +1261,7 @@ verses:
       जन्मबन्धविनिर्मुक्ताः पदं गच्छन्त्यनामयम्॥
     translations:
       simple:
-        hi: "समबुद्धि वाले ज्ञानी अपने कर्मों का फल छोड़ देते हैं। वे बार-बार जन्म लेने के बंधन से छूटकर उस पद को पाते हैं जहाँ कोई दुख नहीं।"
+        hi: "समबुद्धि वाले ज्ञानी अपने कर्मों का फल छोड़ देते हैं। वे बार-बार जन्म लेने के बंधन से छूटकर उस पद को पाते हैं जहाँ कोई दुःख नहीं।"
         en: "Wise people with an even mind let go of what their actions earn. They are freed from being born again and again, and reach the state where there is no suffering."
       literal:
         hi: "क्योंकि बुद्धि से युक्त मनीषी कर्म से उत्पन्न फल को त्यागकर, जन्म के बंधन से मुक्त होकर, निरामय पद को जाते हैं।"
@@ -1278,7 +1276,7 @@ verses:
       जन्मबन्धविनिर्मुक्ताः | जन्म-बंधन से मुक्त | freed from birth’s bondage
       पदम् | पद को | the state
       गच्छन्ति | जाते हैं | go to
-      अनामयम् | दुखरहित | free from ill
+      अनामयम् | दुःखरहित | free from ill
   - original: |
       यदा ते मोहकलिलं बुद्धिर्व्यतितरिष्यति।
       तदा गन्तासि निर्वेदं श्रोतव्यस्य श्रुतस्य च॥
@@ -1377,13 +1375,13 @@ verses:
       वीतरागभयक्रोधः स्थितधीर्मुनिरुच्यते॥
     translations:
       simple:
-        hi: "जो दुख में घबराता नहीं, सुख के लिए ललचाता नहीं और जिसके मन से आसक्ति, डर और क्रोध जा चुके हैं, वही स्थिर बुद्धि वाला मुनि है।"
+        hi: "जो दुःख में घबराता नहीं, सुख के लिए ललचाता नहीं और जिसके मन से आसक्ति, डर और क्रोध जा चुके हैं, वही स्थिर बुद्धि वाला मुनि है।"
         en: "Someone who is not upset by sorrow, does not hunger for pleasure, and has left attachment, fear and anger behind is a sage with a steady mind."
       literal:
-        hi: "दुखों में उद्वेगरहित मन वाला, सुखों में स्पृहारहित, राग, भय और क्रोध से मुक्त मुनि स्थितधी कहा जाता है।"
+        hi: "दुःखों में उद्वेगरहित मन वाला, सुखों में स्पृहारहित, राग, भय और क्रोध से मुक्त मुनि स्थितधी कहा जाता है।"
         en: "With mind unagitated amid pains, with longing gone amid pleasures, with passion, fear and anger departed, he is called a sage of steady thought."
     words: |
-      दुःखेषु | दुखों में | amid pains
+      दुःखेषु | दुःखों में | amid pains
       अनुद्विग्नमनाः | न घबराने वाला | with mind unagitated
       सुखेषु | सुखों में | amid pleasures
       विगतस्पृहः | लालसारहित | with longing gone
@@ -1420,7 +1418,7 @@ verses:
       इन्द्रियाणीन्द्रियार्थेभ्यस्तस्य प्रज्ञा प्रतिष्ठिता॥
     translations:
       simple:
-        hi: "कछुआ अपने सारे अंग भीतर समेट लेता है। जब मनुष्य उसी तरह अपनी इंद्रियों को लुभाने वाली वस्तुओं से खींच लेता है, तब उसकी बुद्धि स्थिर होती है।"
+        hi: "कछुआ अपने सारे अंग भीतर समेट लेता है। जब मनुष्य उसी तरह लुभावनी वस्तुओं से अपनी इंद्रियों को खींच लेता है, तब उसकी बुद्धि स्थिर होती है।"
         en: "A tortoise pulls all its limbs into its shell. When a person can draw the senses back from what attracts them in the same way, wisdom stands firm."
       literal:
         hi: "और जब यह, जैसे कछुआ अंगों को, वैसे इंद्रियों को इंद्रियों के विषयों से सब ओर से समेट लेता है, तब उसकी प्रज्ञा प्रतिष्ठित है।"
@@ -1469,7 +1467,7 @@ verses:
         hi: "अर्जुन, इंद्रियाँ इतनी प्रबल हैं कि समझदार मनुष्य के प्रयत्न करते रहने पर भी उसके मन को ज़बरदस्ती खींच ले जाती हैं।"
         en: "The senses are so unruly, Arjuna, that they can drag away the mind even of a wise person who is trying hard."
       literal:
-        hi: "क्योंकि हे कौंतेय, यत्न करते हुए विवेकी पुरुष के भी मन को मथ डालने वाली इंद्रियाँ बलपूर्वक हर लेती हैं।"
+        hi: "क्योंकि हे कौंतेय, मथ डालने वाली इंद्रियाँ यत्न करते हुए विवेकी पुरुष के भी मन को बलपूर्वक हर लेती हैं।"
         en: "For even of a discerning person who strives, O son of Kunti, the churning senses forcibly carry off the mind."
     words: |
       यततः | यत्न करते हुए | who strives
@@ -1535,7 +1533,7 @@ verses:
       स्मृतिभ्रंशाद् बुद्धिनाशो बुद्धिनाशात्प्रणश्यति॥
     translations:
       simple:
-        hi: "क्रोध से मन पर परदा पड़ जाता है और मनुष्य सीखी हुई बातें भूल जाता है। फिर भले-बुरे की समझ चली जाती है, और समझ जाते ही उसका पतन हो जाता है।"
+        hi: "क्रोध से मन पर परदा पड़ जाता है और मनुष्य सीखी हुई बातें भूल जाता है। फिर भले-बुरे की समझ चली जाती है, और समझ खोते ही उसका पतन हो जाता है।"
         en: "Anger clouds the mind, and a clouded mind forgets what it has learnt. With that, good judgement is lost, and without judgement a person is ruined."
       literal:
         hi: "क्रोध से सम्मोह होता है, सम्मोह से स्मृति का भ्रम, स्मृति के भ्रंश से बुद्धि का नाश, और बुद्धि के नाश से वह नष्ट हो जाता है।"
@@ -1575,14 +1573,14 @@ verses:
       प्रसन्नचेतसो ह्याशु बुद्धिः पर्यवतिष्ठते॥
     translations:
       simple:
-        hi: "मन निर्मल और प्रसन्न हो जाए तो सारे दुख मिट जाते हैं। ऐसे मनुष्य की बुद्धि जल्दी ही स्थिर हो जाती है।"
+        hi: "मन निर्मल और प्रसन्न हो जाए तो सारे दुःख मिट जाते हैं। ऐसे मनुष्य की बुद्धि जल्दी ही स्थिर हो जाती है।"
         en: "In that serenity all sorrows come to an end, because when the heart is at peace, the mind soon becomes steady."
       literal:
-        hi: "प्रसाद (निर्मलता) होने पर इसके सब दुखों का नाश हो जाता है; क्योंकि प्रसन्न चित्त वाले की बुद्धि शीघ्र भली भाँति स्थिर हो जाती है।"
+        hi: "प्रसाद (निर्मलता) होने पर इसके सब दुःखों का नाश हो जाता है; क्योंकि प्रसन्न चित्त वाले की बुद्धि शीघ्र भली भाँति स्थिर हो जाती है।"
         en: "In serenity the ending of all pains arises for him; for the understanding of one whose mind is serene quickly stands firm."
     words: |
       प्रसादे | मन निर्मल होने पर | in serenity
-      सर्वदुःखानाम् | सब दुखों का | of all pains
+      सर्वदुःखानाम् | सब दुःखों का | of all pains
       हानिः | नाश | the ending
       अस्य | इसके | for him
       उपजायते | हो जाता है | arises
@@ -1648,7 +1646,7 @@ verses:
     translations:
       simple:
         hi: "इसलिए अर्जुन, बुद्धि उसी की स्थिर है जिसने अपनी इंद्रियों को भोगों के पीछे दौड़ने से पूरी तरह रोक लिया है।"
-        en: "That is why, Arjuna, wisdom is firm only in someone who has fully stopped the senses from chasing what attracts them."
+        en: "That is why, Arjuna, wisdom is firm in someone who has fully stopped the senses from chasing what attracts them."
       literal:
         hi: "इसलिए हे महाबाहु, जिसकी इंद्रियाँ इंद्रियों के विषयों से सब प्रकार रोकी हुई हैं, उसकी प्रज्ञा प्रतिष्ठित है।"
         en: "Therefore, O mighty-armed one, he whose senses are held back on every side from the objects of the senses, his wisdom is established."
@@ -1700,7 +1698,7 @@ verses:
         hi: "जैसे सब ओर से भरे जाते हुए, अचल प्रतिष्ठा वाले समुद्र में जल प्रवेश करते हैं, वैसे जिसमें सब काम प्रवेश करते हैं, वह शांति पाता है, भोगों की कामना करने वाला नहीं।"
         en: "As waters enter the ocean, which is being filled yet is unmoved in its foundation, so he whom all desires enter attains peace, not the desirer of desires."
     words: |
-      आपूर्यमाणम् | सब ओर से भरते हुए | being filled
+      आपूर्यमाणम् | सब ओर से भरे जाते हुए | being filled
       अचलप्रतिष्ठम् | अचल स्थिति वाले | unmoved in foundation
       समुद्रम् | समुद्र में | the ocean
       आपः | जल | waters

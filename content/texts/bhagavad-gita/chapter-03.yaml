@@ -82,7 +82,7 @@ verses:
       योगिनाम् | योगियों की | for yogis
   - original: |
       न कर्मणामनारम्भान्नैष्कर्म्यं पुरुषोऽश्नुते।
-      न च सन्न्यसनादेव सिद्धिं समधिगच्छति॥
+      न च संन्यसनादेव सिद्धिं समधिगच्छति॥
     translations:
       simple:
         hi: "काम शुरू ही न करने से कोई कर्म के बंधन से नहीं छूट जाता। और केवल सब कुछ छोड़ देने से सिद्धि भी नहीं मिल जाती।"
@@ -99,7 +99,7 @@ verses:
       अश्नुते | पाता | gains
       न | न | nor
       च | और | and
-      सन्न्यसनात् | त्याग से | by renunciation
+      संन्यसनात् | त्याग से | by renunciation
       एव | केवल | alone
       सिद्धिम् | सिद्धि | perfection
       समधिगच्छति | पाता है | attains
@@ -111,7 +111,7 @@ verses:
         hi: "कोई भी पल भर के लिए भी बिना कुछ किए नहीं रह सकता। प्रकृति के गुण सबसे कर्म करवा ही लेते हैं, कोई चाहे या न चाहे।"
         en: "Nobody can stay without doing anything, even for a moment. The qualities of nature keep everyone active, whether they wish it or not."
       literal:
-        hi: "क्योंकि कोई कभी क्षण भर भी कर्म किए बिना नहीं रहता; प्रकृति से उत्पन्न गुणों द्वारा सबसे विवश करके कर्म कराया जाता है।"
+        hi: "क्योंकि कोई कभी क्षण भर भी कर्म किए बिना नहीं रहता; प्रकृति से उत्पन्न गुणों द्वारा हर कोई विवश करके कर्म में लगाया जाता है।"
         en: "For no one ever remains, even for an instant, without doing action; everyone is helplessly made to perform action by the gunas born of prakriti."
     words: |
       न | नहीं | not
@@ -208,7 +208,7 @@ verses:
         hi: "जो काम यज्ञ, यानी अर्पण के भाव से नहीं किया जाता, वह मनुष्य को बाँधता है। इसलिए अर्जुन, आसक्ति छोड़कर हर काम उसी भाव से करो।"
         en: "Work binds people unless it is done as yajna, a sacred offering. So do your work as an offering, Arjuna, free from attachment."
       literal:
-        hi: "यज्ञ के लिए किए कर्म के अतिरिक्त यह लोक कर्म से बँधने वाला है; हे कौंतेय, आसक्ति से मुक्त होकर उसी के लिए भली भाँति कर्म करो।"
+        hi: "यज्ञ के लिए किए गए कर्म को छोड़कर अन्य कर्म से यह लोक बँधता है; हे कौंतेय, आसक्ति से मुक्त होकर उसी के लिए भली भाँति कर्म करो।"
         en: "Apart from action for the sake of yajna, this world is bound by action; for that purpose, O son of Kunti, perform action, freed from attachment."
     words: |
       यज्ञार्थात् | यज्ञ के लिए किए | for the sake of yajna
@@ -227,7 +227,7 @@ verses:
       अनेन प्रसविष्यध्वमेष वोऽस्त्विष्टकामधुक्॥
     translations:
       simple:
-        hi: "सृष्टि के आरंभ में ब्रह्मा जी ने प्रजा के साथ यज्ञ को भी रचा और कहा, “इससे तुम फलो-फूलो। यह तुम्हारी मनचाही इच्छाएँ पूरी करे।”"
+        hi: "सृष्टि के आरंभ में ब्रह्मा जी ने प्रजा के साथ यज्ञ को भी रचा और कहा, “इससे तुम फलो-फूलो। यह तुम्हारी मनोकामनाएँ पूरी करे।”"
         en: "In the beginning the Creator made people and sacred offering together, and told them, “Flourish by this. May it give you all that you wish for.”"
       literal:
         hi: "पूर्वकाल में यज्ञ सहित प्रजाओं को रचकर प्रजापति ने कहा, “इससे तुम वृद्धि पाओ; यह तुम्हारे लिए इष्ट कामनाओं को देने वाली कामधेनु हो।”"
@@ -303,7 +303,7 @@ verses:
         hi: "भले लोग पहले अर्पण करते हैं और फिर बचा हुआ खाते हैं; वे सब पापों से छूट जाते हैं। पर जो पापी केवल अपने लिए पकाते हैं, वे पाप ही खाते हैं।"
         en: "Good people offer first and eat what is left, and so are freed from every sin. Wrongdoers who cook only for themselves are feeding on sin."
       literal:
-        hi: "यज्ञ से बचे अन्न को खाने वाले सत्पुरुष सब पापों से मुक्त हो जाते हैं; किंतु जो पापी अपने ही कारण पकाते हैं, वे पाप खाते हैं।"
+        hi: "यज्ञ से बचे अन्न को खाने वाले सत्पुरुष सब पापों से मुक्त हो जाते हैं; किंतु जो पापी अपने ही लिए पकाते हैं, वे पाप खाते हैं।"
         en: "The good, eating the remains of yajna, are released from all faults; but those sinful ones who cook for their own sake eat sin."
     words: |
       यज्ञशिष्टाशिनः | यज्ञ का शेष खाने वाले | eating yajna’s remains
@@ -344,16 +344,16 @@ verses:
       तस्मात्सर्वगतं ब्रह्म नित्यं यज्ञे प्रतिष्ठितम्॥
     translations:
       simple:
-        hi: "समझ लो कि कर्म का मूल वेद है और वेद अविनाशी परमात्मा से प्रकट हुआ है। इसलिए सब जगह रहने वाला ब्रह्म यज्ञ में सदा उपस्थित रहता है।"
-        en: "Understand that such work has its source in the Veda, and the Veda comes from the Imperishable. So Brahman, the reality that fills everything, is always present in an offering."
+        hi: "समझ लो कि कर्म का मूल ब्रह्म है (जिसका अर्थ यहाँ प्रायः वेद लिया जाता है) और वह अविनाशी तत्त्व से प्रकट हुआ है। इसलिए सब जगह रहने वाला ब्रह्म यज्ञ में सदा उपस्थित रहता है।"
+        en: "Understand that work has its source in Brahman (often taken here to mean the Veda), which comes from the Imperishable. So Brahman, which reaches everywhere, is always present in an offering."
       literal:
-        hi: "कर्म को ब्रह्म (वेद) से उत्पन्न और ब्रह्म को अक्षर से उत्पन्न जानो; इसलिए सर्वगत ब्रह्म नित्य यज्ञ में प्रतिष्ठित है।"
-        en: "Know action as arising from Brahman (the Veda), and Brahman as arising from the Imperishable; therefore all-pervading Brahman is ever established in yajna."
+        hi: "कर्म को ब्रह्म से उत्पन्न और ब्रह्म को अक्षर से उत्पन्न जानो; इसलिए सर्वगत ब्रह्म नित्य यज्ञ में प्रतिष्ठित है।"
+        en: "Know action as arising from Brahman, and Brahman as arising from the Imperishable; therefore all-pervading Brahman is ever established in yajna."
     words: |
       कर्म | कर्म को | action
-      ब्रह्मोद्भवम् | ब्रह्म (वेद) से उत्पन्न | arising from Brahman (Veda)
+      ब्रह्मोद्भवम् | ब्रह्म से उत्पन्न | arising from Brahman
       विद्धि | जानो | know
-      ब्रह्म | ब्रह्म (वेद) को | Brahman (Veda)
+      ब्रह्म | ब्रह्म को | Brahman
       अक्षरसमुद्भवम् | अविनाशी से उत्पन्न | born of the Imperishable
       तस्मात् | इसलिए | therefore
       सर्वगतम् | सर्वव्यापी | all-pervading
@@ -393,7 +393,7 @@ verses:
         hi: "पर जिस मनुष्य को आत्मा में ही आनंद, तृप्ति और संतोष मिल गया है, उसके लिए कुछ करना बाकी नहीं रहता।"
         en: "But a person who finds all joy, fulfilment and contentment in the self has nothing left that must be done."
       literal:
-        hi: "किंतु जो मानव आत्मा में ही रति वाला, आत्मा में तृप्त और आत्मा में ही संतुष्ट हो, उसका कोई कर्तव्य नहीं है।"
+        hi: "किंतु जो मानव आत्मा में ही रमने वाला, आत्मा में तृप्त और आत्मा में ही संतुष्ट हो, उसका कोई कर्तव्य नहीं है।"
         en: "But the man who delights in the self alone, and is satisfied with the self, and is content in the self alone, for him no task exists."
     words: |
       यः | जो | who
@@ -443,7 +443,7 @@ verses:
       असक्तो ह्याचरन्कर्म परमाप्नोति पूरुषः॥
     translations:
       simple:
-        hi: "इसलिए जो करना चाहिए, उसे सदा बिना आसक्ति के करते रहो। इस तरह काम करने वाला मनुष्य परमात्मा को पा लेता है।"
+        hi: "इसलिए जो करना चाहिए, उसे सदा बिना आसक्ति के करते रहो। इस तरह काम करने वाला मनुष्य परम तत्त्व को पा लेता है।"
         en: "So always do what needs to be done, without clinging to it. A person who works in this way reaches the Supreme."
       literal:
         hi: "इसलिए अनासक्त होकर निरंतर कर्तव्य कर्म का भली भाँति आचरण करो; क्योंकि अनासक्त होकर कर्म करता हुआ पुरुष परम को प्राप्त होता है।"
@@ -470,7 +470,7 @@ verses:
         hi: "राजा जनक जैसे लोगों ने कर्म करते हुए ही सिद्धि पाई थी। संसार की भलाई को देखते हुए भी तुम्हें कर्म करना चाहिए।"
         en: "King Janaka and others like him became perfect through their work. You too should act, if only for the good of the world."
       literal:
-        hi: "क्योंकि जनक आदि कर्म से ही संसिद्धि को प्राप्त हुए; लोकसंग्रह को ही देखते हुए भी तुम कर्म करने के योग्य हो।"
+        hi: "क्योंकि जनक आदि कर्म से ही संसिद्धि को प्राप्त हुए; लोकसंग्रह को ही देखते हुए भी तुम्हें कर्म करना उचित है।"
         en: "For by action alone Janaka and others reached full perfection; looking even just to the holding together of the world, you ought to act."
     words: |
       कर्मणा | कर्म से | by action
@@ -679,7 +679,7 @@ verses:
       तानकृत्स्नविदो मन्दान्कृत्स्नविन्न विचालयेत्॥
     translations:
       simple:
-        hi: "प्रकृति के गुणों से भ्रमित लोग उन्हीं गुणों के कामों में उलझे रहते हैं। उनकी समझ अभी अधूरी है, इसलिए पूरी बात जानने वाला उन्हें डाँवाडोल न करे।"
+        hi: "प्रकृति के गुणों से भ्रमित लोग उन्हीं गुणों के कामों में उलझे रहते हैं। उनकी समझ अभी मंद और अधूरी है, इसलिए पूरी बात जानने वाला उन्हें डाँवाडोल न करे।"
         en: "People who are misled by nature’s qualities cling to what those qualities do. They are slow to learn and see only a part, and one who sees the whole should not throw them off balance."
       literal:
         hi: "प्रकृति के गुणों से सम्मोहित लोग गुणों के कर्मों में आसक्त होते हैं; उन पूर्ण न जानने वाले मंद जनों को पूर्ण जानने वाला विचलित न करे।"
@@ -696,7 +696,7 @@ verses:
       न | न | not
       विचालयेत् | विचलित करे | should unsettle
   - original: |
-      मयि सर्वाणि कर्माणि सन्न्यस्याध्यात्मचेतसा।
+      मयि सर्वाणि कर्माणि संन्यस्याध्यात्मचेतसा।
       निराशीर्निर्ममो भूत्वा युध्यस्व विगतज्वरः॥
     translations:
       simple:
@@ -709,7 +709,7 @@ verses:
       मयि | मुझमें | in me
       सर्वाणि | सब | all
       कर्माणि | कर्मों को | actions
-      सन्न्यस्य | अर्पित करके | renouncing
+      संन्यस्य | अर्पित करके | renouncing
       अध्यात्मचेतसा | आत्मा में लगे चित्त से | with mind on the self
       निराशीः | आशारहित | without expectation
       निर्ममः | ममतारहित | without possessiveness
@@ -796,7 +796,7 @@ verses:
         en: "Each of the senses has things it likes and things it dislikes. Do not let liking and disliking rule you. They are robbers waiting on your road."
       literal:
         hi: "प्रत्येक इंद्रिय के विषय में राग और द्वेष स्थित हैं; उन दोनों के वश में न आए, क्योंकि वे दोनों इसके मार्ग के बाधक हैं।"
-        en: "In the object of each and every sense, passion and aversion are seated; one should not come under the power of those two, for they are his waylayers."
+        en: "In the object of each and every sense, passion and aversion are seated; one should not come under the power of those two, for they are one’s waylayers."
     words: |
       इन्द्रियस्य इन्द्रियस्य | हर इंद्रिय के | of each sense
       अर्थे | विषय में | in the object
@@ -837,7 +837,7 @@ verses:
       अनिच्छन्नपि वार्ष्णेय बलादिव नियोजितः॥
     translations:
       simple:
-        hi: "हे कृष्ण, फिर वह क्या है जो मनुष्य से न चाहते हुए भी पाप करवा लेता है, जैसे कोई उसे ज़बरदस्ती धकेल रहा हो?"
+        hi: "हे कृष्ण, फिर वह क्या है जो मनुष्य के न चाहने पर भी उससे पाप करवा लेता है, जैसे कोई उसे ज़बरदस्ती धकेल रहा हो?"
         en: "Then what is it, Krishna, that drives people to do wrong even when they do not want to, as though they were being forced?"
       literal:
         hi: "हे वार्ष्णेय, फिर किससे प्रेरित होकर यह पुरुष न चाहता हुआ भी, मानो बल से लगाया गया, पाप का आचरण करता है?"
@@ -911,7 +911,7 @@ verses:
     translations:
       simple:
         hi: "अर्जुन, कामना ऐसी आग है जो कभी तृप्त नहीं होती। यह ज्ञानी की सदा की शत्रु है और इसी ने ज्ञान पर परदा डाल रखा है।"
-        en: "Desire is a fire that never has enough, Arjuna. It is the lifelong enemy of the wise, and it keeps wisdom hidden."
+        en: "Desire is a fire that never has enough, Arjuna. It is the constant enemy of the wise, and it keeps wisdom hidden."
       literal:
         hi: "हे कौंतेय, ज्ञानी के इस नित्य वैरी, कामरूप और कठिनता से भरने वाले अनल से ज्ञान ढका हुआ है।"
         en: "Knowledge is covered by this constant foe of the knower, O son of Kunti, which has the form of desire and is a fire hard to fill."
@@ -979,7 +979,7 @@ verses:
         hi: "कहते हैं कि इंद्रियाँ शरीर से ऊपर हैं। इंद्रियों से ऊपर मन है, मन से ऊपर बुद्धि है, और एक वह है जो बुद्धि से भी ऊपर है।"
         en: "The senses are said to rank above the body. The mind is above the senses, and the intellect is above the mind. And there is that which is above even the intellect."
       literal:
-        hi: "इंद्रियों को पर (श्रेष्ठ) कहते हैं; इंद्रियों से पर मन है, मन से पर बुद्धि है, और जो बुद्धि से भी पर है, वह ‘वह’ है।"
+        hi: "इंद्रियों को श्रेष्ठ कहते हैं; इंद्रियों से श्रेष्ठ मन है, मन से श्रेष्ठ बुद्धि है, और जो बुद्धि से भी परे है, वही ‘वह’ है।"
         en: "They call the senses higher; higher than the senses is the mind; higher than the mind is the understanding; and what is higher than the understanding is he."
     words: |
       इन्द्रियाणि | इंद्रियों को | the senses
@@ -1005,7 +1005,7 @@ verses:
         hi: "अर्जुन, जो बुद्धि से भी ऊपर है उसे पहचानो और अपने आप को स्वयं सँभालो। फिर कामना नाम के इस शत्रु को मार डालो, जिसे जीतना बहुत कठिन है।"
         en: "Know what lies beyond the intellect, Arjuna, and steady yourself by your own strength. Then defeat desire, the enemy that is so hard to overcome."
       literal:
-        hi: "हे महाबाहु, इस प्रकार बुद्धि से पर को जानकर, आत्मा से आत्मा को स्थिर करके, कामरूप दुर्जय शत्रु को मार डालो।"
+        hi: "हे महाबाहु, इस प्रकार जो बुद्धि से परे है उसे जानकर, आत्मा से आत्मा को स्थिर करके, कामरूप दुर्जय शत्रु को मार डालो।"
         en: "Thus knowing what is higher than the understanding, steadying the self by the self, slay, O mighty-armed one, the enemy in the form of desire, hard to assail."
     words: |
       एवम् | इस प्रकार | thus

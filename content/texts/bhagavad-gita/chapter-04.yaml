@@ -165,7 +165,7 @@ verses:
         hi: "अर्जुन, जब भी धर्म कमज़ोर पड़ता है और अधर्म सिर उठाता है, तब मैं स्वयं संसार में आता हूँ।"
         en: "Whenever goodness grows weak and wrong gains the upper hand, Arjuna, I come into the world myself."
       literal:
-        hi: "हे भारत, जब-जब धर्म की ग्लानि और अधर्म का अभ्युत्थान होता है, तब मैं अपने आप को रचता हूँ।"
+        hi: "हे भारत, जब-जब धर्म की ग्लानि (हानि) और अधर्म का अभ्युत्थान होता है, तब मैं अपने आप को रचता हूँ।"
         en: "For whenever there is a waning of dharma, O Bharata, and a rising up of adharma, then I send forth myself."
     words: |
       यदा यदा | जब-जब | whenever
@@ -455,7 +455,7 @@ verses:
       ज्ञानाग्निदग्धकर्माणं तमाहुः पण्डितं बुधाः॥
     translations:
       simple:
-        hi: "जो कोई भी काम कामना या स्वार्थ की योजना से शुरू नहीं करता और जिसके कर्म ज्ञान की आग में जल चुके हैं, ज्ञानी उसी को पंडित कहते हैं।"
+        hi: "जिसका कोई भी काम कामना या स्वार्थ की योजना से शुरू नहीं होता और जिसके कर्म ज्ञान की आग में जल चुके हैं, ज्ञानी उसी को पंडित कहते हैं।"
         en: "When someone begins nothing out of craving or selfish scheming, and the fire of wisdom has burnt away the hold of their actions, the wise call that person learned."
       literal:
         hi: "जिसके सब आरंभ काम और संकल्प से रहित हैं, ज्ञानाग्नि से दग्ध कर्मों वाले उस पुरुष को बुधजन पंडित कहते हैं।"
@@ -465,8 +465,7 @@ verses:
       सर्वे | सब | all
       समारम्भाः | आरंभ किए काम | undertakings
       कामसङ्कल्पवर्जिताः | कामना-संकल्प से रहित | without desire and design
-      ज्ञानाग्नि | ज्ञान की अग्नि से | by the fire of knowledge
-      दग्धकर्माणम् | जले कर्मों वाले | whose karma is burnt
+      ज्ञानाग्निदग्धकर्माणम् | ज्ञानाग्नि से जले कर्मों वाले | karma burnt in knowledge’s fire
       तम् | उसे | him
       आहुः | कहते हैं | call
       पण्डितम् | पंडित | learned
@@ -500,7 +499,7 @@ verses:
     translations:
       simple:
         hi: "जो कोई आशा नहीं रखता, मन और शरीर को वश में रखता है और कुछ बटोरता नहीं, वह केवल शरीर से काम करता है। उसे पाप नहीं लगता।"
-        en: "One who expects nothing, keeps mind and body under control and has stopped gathering possessions acts with the body alone, and is free of guilt."
+        en: "One who expects nothing, keeps mind and body under control and has stopped gathering possessions acts with the body alone, and incurs no sin."
       literal:
         hi: "आशारहित, संयत चित्त और शरीर वाला, सब परिग्रह त्याग चुका पुरुष केवल शारीरिक कर्म करता हुआ पाप को प्राप्त नहीं होता।"
         en: "Without expectation, with mind and self restrained, having abandoned all possession, performing merely bodily action, he incurs no fault."
@@ -520,10 +519,10 @@ verses:
       समः सिद्धावसिद्धौ च कृत्वापि न निबध्यते॥
     translations:
       simple:
-        hi: "जो सहज मिल जाए उसी में संतुष्ट रहता है, सुख-दुख से ऊपर है, किसी से जलता नहीं और सफलता-असफलता में एक-सा रहता है, वह कर्म करके भी नहीं बँधता।"
+        hi: "जो मनुष्य सहज मिली वस्तु में संतुष्ट रहता है, सुख-दुःख से ऊपर है, किसी से जलता नहीं और सफलता-असफलता में एक-सा रहता है, वह कर्म करके भी नहीं बँधता।"
         en: "A person who is happy with whatever comes, is above life’s ups and downs, envies no one and takes success and failure alike can act without being bound."
       literal:
-        hi: "अपने आप हुए लाभ से संतुष्ट, द्वंद्वों से अतीत, मत्सररहित तथा सिद्धि और असिद्धि में सम पुरुष करके भी नहीं बँधता।"
+        hi: "अपने आप हुए लाभ से संतुष्ट, द्वंद्वों से अतीत, मत्सररहित तथा सिद्धि और असिद्धि में सम पुरुष कर्म करके भी नहीं बँधता।"
         en: "Content with gain that comes of itself, gone beyond the pairs of opposites, without envy, the same in success and failure, even having acted he is not bound."
     words: |
       यदृच्छालाभसन्तुष्टः | सहज प्राप्ति में संतुष्ट | content with what comes
@@ -585,7 +584,7 @@ verses:
     translations:
       simple:
         hi: "कुछ योगी देवताओं की पूजा को ही अपना यज्ञ बनाते हैं। कुछ दूसरे ब्रह्म को अग्नि मानकर उसमें यज्ञ के द्वारा यज्ञ को ही अर्पित कर देते हैं।"
-        en: "Some yogis make their offering by worshipping the gods. For others Brahman is the fire, and their worship is to give up the offering itself into it."
+        en: "Some yogis make their offering by worshipping the gods. For others Brahman is the fire, and by their act of offering they place the offering itself in that fire."
       literal:
         hi: "अन्य योगी दैव यज्ञ की ही उपासना करते हैं; दूसरे ब्रह्मरूप अग्नि में यज्ञ के द्वारा ही यज्ञ का हवन करते हैं।"
         en: "Some yogis attend to yajna for the gods alone; others offer yajna by yajna itself into the fire of Brahman."
@@ -782,7 +781,7 @@ verses:
         en: "To gain this wisdom, go to those who have seen the truth. Bow to them, ask them your questions and serve them, and they will teach you."
       literal:
         hi: "उसे प्रणिपात से, परिप्रश्न से और सेवा से जानो; तत्त्वदर्शी ज्ञानी तुम्हें ज्ञान का उपदेश देंगे।"
-        en: "Know that by prostration, by thorough questioning, by service; the knowers, seers of truth, will instruct you in knowledge."
+        en: "Come to know it by prostration, by thorough questioning, by service; the knowers, seers of truth, will instruct you in knowledge."
     words: |
       तत् | उसे | that
       विद्धि | जानो | know
@@ -874,7 +873,7 @@ verses:
         en: "Nothing in this world purifies like wisdom. A person who has matured in yoga discovers it within, when the time is right."
       literal:
         hi: "क्योंकि यहाँ ज्ञान के सदृश पवित्र कुछ नहीं है; योग में संसिद्ध पुरुष समय के साथ उसे स्वयं आत्मा में पाता है।"
-        en: "For no purifier equal to knowledge exists here; one perfected in yoga finds that of himself, with time, in the self."
+        en: "For no purifier equal to knowledge exists here; one perfected in yoga himself finds it, with time, in the self."
     words: |
       न | नहीं | not
       हि | क्योंकि | for
@@ -884,7 +883,7 @@ verses:
       इह | यहाँ | here
       विद्यते | है | exists
       तत् | उसे | that
-      स्वयम् | स्वयं | of himself
+      स्वयम् | स्वयं | himself
       योगसंसिद्धः | योग में सिद्ध | one perfected in yoga
       कालेन | समय के साथ | with time
       आत्मनि | आत्मा में | in the self
@@ -938,7 +937,7 @@ verses:
       सुखम् | सुख | happiness
       संशयात्मनः | संशय वाले के लिए | for the doubter
   - original: |
-      योगसन्न्यस्तकर्माणं ज्ञानसञ्छिन्नसंशयम्।
+      योगसंन्यस्तकर्माणं ज्ञानसञ्छिन्नसंशयम्।
       आत्मवन्तं न कर्माणि निबध्नन्ति धनञ्जय॥
     translations:
       simple:
@@ -948,7 +947,7 @@ verses:
         hi: "हे धनंजय, योग द्वारा कर्मों का संन्यास कर चुके, ज्ञान से छिन्न संशय वाले आत्मवान पुरुष को कर्म नहीं बाँधते।"
         en: "Actions do not bind one whose actions are renounced through yoga, whose doubt is severed by knowledge, who is possessed of the self, O Dhananjaya."
     words: |
-      योगसन्न्यस्तकर्माणम् | योग से कर्म त्याग चुके | who renounced acts by yoga
+      योगसंन्यस्तकर्माणम् | योग से कर्म त्याग चुके | who renounced acts by yoga
       ज्ञानसञ्छिन्नसंशयम् | ज्ञान से संशय काट चुके | whose doubt knowledge has cut
       आत्मवन्तम् | आत्मनिष्ठ को | possessed of the self
       न | नहीं | not
@@ -960,8 +959,8 @@ verses:
       छित्त्वैनं संशयं योगमातिष्ठोत्तिष्ठ भारत॥
     translations:
       simple:
-        hi: "इसलिए अर्जुन, अज्ञान के कारण तुम्हारे हृदय में जो संदेह बैठा है, उसे ज्ञान की तलवार से काट डालो। योग को अपनाओ और उठ खड़े हो।"
-        en: "The doubt in your heart comes from not knowing. So cut through it with the sword of wisdom, Arjuna. Take up yoga, and stand up."
+        hi: "इसलिए अर्जुन, अज्ञान के कारण तुम्हारे हृदय में जो संदेह बैठा है, उसे ज्ञान की तलवार से काट डालो। योग को अपनाओ और उठकर खड़े हो जाओ।"
+        en: "The doubt in your heart comes from not knowing. So cut through it with the sword of wisdom, Arjuna. Hold fast to yoga, and rise."
       literal:
         hi: "इसलिए हे भारत, अज्ञान से उत्पन्न, हृदय में स्थित अपने इस संशय को ज्ञानरूप खड्ग से काटकर योग में स्थित हो जाओ, उठो।"
         en: "Therefore, having severed with the sword of knowledge this doubt of yours, born of ignorance and seated in the heart, resort to yoga; arise, O Bharata."

@@ -6,7 +6,7 @@ summary:
 verses:
   - speaker: { hi: "अर्जुन उवाच", en: "Arjuna said" }
     original: |
-      सन्न्यासं कर्मणां कृष्ण पुनर्योगं च शंससि।
+      संन्यासं कर्मणां कृष्ण पुनर्योगं च शंससि।
       यच्छ्रेय एतयोरेकं तन्मे ब्रूहि सुनिश्चितम्॥
     translations:
       simple:
@@ -16,7 +16,7 @@ verses:
         hi: "हे कृष्ण, आप कर्मों के संन्यास की और फिर योग की प्रशंसा करते हैं; इन दोनों में जो एक श्रेयस्कर हो, वह मुझसे सुनिश्चित करके कहिए।"
         en: "You praise the renunciation of actions, O Krishna, and again yoga; the one of these two that is better, tell me that decisively."
     words: |
-      सन्न्यासम् | संन्यास की | renunciation
+      संन्यासम् | संन्यास की | renunciation
       कर्मणाम् | कर्मों के | of actions
       कृष्ण | हे कृष्ण | O Krishna
       पुनः | फिर | again
@@ -33,40 +33,40 @@ verses:
       सुनिश्चितम् | निश्चित करके | decisively
   - speaker: { hi: "श्रीभगवानुवाच", en: "Shri Krishna said" }
     original: |
-      सन्न्यासः कर्मयोगश्च निःश्रेयसकरावुभौ।
-      तयोस्तु कर्मसन्न्यासात्कर्मयोगो विशिष्यते॥
+      संन्यासः कर्मयोगश्च निःश्रेयसकरावुभौ।
+      तयोस्तु कर्मसंन्यासात्कर्मयोगो विशिष्यते॥
     translations:
       simple:
-        hi: "कर्मों का त्याग और निष्काम कर्म, दोनों से परम कल्याण होता है। फिर भी कर्म छोड़ देने से निष्काम भाव से कर्म करना अधिक अच्छा है।"
+        hi: "कर्मों का त्याग और निष्काम कर्म, दोनों से परम कल्याण होता है। फिर भी कर्म छोड़ देने की अपेक्षा निष्काम भाव से कर्म करना अधिक अच्छा है।"
         en: "Giving up action and acting selflessly both lead to the highest good. Of the two, though, acting selflessly is better."
       literal:
         hi: "संन्यास और कर्मयोग दोनों निःश्रेयस करने वाले हैं; किंतु उन दोनों में कर्मसंन्यास से कर्मयोग विशिष्ट है।"
         en: "Renunciation and karma yoga both bring about the supreme good; but of those two, karma yoga excels the renunciation of action."
     words: |
-      सन्न्यासः | संन्यास | renunciation
+      संन्यासः | संन्यास | renunciation
       कर्मयोगः | कर्मयोग | the yoga of action
       च | और | and
       निःश्रेयसकरौ | परम कल्याण करने वाले | bringing supreme good
       उभौ | दोनों | both
       तयोः | उन दोनों में | of those two
       तु | किंतु | but
-      कर्मसन्न्यासात् | कर्म के त्याग से | over renouncing action
+      कर्मसंन्यासात् | कर्म के त्याग से | over renouncing action
       कर्मयोगः | कर्मयोग | the yoga of action
       विशिष्यते | श्रेष्ठ है | excels
   - original: |
-      ज्ञेयः स नित्यसन्न्यासी यो न द्वेष्टि न काङ्क्षति।
+      ज्ञेयः स नित्यसंन्यासी यो न द्वेष्टि न काङ्क्षति।
       निर्द्वन्द्वो हि महाबाहो सुखं बन्धात्प्रमुच्यते॥
     translations:
       simple:
         hi: "जो न किसी से द्वेष करता है, न कुछ चाहता है, उसे सदा संन्यासी ही समझो। अर्जुन, इस खींचतान से छूटा हुआ मनुष्य सहज ही बंधन से मुक्त हो जाता है।"
-        en: "Anyone who neither hates nor craves has already renounced, at every moment. Pulled neither way, Arjuna, such a person slips easily out of bondage."
+        en: "Anyone who neither hates nor craves should be thought of as a renouncer at all times. Pulled neither way, Arjuna, such a person slips easily out of bondage."
       literal:
         hi: "जो न द्वेष करता है, न आकांक्षा करता है, वह नित्य संन्यासी जानने योग्य है; क्योंकि हे महाबाहु, द्वंद्वरहित पुरुष सुखपूर्वक बंधन से मुक्त हो जाता है।"
         en: "He is to be known as a perpetual sannyasi who neither hates nor desires; for one free of the pairs of opposites, O mighty-armed one, is easily released from bondage."
     words: |
       ज्ञेयः | जानने योग्य | is to be known
       सः | वह | he
-      नित्यसन्न्यासी | सदा संन्यासी | a perpetual renouncer
+      नित्यसंन्यासी | सदा संन्यासी | a perpetual renouncer
       यः | जो | who
       न | न | neither
       द्वेष्टि | द्वेष करता है | hates
@@ -131,7 +131,7 @@ verses:
       सः | वही | he
       पश्यति | देखता है | sees
   - original: |
-      सन्न्यासस्तु महाबाहो दुःखमाप्तुमयोगतः।
+      संन्यासस्तु महाबाहो दुःखमाप्तुमयोगतः।
       योगयुक्तो मुनिर्ब्रह्म नचिरेणाधिगच्छति॥
     translations:
       simple:
@@ -141,7 +141,7 @@ verses:
         hi: "किंतु हे महाबाहु, योग के बिना संन्यास प्राप्त करना कठिन है; योग से युक्त मुनि बिना विलंब ब्रह्म को प्राप्त होता है।"
         en: "But renunciation, O mighty-armed one, is painful to attain without yoga; the sage joined to yoga attains Brahman in no long time."
     words: |
-      सन्न्यासः | संन्यास | renunciation
+      संन्यासः | संन्यास | renunciation
       तु | किंतु | but
       महाबाहो | हे महाबाहु | O mighty-armed one
       दुःखम् | कठिन | painful, hard
@@ -160,13 +160,13 @@ verses:
         hi: "जिस कर्मयोगी का हृदय शुद्ध है, जिसने मन और इंद्रियों को जीत लिया है और जो सब प्राणियों की आत्मा को अपनी आत्मा मानता है, वह कर्म करके भी उससे अछूता रहता है।"
         en: "A yogi whose heart is pure, who has mastered mind and senses, and who feels the self of every creature as their own, stays untouched even while working."
       literal:
-        hi: "योग से युक्त, विशुद्ध अंतःकरण वाला, अपने को जीता हुआ, जितेंद्रिय और जिसकी आत्मा सब प्राणियों की आत्मा हो गई है, वह करता हुआ भी लिप्त नहीं होता।"
+        hi: "योग से युक्त, विशुद्ध अंतःकरण वाला, अपने को जीत चुका, जितेंद्रिय और जिसकी आत्मा सब प्राणियों की आत्मा हो गई है, वह करता हुआ भी लिप्त नहीं होता।"
         en: "Joined to yoga, pure in self, with self conquered and senses subdued, his self become the self of all beings, even while acting he is not stained."
     words: |
       योगयुक्तः | योग से युक्त | joined to yoga
       विशुद्धात्मा | शुद्ध हृदय वाला | pure in self
-      विजितात्मा | अपने को जीता हुआ | with self conquered
-      जितेन्द्रियः | इंद्रियों को जीता हुआ | with senses subdued
+      विजितात्मा | अपने को जीत चुका | with self conquered
+      जितेन्द्रियः | इंद्रियों को जीत चुका | with senses subdued
       सर्वभूतात्मभूतात्मा | सबकी आत्मा से एकात्म | whose self is the self of all
       कुर्वन् | करता हुआ | acting
       अपि | भी | even
@@ -292,7 +292,7 @@ verses:
       सक्तः | आसक्त | attached
       निबध्यते | बँधता है | is bound
   - original: |
-      सर्वकर्माणि मनसा सन्न्यस्यास्ते सुखं वशी।
+      सर्वकर्माणि मनसा संन्यस्यास्ते सुखं वशी।
       नवद्वारे पुरे देही नैव कुर्वन्न कारयन्॥
     translations:
       simple:
@@ -304,7 +304,7 @@ verses:
     words: |
       सर्वकर्माणि | सब कर्मों को | all actions
       मनसा | मन से | with the mind
-      सन्न्यस्य | त्यागकर | having renounced
+      संन्यस्य | त्यागकर | having renounced
       आस्ते | रहता है | sits
       सुखम् | सुख से | happily
       वशी | संयमी | in control
@@ -321,8 +321,8 @@ verses:
       न कर्मफलसंयोगं स्वभावस्तु प्रवर्तते॥
     translations:
       simple:
-        hi: "प्रभु न लोगों में ‘मैं करता हूँ’ का भाव बनाते हैं, न उनके कर्म, और न कर्मों का फल से नाता जोड़ते हैं। यह सब स्वभाव से ही चलता है।"
-        en: "The Lord does not create people’s sense of being the doer, or their actions, or the link between an action and its result. All this is nature at work."
+        hi: "भीतर बसे प्रभु न लोगों में ‘मैं करता हूँ’ का भाव बनाते हैं, न उनके कर्म, और न कर्मों का फल से नाता जोड़ते हैं। यह सब स्वभाव से ही चलता है।"
+        en: "The lord within does not create people’s sense of being the doer, or their actions, or the link between an action and its result. All this is nature at work."
       literal:
         hi: "प्रभु लोक के न कर्तृत्व को, न कर्मों को, न कर्मफल के संयोग को रचता है; किंतु स्वभाव प्रवृत्त होता है।"
         en: "The lord creates neither doership nor actions for the world, nor the union of action and fruit; rather, inherent nature proceeds."
@@ -344,7 +344,7 @@ verses:
       अज्ञानेनावृतं ज्ञानं तेन मुह्यन्ति जन्तवः॥
     translations:
       simple:
-        hi: "सबमें व्याप्त प्रभु न किसी का पाप अपने ऊपर लेते हैं, न पुण्य। ज्ञान पर अज्ञान का परदा पड़ा है, इसी से जीव भ्रम में रहते हैं।"
+        hi: "जो सबमें व्याप्त है, वह न किसी का पाप अपने ऊपर लेता है, न पुण्य। ज्ञान पर अज्ञान का परदा पड़ा है, इसी से जीव भ्रम में रहते हैं।"
         en: "The one who is present everywhere takes on nobody’s sin and nobody’s merit. Creatures are confused because ignorance hides their wisdom."
       literal:
         hi: "विभु न किसी का पाप ग्रहण करता है और न ही सुकृत; अज्ञान से ज्ञान ढका हुआ है, उससे जीव मोहित होते हैं।"
@@ -438,10 +438,10 @@ verses:
         en: "Those whose minds rest in this equality have overcome the round of birth in this very life. Brahman is flawless and the same in all, and so they live in Brahman."
       literal:
         hi: "जिनका मन साम्य में स्थित है, उनके द्वारा यहीं सर्ग (संसार) जीत लिया गया; क्योंकि ब्रह्म निर्दोष और सम है, इसलिए वे ब्रह्म में स्थित हैं।"
-        en: "Here itself creation is conquered by those whose mind is established in sameness; for Brahman is faultless and the same; therefore they are established in Brahman."
+        en: "Even here creation is conquered by those whose mind is established in sameness; for Brahman is faultless and the same; therefore they are established in Brahman."
     words: |
       इह | यहाँ | here
-      एव | ही | itself
+      एव | ही | even
       तैः | उनके द्वारा | by them
       जितः | जीत लिया गया | is conquered
       सर्गः | संसार | creation
@@ -509,17 +509,17 @@ verses:
       आद्यन्तवन्तः कौन्तेय न तेषु रमते बुधः॥
     translations:
       simple:
-        hi: "इंद्रियों से मिलने वाले सुख आगे चलकर दुख को ही जन्म देते हैं। अर्जुन, वे शुरू होते हैं और खत्म हो जाते हैं, इसलिए समझदार मनुष्य उनमें नहीं रमता।"
+        hi: "इंद्रियों से मिलने वाले सुख आगे चलकर दुःख को ही जन्म देते हैं। अर्जुन, वे शुरू होते हैं और खत्म हो जाते हैं, इसलिए समझदार मनुष्य उनमें नहीं रमता।"
         en: "Pleasures that come through the senses lead only to sorrow. They begin and they end, Arjuna, so a wise person does not look for joy in them."
       literal:
-        hi: "क्योंकि जो संस्पर्श से उत्पन्न भोग हैं, वे दुख के ही कारण और आदि-अंत वाले हैं; हे कौंतेय, बुद्धिमान उनमें नहीं रमता।"
+        hi: "क्योंकि जो संस्पर्श से उत्पन्न भोग हैं, वे दुःख के ही कारण और आदि-अंत वाले हैं; हे कौंतेय, बुद्धिमान उनमें नहीं रमता।"
         en: "For the enjoyments that are born of contact are only wombs of pain, having beginning and end, O son of Kunti; the wise one does not delight in them."
     words: |
       ये | जो | which
       हि | क्योंकि | for
       संस्पर्शजाः | विषय-संयोग से उत्पन्न | born of contact
       भोगाः | भोग | enjoyments
-      दुःखयोनयः | दुख के कारण | wombs of pain
+      दुःखयोनयः | दुःख के कारण | wombs of pain
       एव | ही | only
       ते | वे | they
       आद्यन्तवन्तः | आदि-अंत वाले | having beginning and end
@@ -537,11 +537,11 @@ verses:
         en: "Whoever learns in this life, before death comes, to withstand the rush of desire and anger is a yogi and a happy person."
       literal:
         hi: "जो शरीर छूटने से पूर्व यहीं काम और क्रोध से उत्पन्न वेग को सहने में समर्थ है, वह युक्त है, वह सुखी नर है।"
-        en: "He who is able here itself, before release from the body, to endure the surge arising from desire and anger, he is yoked, he is a happy man."
+        en: "He who is able even here, before release from the body, to endure the surge arising from desire and anger, he is yoked, he is a happy man."
     words: |
       शक्नोति | समर्थ है | is able
       इह | यहाँ | here
-      एव | ही | itself
+      एव | ही | even
       यः | जो | who
       सोढुम् | सहने में | to endure
       प्राक् | पहले | before
@@ -584,7 +584,7 @@ verses:
         hi: "जिन ऋषियों के पाप मिट गए हैं, दुविधाएँ कट गई हैं, मन वश में है और जो सब प्राणियों की भलाई में लगे रहते हैं, वे ब्रह्म की परम शांति पाते हैं।"
         en: "That perfect peace comes to sages whose sins are gone and whose doubts are ended, who govern themselves and find their joy in the good of all creatures."
       literal:
-        hi: "क्षीण कल्मष वाले, छिन्न द्विविधा वाले, संयत आत्मा वाले और सब प्राणियों के हित में रत ऋषि ब्रह्मनिर्वाण पाते हैं।"
+        hi: "क्षीण कल्मष वाले, छिन्न दुविधा वाले, संयत आत्मा वाले और सब प्राणियों के हित में रत ऋषि ब्रह्मनिर्वाण पाते हैं।"
         en: "The seers gain the nirvana of Brahman, their stains worn away, their doubts severed, their selves restrained, delighting in the welfare of all beings."
     words: |
       लभन्ते | पाते हैं | gain

@@ -40,7 +40,7 @@ verses:
         hi: "अर्जुन, लोग जिसे संन्यास कहते हैं, उसी को योग समझो, क्योंकि मन के स्वार्थ भरे इरादे छोड़े बिना कोई योगी नहीं बनता।"
         en: "Arjuna, understand that what people call renunciation is yoga itself, for nobody becomes a yogi without letting go of self-seeking plans."
       literal:
-        hi: "हे पाण्डव, जिसे ‘संन्यास’ कहते हैं, उसे योग जानो; क्योंकि जिसने संकल्प का त्याग नहीं किया, ऐसा कोई भी योगी नहीं होता।"
+        hi: "हे पांडव, जिसे ‘संन्यास’ कहते हैं, उसे योग जानो; क्योंकि जिसने संकल्प का त्याग नहीं किया, ऐसा कोई भी योगी नहीं होता।"
         en: "That which they call sannyasa, know it to be yoga, O son of Pandu; for no one who has not renounced sankalpa (desire-born intent) becomes a yogi."
     words: |
       यम् | जिसे | that which
@@ -50,7 +50,7 @@ verses:
       योगम् | योग | yoga
       तम् | उसे | that
       विद्धि | जानो | know
-      पाण्डव | हे पाण्डुपुत्र | O son of Pandu
+      पाण्डव | हे पांडुपुत्र | O son of Pandu
       न | नहीं | not
       हि | क्योंकि | for
       असंन्यस्तसङ्कल्पः | संकल्प न छोड़ने वाला | one who has not renounced intent
@@ -62,7 +62,7 @@ verses:
       योगारूढस्य तस्यैव शमः कारणमुच्यते॥
     translations:
       simple:
-        hi: "जो साधक योग की ऊँचाई पर पहुँचना चाहता है, उसका साधन कर्म है। वहाँ पहुँच जाने पर उसी का साधन मन की शांति हो जाती है।"
+        hi: "जो साधक योग की ऊँचाई पर पहुँचना चाहता है, उसका साधन कर्म है। वहाँ पहुँच जाने पर मन की शांति उसका साधन बन जाती है।"
         en: "For a seeker who wants to climb to yoga, the way is action. Once that same seeker has made the climb, the way is stillness."
       literal:
         hi: "योग पर चढ़ने के इच्छुक मुनि के लिए कर्म कारण कहा जाता है; योग पर आरूढ़ हुए उसी के लिए शम कारण कहा जाता है।"
@@ -88,13 +88,13 @@ verses:
         hi: "जब मनुष्य का मन न भोगों में अटकता है, न कामों में, और वह स्वार्थ के सारे इरादे छोड़ देता है, तब कहते हैं कि वह योग तक पहुँच गया।"
         en: "When a person clings neither to pleasures nor to work, and has dropped every self-seeking plan, they are said to have reached the height of yoga."
       literal:
-        hi: "जब मनुष्य न इन्द्रियों के विषयों में और न कर्मों में आसक्त होता है, तब सब संकल्पों का संन्यास करने वाला वह योगारूढ़ कहलाता है।"
+        hi: "जब मनुष्य न इंद्रियों के विषयों में और न कर्मों में आसक्त होता है, तब सब संकल्पों का संन्यास करने वाला वह योगारूढ़ कहलाता है।"
         en: "For when one is attached neither to the objects of the senses nor to actions, then, a renouncer of all sankalpas, one is said to have ascended to yoga."
     words: |
       यदा | जब | when
       हि | निश्चय ही | indeed
       न | न | neither
-      इन्द्रियार्थेषु | इन्द्रियों के विषयों में | to sense objects
+      इन्द्रियार्थेषु | इंद्रियों के विषयों में | to sense objects
       न | न | nor
       कर्मसु | कर्मों में | to actions
       अनुषज्जते | आसक्त होता है | is attached
@@ -110,7 +110,7 @@ verses:
         hi: "मनुष्य अपने प्रयत्न से स्वयं को ऊपर उठाए, स्वयं को गिरने न दे। वह स्वयं ही अपना मित्र है और स्वयं ही अपना शत्रु।"
         en: "Lift yourself up by your own effort, and do not let yourself sink. You are your own friend, and you are your own enemy."
       literal:
-        hi: "आत्मा से आत्मा का उद्धार करे, आत्मा को नीचे न गिराए; क्योंकि आत्मा ही आत्मा का बन्धु है, आत्मा ही आत्मा का शत्रु है।"
+        hi: "आत्मा से आत्मा का उद्धार करे, आत्मा को नीचे न गिराए; क्योंकि आत्मा ही आत्मा का बंधु है, आत्मा ही आत्मा का शत्रु है।"
         en: "One should raise the self by the self; one should not cause the self to sink. For the self alone is the friend of the self, the self alone the foe of the self."
     words: |
       उद्धरेत् | ऊपर उठाए | one should raise
@@ -136,7 +136,7 @@ verses:
         hi: "जिसने स्वयं को जीत लिया, वह अपना मित्र है। जो स्वयं को नहीं जीत पाया, वह अपने ही साथ शत्रु जैसा व्यवहार करता है।"
         en: "If you have mastered yourself, you are a friend to yourself. If you have not, you work against yourself just as an enemy would."
       literal:
-        hi: "जिसने आत्मा से ही आत्मा को जीता है, उस आत्मा का बन्धु आत्मा है; परन्तु जिसने आत्मा को नहीं जीता, उसका आत्मा ही शत्रु के समान शत्रुता में लगा रहता है।"
+        hi: "जिसने आत्मा से ही आत्मा को जीता है, उस आत्मा का बंधु आत्मा है; परंतु जिसने आत्मा को नहीं जीता, उसकी आत्मा ही शत्रु के समान शत्रुता में लगी रहती है।"
         en: "The self is the friend of that self by whom the self has been conquered by the self alone; but for one without self-mastery, the very self would stand in enmity like a foe."
     words: |
       बन्धुः | मित्र | the friend
@@ -149,7 +149,7 @@ verses:
       आत्मना | अपने से | by the self
       जितः | जीता गया | is conquered
       अनात्मनः | स्वयं को न जीतने वाले का | for one without self-mastery
-      तु | परन्तु | but
+      तु | परंतु | but
       शत्रुत्वे | शत्रुता में | in enmity
       वर्तेत | लगा रहता है | would stand
       आत्मा | अपना आप | the self
@@ -163,7 +163,7 @@ verses:
         hi: "जिसने स्वयं को जीत लिया है और जो शांत है, उसके भीतर परमात्मा का अनुभव स्थिर रहता है, चाहे सर्दी हो या गर्मी, सुख हो या दुःख, मान मिले या अपमान।"
         en: "In one who is self-mastered and at peace, the highest Self is steadily present through cold and heat, joy and sorrow, respect and insult."
       literal:
-        hi: "जितात्मा और प्रशान्त मनुष्य का परम आत्मा शीत-उष्ण और सुख-दुःख में तथा मान-अपमान में समाहित रहता है।"
+        hi: "जितात्मा और प्रशांत मनुष्य का परम आत्मा शीत-उष्ण और सुख-दुःख में तथा मान-अपमान में समाहित रहता है।"
         en: "Of one who has conquered the self and is tranquil, the supreme Self is firmly settled in cold and heat, pleasure and pain, and likewise in honour and dishonour."
     words: |
       जितात्मनः | स्वयं को जीतने वाले का | of the self-conquered
@@ -178,15 +178,15 @@ verses:
       युक्त इत्युच्यते योगी समलोष्टाश्मकाञ्चनः॥
     translations:
       simple:
-        hi: "जिसका मन ज्ञान और उसके अनुभव से भरा-पूरा है, जो अडिग है, जिसकी इन्द्रियाँ वश में हैं और जिसे मिट्टी, पत्थर और सोना एक जैसे लगते हैं, वही सधा हुआ योगी कहलाता है।"
+        hi: "जिसका मन ज्ञान और उसके अनुभव से भरा-पूरा है, जो अडिग है, जिसकी इंद्रियाँ वश में हैं और जिसे मिट्टी, पत्थर और सोना एक जैसे लगते हैं, वही सधा हुआ योगी कहलाता है।"
         en: "A yogi is called accomplished when content with knowledge and its living experience, unshaken, in command of the senses, and able to regard mud, stone and gold alike."
       literal:
-        hi: "ज्ञान और विज्ञान से तृप्त आत्मा वाला, कूटस्थ, इन्द्रियों को जीत चुका और ढेले, पत्थर तथा सोने में सम रहने वाला योगी ‘युक्त’ कहा जाता है।"
+        hi: "ज्ञान और विज्ञान से तृप्त आत्मा वाला, कूटस्थ, इंद्रियों को जीत चुका और ढेले, पत्थर तथा सोने में सम रहने वाला योगी ‘युक्त’ कहा जाता है।"
         en: "The yogi whose self is satisfied with knowledge and realisation, who stands unchanging, whose senses are conquered, to whom a clod, a stone and gold are the same, is called ‘yoked’."
     words: |
       ज्ञानविज्ञानतृप्तात्मा | ज्ञान और अनुभव से तृप्त | content with knowledge and realisation
       कूटस्थः | अविचल | unchanging
-      विजितेन्द्रियः | इन्द्रियों को जीत चुका | with senses conquered
+      विजितेन्द्रियः | इंद्रियों को जीत चुका | with senses conquered
       युक्तः | योगयुक्त | yoked
       इति | ऐसा | thus
       उच्यते | कहा जाता है | is called
@@ -198,9 +198,9 @@ verses:
     translations:
       simple:
         hi: "हितैषी हो, मित्र हो या शत्रु; तटस्थ हो या बीच-बचाव करने वाला; अप्रिय हो या सगा; सज्जन हो या पापी, जो सबके प्रति समान भाव रखता है, वह सबसे बढ़कर है।"
-        en: "That person stands out who is even-minded towards everyone: well-wishers, friends and enemies, bystanders and peacemakers, the disagreeable and relatives, good people and wrongdoers."
+        en: "That person stands out who is even-minded towards everyone: well-wishers, friends and enemies, bystanders and peacemakers, those who are disliked and those who are family, good people and wrongdoers."
       literal:
-        hi: "सुहृद्, मित्र, शत्रु, उदासीन, मध्यस्थ, द्वेष के पात्र और बन्धुओं में, साधुओं में और पापियों में भी सम बुद्धि वाला विशिष्ट होता है।"
+        hi: "सुहृद्, मित्र, शत्रु, उदासीन, मध्यस्थ, द्वेष के पात्र और बंधुओं में, साधुओं में और पापियों में भी सम बुद्धि वाला विशिष्ट होता है।"
         en: "He excels whose understanding is the same towards well-wisher, friend, foe, the indifferent, the mediator, the hateful and the kinsman, towards the good and even the sinful."
     words: |
       सुहृत् | हितैषी | well-wisher
@@ -224,7 +224,7 @@ verses:
         hi: "योगी एकांत में अकेला रहकर, मन और शरीर को वश में रखते हुए, चाह और संग्रह छोड़कर नित्य ध्यान का अभ्यास करे।"
         en: "A yogi should keep up the practice of meditation, alone in a quiet place, with mind and body under control, wanting nothing and hoarding nothing."
       literal:
-        hi: "योगी एकान्त में स्थित, अकेला, चित्त और देह को संयत किए, आशारहित और परिग्रहरहित होकर अपने को निरन्तर योग में लगाए।"
+        hi: "योगी एकांत में स्थित, अकेला, चित्त और देह को संयत किए, आशारहित और परिग्रहरहित होकर अपने को निरंतर योग में लगाए।"
         en: "Let the yogi constantly yoke the self, staying in seclusion, alone, with thought and self restrained, without expectation, without possessions."
     words: |
       योगी | योगी | the yogi
@@ -264,17 +264,17 @@ verses:
       उपविश्यासने युञ्ज्याद्योगमात्मविशुद्धये॥
     translations:
       simple:
-        hi: "उस आसन पर बैठकर वह विचारों और इन्द्रियों की हलचल को थामे, मन को एक जगह टिकाए और भीतर की शुद्धि के लिए योग साधे।"
+        hi: "उस आसन पर बैठकर वह विचारों और इंद्रियों की हलचल को थामे, मन को एक जगह टिकाए और भीतर की शुद्धि के लिए योग साधे।"
         en: "Sitting on that seat, the yogi should quieten thoughts and senses, bring the mind to a single point, and practise yoga to become pure within."
       literal:
-        hi: "वहाँ आसन पर बैठकर, मन को एकाग्र करके, चित्त और इन्द्रियों की क्रियाओं को संयत किए हुए आत्मशुद्धि के लिए योग में लगे।"
+        hi: "वहाँ आसन पर बैठकर, मन को एकाग्र करके, चित्त और इंद्रियों की क्रियाओं को संयत किए हुए आत्मशुद्धि के लिए योग में लगे।"
         en: "There, having made the mind one-pointed, with the workings of thought and senses restrained, seated on the seat, let him practise yoga for the purification of the self."
     words: |
       तत्र | वहाँ | there
       एकाग्रम् | एकाग्र | one-pointed
       मनः | मन को | the mind
       कृत्वा | करके | having made
-      यतचित्तेन्द्रियक्रियः | चित्त-इन्द्रियों की क्रिया रोके | with thought and senses restrained
+      यतचित्तेन्द्रियक्रियः | चित्त-इंद्रियों की क्रिया रोके | with thought and senses restrained
       उपविश्य | बैठकर | sitting
       आसने | आसन पर | on the seat
       युञ्ज्यात् | अभ्यास करे | should practise
@@ -310,7 +310,7 @@ verses:
         hi: "वह शांत और निडर रहे, ब्रह्मचर्य का पालन करे और मन को सँभालकर मुझमें लगाए। मुझे ही अपना सबसे ऊँचा लक्ष्य मानकर ध्यान में बैठे।"
         en: "Calm, unafraid and true to the vow of chastity, the yogi should gather the mind and sit in meditation, thinking of me and holding me as the highest goal."
       literal:
-        hi: "प्रशान्त आत्मा वाला, भयमुक्त, ब्रह्मचारी के व्रत में स्थित, मन का संयम करके मुझमें चित्त लगाए, युक्त और मेरे परायण होकर बैठे।"
+        hi: "प्रशांत आत्मा वाला, भयमुक्त, ब्रह्मचारी के व्रत में स्थित, मन का संयम करके मुझमें चित्त लगाए, युक्त और मेरे परायण होकर बैठे।"
         en: "With self tranquil, fear gone, established in the vow of a brahmachari (a celibate student), having restrained the mind, with thought on me, let him sit yoked, intent on me."
     words: |
       प्रशान्तात्मा | शांत मन वाला | tranquil in self
@@ -331,7 +331,7 @@ verses:
         hi: "मन को वश में रखकर सदा इसी तरह अभ्यास करने वाला योगी वह शांति पाता है जो मुझमें बसती है और जिसकी पूर्णता मोक्ष है।"
         en: "Practising like this always, with a disciplined mind, the yogi finds the peace that lives in me and is fulfilled in final freedom."
       literal:
-        hi: "इस प्रकार सदा अपने को योग में लगाता हुआ, नियत मन वाला योगी मुझमें स्थित उस शान्ति को पाता है जिसकी पराकाष्ठा निर्वाण है।"
+        hi: "इस प्रकार सदा अपने को योग में लगाता हुआ, नियत मन वाला योगी मुझमें स्थित उस शांति को पाता है जिसकी पराकाष्ठा निर्वाण है।"
         en: "Thus ever yoking the self, the yogi of controlled mind attains the peace that culminates in nirvana and abides in me."
     words: |
       युञ्जन् | योग में लगाता हुआ | yoking
@@ -352,13 +352,13 @@ verses:
         hi: "अर्जुन, योग न बहुत खाने से सधता है, न बिल्कुल भूखे रहने से; न बहुत सोने से और न जागते ही रहने से।"
         en: "Arjuna, yoga does not come from eating too much or from starving yourself, nor from sleeping too long or going without sleep."
       literal:
-        hi: "परन्तु हे अर्जुन, योग न अति खाने वाले का होता है, न सर्वथा न खाने वाले का, न अति सोने के स्वभाव वाले का और न ही जागते रहने वाले का।"
+        hi: "परंतु हे अर्जुन, योग न अति खाने वाले का होता है, न सर्वथा न खाने वाले का, न अति सोने के स्वभाव वाले का और न ही जागते रहने वाले का।"
         en: "But there is no yoga for one who eats to excess, nor for one who does not eat at all, nor for one given to too much sleep, nor indeed for one who stays awake, O Arjuna."
     words: |
       न | नहीं | not
       अति | बहुत | too much
       अश्नतः | खाने वाले का | for one who eats
-      तु | परन्तु | but
+      तु | परंतु | but
       योगः | योग | yoga
       अस्ति | होता है | there is
       न | न | not
@@ -379,7 +379,7 @@ verses:
       युक्तस्वप्नावबोधस्य योगो भवति दुःखहा॥
     translations:
       simple:
-        hi: "जिसका खाना-पीना, घूमना-फिरना, कामकाज और सोना-जागना संतुलित है, उसके दुःख योग दूर कर देता है।"
+        hi: "जिसका खाना-पीना, घूमना-फिरना, कामकाज और सोना-जागना संतुलित है, योग उसके दुःख दूर कर देता है।"
         en: "Yoga puts an end to sorrow for one who is balanced in food and leisure, in work, and in sleeping and waking."
       literal:
         hi: "युक्त आहार-विहार वाले, कर्मों में युक्त चेष्टा वाले और युक्त निद्रा-जागरण वाले का योग दुःख का नाशक होता है।"
@@ -398,15 +398,15 @@ verses:
     translations:
       simple:
         hi: "जब सधा हुआ मन केवल आत्मा में ठहर जाता है और किसी भोग की लालसा नहीं रहती, तब मनुष्य योग में स्थित कहलाता है।"
-        en: "When the well-trained mind comes to rest in the Self alone and no craving is left, a person is said to be established in yoga."
+        en: "When the well-trained mind comes to rest in the self alone and no craving is left, a person is said to be established in yoga."
       literal:
         hi: "जब भली भाँति नियत चित्त आत्मा में ही स्थित होता है, तब सब कामनाओं से निःस्पृह मनुष्य ‘युक्त’ कहा जाता है।"
-        en: "When thought, well restrained, abides in the Self alone, then one who is without longing for any desires is called ‘yoked’."
+        en: "When thought, well restrained, abides in the self alone, then one who is without longing for any desires is called ‘yoked’."
     words: |
       यदा | जब | when
       विनियतम् | भली भाँति संयत | well restrained
       चित्तम् | चित्त | thought
-      आत्मनि | आत्मा में | in the Self
+      आत्मनि | आत्मा में | in the self
       एव | ही | alone
       अवतिष्ठते | ठहरता है | abides
       निःस्पृहः | लालसा से रहित | without longing
@@ -421,10 +421,10 @@ verses:
     translations:
       simple:
         hi: "जहाँ हवा न चलती हो, वहाँ दीये की लौ नहीं काँपती। आत्मा के ध्यान में लगे योगी का सधा हुआ मन भी ऐसा ही बताया गया है।"
-        en: "A lamp sheltered from the wind does not flicker. That is the image given for the steady mind of a yogi meditating on the Self."
+        en: "A lamp sheltered from the wind does not flicker. That is the image given for the steady mind of a yogi meditating on the self."
       literal:
         hi: "जैसे वायुरहित स्थान में रखा दीप नहीं हिलता, वही उपमा आत्मा के योग का अभ्यास करते हुए संयत चित्त वाले योगी की मानी गई है।"
-        en: "As a lamp standing in a windless place does not stir: that simile is recalled for the yogi of restrained thought who practises the yoga of the Self."
+        en: "As a lamp standing in a windless place does not stir: that simile is recalled for the yogi of restrained thought who practises the yoga of the self."
     words: |
       यथा | जैसे | as
       दीपः | दीपक | a lamp
@@ -438,17 +438,17 @@ verses:
       यतचित्तस्य | संयत चित्त वाले | of restrained thought
       युञ्जतः | अभ्यास करते हुए | practising
       योगम् | योग का | the yoga
-      आत्मनः | आत्मा के | of the Self
+      आत्मनः | आत्मा के | of the self
   - original: |
       यत्रोपरमते चित्तं निरुद्धं योगसेवया।
       यत्र चैवात्मनात्मानं पश्यन्नात्मनि तुष्यति॥
     translations:
       simple:
         hi: "उस अवस्था में योग के अभ्यास से थमा हुआ मन शांत हो जाता है। साधक स्वयं आत्मा का दर्शन करता है और उसी में संतुष्ट रहता है।"
-        en: "In that state the mind, stilled by the practice of yoga, falls quiet. The seeker sees the Self directly and is content in the Self."
+        en: "In that state the mind, stilled by the practice of yoga, falls quiet. The seeker sees the self directly and is content in the self."
       literal:
-        hi: "जहाँ योग के सेवन से निरुद्ध चित्त उपरत हो जाता है, और जहाँ आत्मा से आत्मा को देखता हुआ मनुष्य आत्मा में ही सन्तुष्ट होता है;"
-        en: "Where thought, checked by the practice of yoga, comes to rest, and where, seeing the Self by the self, one is content in the Self alone;"
+        hi: "जहाँ योग के सेवन से निरुद्ध चित्त उपरत हो जाता है, और जहाँ आत्मा से आत्मा को देखता हुआ मनुष्य आत्मा में ही संतुष्ट होता है;"
+        en: "Where thought, checked by the practice of yoga, comes to rest, and where, seeing the self by the self, one is content in the self alone;"
     words: |
       यत्र | जहाँ | where
       उपरमते | शांत हो जाता है | comes to rest
@@ -459,19 +459,19 @@ verses:
       च | और | and
       एव | ही | alone
       आत्मना | अपने द्वारा | by the self
-      आत्मानम् | आत्मा को | the Self
+      आत्मानम् | आत्मा को | the self
       पश्यन् | देखता हुआ | seeing
-      आत्मनि | आत्मा में | in the Self
+      आत्मनि | आत्मा में | in the self
       तुष्यति | संतुष्ट होता है | is content
   - original: |
       सुखमात्यन्तिकं यत्तद्बुद्धिग्राह्यमतीन्द्रियम्।
       वेत्ति यत्र न चैवायं स्थितश्चलति तत्त्वतः॥
     translations:
       simple:
-        hi: "वहाँ उसे वह असीम सुख मिलता है जिस तक इन्द्रियाँ नहीं पहुँचतीं, पर बुद्धि पहुँच सकती है। उसमें टिक जाने पर वह सत्य से कभी नहीं डिगता।"
+        hi: "वहाँ उसे वह असीम सुख मिलता है जिस तक इंद्रियाँ नहीं पहुँचतीं, पर बुद्धि पहुँच सकती है। उसमें टिक जाने पर वह सत्य से कभी नहीं डिगता।"
         en: "There the seeker knows a boundless joy that the senses cannot reach but the understanding can. Once settled there, they never slip from the truth."
       literal:
-        hi: "जहाँ वह उस आत्यन्तिक सुख को जानता है जो बुद्धि से ग्राह्य और इन्द्रियों से परे है, और जहाँ स्थित हुआ यह तत्त्व से विचलित होता ही नहीं;"
+        hi: "जहाँ वह उस आत्यंतिक सुख को जानता है जो बुद्धि से ग्राह्य और इंद्रियों से परे है, और जहाँ स्थित हुआ यह तत्त्व से विचलित होता ही नहीं;"
         en: "Where he knows that endless happiness which is grasped by the intellect and is beyond the senses, and, established in which, he does not move at all from reality;"
     words: |
       सुखम् | सुख को | happiness
@@ -479,7 +479,7 @@ verses:
       यत् | जो | which
       तत् | उस | that
       बुद्धिग्राह्यम् | बुद्धि से ग्रहण होने वाला | grasped by the intellect
-      अतीन्द्रियम् | इन्द्रियों से परे | beyond the senses
+      अतीन्द्रियम् | इंद्रियों से परे | beyond the senses
       वेत्ति | जानता है | knows
       यत्र | जहाँ | where
       न | नहीं | not
@@ -525,7 +525,7 @@ verses:
         en: "Know that this breaking of the bond with sorrow is what is meant by yoga. It should be practised with resolve and without losing heart."
       literal:
         hi: "दुःख के संयोग से उस वियोग को ‘योग’ नाम वाला जाने। वह योग निश्चय के साथ, खिन्न न हुए चित्त से साधने योग्य है।"
-        en: "Let him know that disunion from union with sorrow as what is named yoga. That yoga is to be practised with determination, with a mind that does not despond."
+        en: "Let him know this parting from union with sorrow by the name of yoga. That yoga is to be practised with determination, with a mind that does not despond."
     words: |
       तम् | उसे | that
       विद्यात् | जाने | one should know
@@ -541,10 +541,10 @@ verses:
       मनसैवेन्द्रियग्रामं विनियम्य समन्ततः॥
     translations:
       simple:
-        hi: "साधक मन की कल्पनाओं से उपजी सारी इच्छाएँ पूरी तरह छोड़ दे और मन के बल से ही सब इन्द्रियों को हर ओर से समेट ले।"
-        en: "The seeker should give up entirely every desire that springs from the mind's scheming, and use the mind itself to draw in the senses from every side."
+        hi: "साधक मन की कल्पनाओं से उपजी सारी इच्छाएँ पूरी तरह छोड़ दे और मन के बल से ही सब इंद्रियों को हर ओर से समेट ले।"
+        en: "The seeker should give up entirely every desire that springs from the mind’s scheming, and use the mind itself to draw in the senses from every side."
       literal:
-        hi: "संकल्प से उत्पन्न सब कामनाओं को निःशेष त्यागकर, मन से ही इन्द्रियों के समूह को सब ओर से नियन्त्रित करके,"
+        hi: "संकल्प से उत्पन्न सब कामनाओं को निःशेष त्यागकर, मन से ही इंद्रियों के समूह को सब ओर से नियंत्रित करके,"
         en: "Having abandoned without remainder all desires born of sankalpa, having restrained the host of the senses on all sides by the mind alone,"
     words: |
       सङ्कल्पप्रभवान् | संकल्प से उपजी | born of intent
@@ -554,7 +554,7 @@ verses:
       अशेषतः | पूरी तरह | without remainder
       मनसा | मन से | by the mind
       एव | ही | alone
-      इन्द्रियग्रामम् | इन्द्रियों के समूह को | the host of senses
+      इन्द्रियग्रामम् | इंद्रियों के समूह को | the host of senses
       विनियम्य | रोककर | having restrained
       समन्ततः | सब ओर से | on all sides
   - original: |
@@ -563,17 +563,17 @@ verses:
     translations:
       simple:
         hi: "धीरज भरी बुद्धि के सहारे वह धीरे-धीरे शांत होता जाए। मन को आत्मा में टिकाकर फिर और कुछ न सोचे।"
-        en: "Little by little, with patient understanding, the seeker should grow still, settle the mind in the Self, and think of nothing else."
+        en: "Little by little, with patient understanding, the seeker should grow still, settle the mind in the self, and think of nothing else."
       literal:
-        hi: "धृति से थामी हुई बुद्धि के द्वारा धीरे-धीरे उपरत हो; मन को आत्मा में स्थित करके कुछ भी चिन्तन न करे।"
-        en: "Slowly, slowly let him come to rest, by an intellect held with firmness; having made the mind abide in the Self, let him not think of anything at all."
+        hi: "धृति से थामी हुई बुद्धि के द्वारा धीरे-धीरे उपरत हो; मन को आत्मा में स्थित करके कुछ भी चिंतन न करे।"
+        en: "Slowly, slowly let him come to rest, by an intellect held with firmness; having made the mind abide in the self, let him not think of anything at all."
     words: |
       शनैः | धीरे | slowly
       शनैः | धीरे | slowly
       उपरमेत् | शांत हो जाए | should come to rest
       बुद्ध्या | बुद्धि से | by the intellect
       धृतिगृहीतया | धैर्य से थामी हुई | held with firmness
-      आत्मसंस्थम् | आत्मा में स्थित | abiding in the Self
+      आत्मसंस्थम् | आत्मा में स्थित | abiding in the self
       मनः | मन को | the mind
       कृत्वा | करके | having made
       न | नहीं | not
@@ -586,10 +586,10 @@ verses:
     translations:
       simple:
         hi: "यह चंचल, कहीं न टिकने वाला मन जिधर-जिधर भागे, उधर-उधर से इसे लौटाकर आत्मा में ही लगाए।"
-        en: "Wherever the restless, unsteady mind runs off to, the seeker should bring it back from there and settle it in the Self."
+        en: "Wherever the restless, unsteady mind runs off to, the seeker should bring it back from there and settle it in the self."
       literal:
         hi: "चंचल और अस्थिर मन जिस-जिस कारण से बाहर निकलता है, उस-उस से इसे रोककर आत्मा के ही वश में लाए।"
-        en: "From whatever cause the fickle, unsteady mind wanders out, restraining it from that, let him lead it under control in the Self alone."
+        en: "From whatever cause the fickle, unsteady mind wanders out, restraining it from that, let him lead it under control in the self alone."
     words: |
       यतः यतः | जिस-जिस से | from whatever
       निश्चरति | बाहर भटकता है | wanders out
@@ -599,7 +599,7 @@ verses:
       ततः ततः | उस-उस से | from each such thing
       नियम्य | रोककर | restraining
       एतत् | इसे | it
-      आत्मनि | आत्मा में | in the Self
+      आत्मनि | आत्मा में | in the self
       एव | ही | alone
       वशम् | वश में | under control
       नयेत् | लाए | should lead
@@ -609,9 +609,9 @@ verses:
     translations:
       simple:
         hi: "जिस योगी का मन शांत है, जिसकी बेचैनी मिट गई है, जो निष्पाप है और ब्रह्ममय हो गया है, सबसे ऊँचा सुख स्वयं उसके पास आता है।"
-        en: "The highest happiness comes to the yogi whose mind is peaceful and whose passions have cooled, who is free of sin and at one with Brahman, the ultimate reality."
+        en: "The highest happiness comes to the yogi whose mind is peaceful and whose passions have cooled, who is free of sin and shares the nature of Brahman, the ultimate reality."
       literal:
-        hi: "क्योंकि प्रशान्त मन वाले, शान्त रजोगुण वाले, ब्रह्मभूत और कल्मषरहित इस योगी के पास उत्तम सुख आता है।"
+        hi: "क्योंकि प्रशांत मन वाले, शांत रजोगुण वाले, ब्रह्मभूत और कल्मषरहित इस योगी के पास उत्तम सुख आता है।"
         en: "For supreme happiness comes to this yogi of tranquil mind, whose rajas (passion) is stilled, who has become Brahman, who is without stain."
     words: |
       प्रशान्तमनसम् | शांत मन वाले | of tranquil mind
@@ -622,7 +622,7 @@ verses:
       उत्तमम् | उत्तम | supreme
       उपैति | मिलता है | comes
       शान्तरजसम् | शांत रजोगुण वाले | whose passion is stilled
-      ब्रह्मभूतम् | ब्रह्मरूप हुए | who has become Brahman
+      ब्रह्मभूतम् | ब्रह्ममय हुए | who has become Brahman
       अकल्मषम् | निष्पाप | without stain
   - original: |
       युञ्जन्नेवं सदात्मानं योगी विगतकल्मषः।
@@ -632,7 +632,7 @@ verses:
         hi: "इस तरह निरंतर अभ्यास करने वाले योगी के पाप धुल जाते हैं, और वह सहज ही ब्रह्म के स्पर्श का अपार आनंद पाता है।"
         en: "By keeping to this practice the yogi is cleansed of sin, and easily finds the limitless joy of touching Brahman."
       literal:
-        hi: "इस प्रकार सदा अपने को योग में लगाता हुआ कल्मषरहित योगी सुगमता से ब्रह्म के संस्पर्श रूप अत्यन्त सुख को भोगता है।"
+        hi: "इस प्रकार सदा अपने को योग में लगाता हुआ कल्मषरहित योगी सुगमता से ब्रह्म के संस्पर्श रूप अत्यंत सुख को भोगता है।"
         en: "Thus ever yoking the self, the yogi, his stains gone, enjoys with ease the endless happiness that is contact with Brahman."
     words: |
       युञ्जन् | योग में लगाता हुआ | yoking
@@ -652,16 +652,16 @@ verses:
     translations:
       simple:
         hi: "योग में रमा हुआ मनुष्य सबको एक दृष्टि से देखता है। उसे हर प्राणी में आत्मा और आत्मा में हर प्राणी दिखाई देता है।"
-        en: "One who is absorbed in yoga looks on everything equally, and sees the Self in every being and every being in the Self."
+        en: "One who is absorbed in yoga looks on everything equally, and sees the self in every being and every being in the self."
       literal:
-        hi: "योग से युक्त आत्मा वाला, सर्वत्र समदर्शी मनुष्य आत्मा को सब भूतों में स्थित और सब भूतों को आत्मा में देखता है।"
-        en: "He whose self is yoked in yoga, seeing the same everywhere, beholds the Self dwelling in all beings and all beings in the Self."
+        hi: "योग से युक्त आत्मा वाला, सर्वत्र समदर्शी मनुष्य आत्मा को सब प्राणियों में स्थित और सब प्राणियों को आत्मा में देखता है।"
+        en: "He whose self is yoked in yoga, seeing the same everywhere, beholds the self dwelling in all beings and all beings in the self."
     words: |
       सर्वभूतस्थम् | सब प्राणियों में स्थित | dwelling in all beings
-      आत्मानम् | आत्मा को | the Self
+      आत्मानम् | आत्मा को | the self
       सर्वभूतानि | सब प्राणियों को | all beings
       च | और | and
-      आत्मनि | आत्मा में | in the Self
+      आत्मनि | आत्मा में | in the self
       ईक्षते | देखता है | beholds
       योगयुक्तात्मा | योग में लगे मन वाला | one yoked in yoga
       सर्वत्र | सब जगह | everywhere
@@ -702,7 +702,7 @@ verses:
         hi: "जो योगी एकता के भाव में टिककर सब प्राणियों में बसे मुझको भजता है, वह जैसे भी रहे, मुझमें ही रहता है।"
         en: "The yogi who holds to oneness and worships me as present in every being lives in me, whatever their way of life."
       literal:
-        hi: "जो एकत्व में स्थित होकर सब भूतों में स्थित मुझको भजता है, वह योगी सब प्रकार से व्यवहार करता हुआ भी मुझमें रहता है।"
+        hi: "जो एकत्व में स्थित होकर सब प्राणियों में स्थित मुझको भजता है, वह योगी सब प्रकार से व्यवहार करता हुआ भी मुझमें रहता है।"
         en: "He who, established in oneness, worships me dwelling in all beings, that yogi, though living in whatever way, lives in me."
     words: |
       सर्वभूतस्थितम् | सब प्राणियों में स्थित | dwelling in all beings
@@ -803,7 +803,7 @@ verses:
         hi: "अर्जुन, इसमें संदेह नहीं कि मन चंचल है और मुश्किल से काबू में आता है। फिर भी अभ्यास और वैराग्य से उसे वश में किया जा सकता है।"
         en: "No doubt, Arjuna, the mind is restless and hard to control. Yet it can be mastered through practice and detachment."
       literal:
-        hi: "हे महाबाहु, निःसन्देह मन कठिनाई से रुकने वाला और चंचल है; परन्तु हे कौन्तेय, अभ्यास से और वैराग्य से वह पकड़ में आता है।"
+        hi: "हे महाबाहु, निःसंदेह मन कठिनाई से रुकने वाला और चंचल है; परंतु हे कौंतेय, अभ्यास से और वैराग्य से वह पकड़ में आता है।"
         en: "Without doubt, O mighty-armed one, the mind is hard to restrain and ever moving; but by practice, O son of Kunti, and by dispassion it is held."
     words: |
       असंशयम् | निःसंदेह | without doubt
@@ -812,8 +812,8 @@ verses:
       दुर्निग्रहम् | कठिनाई से रुकने वाला | hard to restrain
       चलम् | चंचल | ever moving
       अभ्यासेन | अभ्यास से | by practice
-      तु | परन्तु | but
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      तु | परंतु | but
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       वैराग्येण | वैराग्य से | by dispassion
       च | और | and
       गृह्यते | वश में आता है | is held
@@ -823,9 +823,9 @@ verses:
     translations:
       simple:
         hi: "मैं मानता हूँ कि जिसका अपने ऊपर संयम नहीं, उसके लिए योग कठिन है। पर जो संयमी है और लगा रहता है, वह सही उपाय से उसे पा सकता है।"
-        en: "I agree that yoga is hard to reach without self-control. But someone who has self-control and keeps trying can reach it by the right means."
+        en: "In my view, yoga is hard to reach without self-control. But someone who has self-control and keeps trying can reach it by the right means."
       literal:
-        hi: "असंयत आत्मा वाले के द्वारा योग कठिनाई से प्राप्य है, ऐसा मेरा मत है; परन्तु वश में किए आत्मा वाले, यत्न करते हुए मनुष्य के द्वारा वह उपाय से पाया जा सकता है।"
+        hi: "असंयत आत्मा वाले के द्वारा योग कठिनाई से प्राप्य है, ऐसा मेरा मत है; परंतु वश में की हुई आत्मा वाले, यत्न करते हुए मनुष्य के द्वारा वह उपाय से पाया जा सकता है।"
         en: "Yoga is hard to attain for one whose self is unrestrained: such is my view. But by one whose self is subdued, who strives, it can be attained through the proper means."
     words: |
       असंयतात्मना | असंयमी के द्वारा | by one unrestrained
@@ -835,7 +835,7 @@ verses:
       मे | मेरा | my
       मतिः | मत | view
       वश्यात्मना | संयमी के द्वारा | by one self-controlled
-      तु | परन्तु | but
+      तु | परंतु | but
       यतता | यत्न करने वाले | who strives
       शक्यः | संभव है | is possible
       अवाप्तुम् | पाना | to attain
@@ -849,7 +849,7 @@ verses:
         hi: "हे कृष्ण, जिसमें श्रद्धा तो है पर प्रयत्न पूरा नहीं, और जिसका मन योग से भटक जाता है, योग में सफल न होने पर उसका क्या होता है?"
         en: "Krishna, suppose someone has faith but falls short in effort, so that the mind strays and yoga is never completed. What becomes of that person?"
       literal:
-        hi: "हे कृष्ण, श्रद्धा से युक्त किन्तु यत्न में शिथिल, योग से विचलित मन वाला मनुष्य योग की संसिद्धि को न पाकर किस गति को जाता है?"
+        hi: "हे कृष्ण, श्रद्धा से युक्त किंतु यत्न में शिथिल, योग से विचलित मन वाला मनुष्य योग की संसिद्धि को न पाकर किस गति को जाता है?"
         en: "One who does not strive, though endowed with faith, whose mind has strayed from yoga, not attaining perfection in yoga, to what end does he go, O Krishna?"
     words: |
       अयतिः | यत्न में ढीला | one who does not strive
@@ -893,15 +893,15 @@ verses:
         hi: "हे कृष्ण, मेरा यह संदेह पूरी तरह दूर कर दीजिए। आपके सिवा इसे मिटाने वाला कोई नहीं मिल सकता।"
         en: "Please clear away this doubt of mine completely, Krishna. There is no one but you who can do it."
       literal:
-        hi: "हे कृष्ण, मेरे इस संशय को आप निःशेष काटने योग्य हैं; क्योंकि आपसे अन्य इस संशय का काटने वाला सम्भव नहीं है।"
+        hi: "हे कृष्ण, आपके लिए मेरे इस संशय को निःशेष काट देना उचित है; क्योंकि आपके सिवा इस संशय को काटने वाला संभव नहीं है।"
         en: "This doubt of mine, O Krishna, you ought to cut away without remainder; for no cutter of this doubt other than you is to be found."
     words: |
       एतत् | इस | this
       मे | मेरे | my
       संशयम् | संदेह को | doubt
       कृष्ण | हे कृष्ण | O Krishna
-      छेत्तुम् | काटने के | to cut
-      अर्हसि | आप योग्य हैं | you ought
+      छेत्तुम् | काटना | to cut
+      अर्हसि | आपको उचित है | you ought
       अशेषतः | पूरी तरह | without remainder
       त्वदन्यः | आपके सिवा दूसरा | other than you
       संशयस्य | संदेह का | of doubt
@@ -946,7 +946,7 @@ verses:
         hi: "जिसका योग अधूरा रह गया, वह पुण्यात्माओं के लोकों में जाता है। वहाँ अनगिनत वर्ष रहकर वह किसी सदाचारी और संपन्न घर में जन्म लेता है।"
         en: "One whose yoga was left unfinished goes to the worlds of the virtuous, lives there for countless years, and is then born into a good and prosperous home."
       literal:
-        hi: "पुण्य करने वालों के लोकों को पाकर, वहाँ अनन्त वर्षों तक रहकर, योगभ्रष्ट पवित्र और श्रीमान लोगों के घर में जन्म लेता है।"
+        hi: "पुण्य करने वालों के लोकों को पाकर, वहाँ अनंत वर्षों तक रहकर, योगभ्रष्ट मनुष्य पवित्र और श्रीमान लोगों के घर में जन्म लेता है।"
         en: "Having reached the worlds of the doers of merit, having dwelt there for endless years, one fallen from yoga is born in the house of the pure and prosperous."
     words: |
       प्राप्य | पाकर | having reached
@@ -992,7 +992,7 @@ verses:
         hi: "अर्जुन, वहाँ उसे पिछले जन्म में कमाई हुई समझ फिर मिल जाती है, और वह सिद्धि के लिए पहले से बढ़कर प्रयत्न करता है।"
         en: "There, Arjuna, the understanding gained in the earlier life returns, and that person works towards perfection harder than before."
       literal:
-        hi: "हे कुरुनन्दन, वहाँ वह पूर्व देह के उस बुद्धि-संयोग को पाता है और संसिद्धि के लिए उससे अधिक यत्न करता है।"
+        hi: "हे कुरुनंदन, वहाँ वह पूर्व देह के उस बुद्धि-संयोग को पाता है और संसिद्धि के लिए उससे अधिक यत्न करता है।"
         en: "There he obtains that union with understanding which belonged to his former body, and strives more than before for perfection, O joy of the Kurus."
     words: |
       तत्र | वहाँ | there
@@ -1005,13 +1005,13 @@ verses:
       ततः | उससे | than that
       भूयः | अधिक | more
       संसिद्धौ | सिद्धि के लिए | for perfection
-      कुरुनन्दन | हे कुरुनन्दन | O joy of the Kurus
+      कुरुनन्दन | हे कुरुनंदन | O joy of the Kurus
   - original: |
       पूर्वाभ्यासेन तेनैव ह्रियते ह्यवशोऽपि सः।
       जिज्ञासुरपि योगस्य शब्दब्रह्मातिवर्तते॥
     translations:
       simple:
-        hi: "पहले का वही अभ्यास उसे न चाहते हुए भी योग की ओर खींच लेता है। जो योग को केवल जानना चाहता है, वह भी वेद के कर्मकांड के फलों से आगे निकल जाता है।"
+        hi: "पहले का वही अभ्यास उसके न चाहने पर भी उसे योग की ओर खींच लेता है। जो योग को केवल जानना चाहता है, वह भी वेद के कर्मकांड के फलों से आगे निकल जाता है।"
         en: "That earlier practice draws the person on, even in spite of themselves. Even one who only wishes to learn about yoga goes beyond the rewards of Vedic ritual."
       literal:
         hi: "उसी पूर्व अभ्यास से वह विवश होकर भी खींच लिया जाता है; योग का जिज्ञासु भी शब्दब्रह्म को लाँघ जाता है।"
@@ -1038,14 +1038,14 @@ verses:
         hi: "और जो योगी पूरी लगन से जुटा रहता है, उसके पाप धुल जाते हैं। कई जन्मों की साधना से सिद्ध होकर वह सबसे ऊँचे लक्ष्य तक पहुँचता है।"
         en: "And the yogi who perseveres wholeheartedly is washed clean of sin, grows perfect over many lives, and at last reaches the highest goal."
       literal:
-        hi: "परन्तु प्रयत्न से यत्न करता हुआ योगी, पापों से शुद्ध और अनेक जन्मों में संसिद्ध होकर, तब परम गति को जाता है।"
+        hi: "परंतु लगन से यत्न करता हुआ योगी, पाप धुल जाने पर और अनेक जन्मों में संसिद्ध होकर, तब परम गति को जाता है।"
         en: "But the yogi striving with effort, cleansed of sins, perfected through many births, then goes to the supreme goal."
     words: |
       प्रयत्नात् | लगन से | with effort
       यतमानः | यत्न करता हुआ | striving
-      तु | परन्तु | but
+      तु | परंतु | but
       योगी | योगी | the yogi
-      संशुद्धकिल्बिषः | पापों से शुद्ध | cleansed of sins
+      संशुद्धकिल्बिषः | जिसके पाप धुल गए | cleansed of sins
       अनेकजन्मसंसिद्धः | अनेक जन्मों में सिद्ध | perfected through many births
       ततः | तब | then
       याति | जाता है | goes
@@ -1059,7 +1059,7 @@ verses:
         hi: "योगी तप करने वालों से बढ़कर है, विद्वानों से भी बढ़कर माना गया है और कर्मकांड करने वालों से भी बढ़कर है। इसलिए अर्जुन, तुम योगी बनो।"
         en: "The yogi ranks above those who practise austerity, above the learned, and above those who perform rituals. So be a yogi, Arjuna."
       literal:
-        hi: "योगी तपस्वियों से अधिक है, ज्ञानियों से भी अधिक माना गया है, और योगी कर्मियों से अधिक है; इसलिए हे अर्जुन, योगी होओ।"
+        hi: "योगी तपस्वियों से श्रेष्ठ है, ज्ञानियों से भी श्रेष्ठ माना गया है, और योगी कर्म करने वालों से श्रेष्ठ है; इसलिए हे अर्जुन, योगी होओ।"
         en: "The yogi is greater than ascetics, is deemed greater even than those of knowledge, and the yogi is greater than those of action; therefore become a yogi, O Arjuna."
     words: |
       तपस्विभ्यः | तपस्वियों से | than ascetics
@@ -1085,7 +1085,7 @@ verses:
         hi: "और सब योगियों में भी मैं उसे सबसे श्रेष्ठ मानता हूँ, जो अपना हृदय मुझमें लगाकर श्रद्धा से मुझे भजता है।"
         en: "And of all yogis, the one I count the best is the one who worships me with faith, with their inmost heart given to me."
       literal:
-        hi: "सब योगियों में भी जो श्रद्धावान मुझमें गए हुए अन्तरात्मा से मुझे भजता है, वह मेरे मत में सबसे अधिक युक्त है।"
+        hi: "सब योगियों में भी जो श्रद्धावान मुझमें लगी हुई अंतरात्मा से मुझे भजता है, वह मेरे मत में सबसे अधिक युक्त है।"
         en: "Even among all yogis, he who, full of faith, worships me with his inner self gone to me, he is deemed by me the most yoked."
     words: |
       योगिनाम् | योगियों में | among yogis

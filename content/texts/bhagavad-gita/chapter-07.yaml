@@ -2,7 +2,7 @@ sanskritName: "ज्ञानविज्ञानयोग"
 title: { hi: "ज्ञान और अनुभव", en: "Knowledge and Realisation" }
 summary:
   hi: "श्रीकृष्ण अपनी दो प्रकृतियाँ बताते हैं, एक जड़ और दूसरी चेतन, और कहते हैं कि सारा जगत उनमें वैसे पिरोया है जैसे धागे में मणियाँ। तीन गुणों की माया उन्हें ढके रहती है, पर शरण लेने वाले उसे पार कर जाते हैं। वे चार प्रकार के भक्तों का वर्णन करते हैं और बताते हैं कि हर उपासक की श्रद्धा को वही दृढ़ करते हैं।"
-  en: "Krishna describes his two natures, matter and life, and says that the whole world hangs on him like gems on a thread. His maya, the veiling power of nature, hides him, but those who take refuge in him cross it. He names four kinds of devotee, and says that it is he who makes every worshipper's faith firm."
+  en: "Krishna describes his two natures, matter and life, and says that the whole world is strung on him like gems on a thread. His maya, the veiling power of nature, hides him, but those who take refuge in him cross it. He names four kinds of devotee, and says that it is he who makes every worshipper’s faith firm."
 verses:
   - speaker: { hi: "श्रीभगवानुवाच", en: "Shri Krishna said" }
     original: |
@@ -83,7 +83,7 @@ verses:
       अहङ्कार इतीयं मे भिन्ना प्रकृतिरष्टधा॥
     translations:
       simple:
-        hi: "मेरी इस प्रकृति के आठ भाग हैं, धरती, जल, अग्नि, वायु, आकाश, मन, बुद्धि और अहंकार।"
+        hi: "मेरी इस प्रकृति के आठ भाग हैं—धरती, जल, अग्नि, वायु, आकाश, मन, बुद्धि और अहंकार।"
         en: "This nature of mine has eight parts: earth, water, fire, air, space, mind, intellect and the sense of ‘I’."
       literal:
         hi: "भूमि, जल, अग्नि, वायु, आकाश, मन, बुद्धि और अहंकार, इस प्रकार यह मेरी प्रकृति आठ प्रकार से विभक्त है।"
@@ -113,13 +113,13 @@ verses:
         hi: "अर्जुन, यह तो मेरी निचली प्रकृति है। इससे अलग मेरी एक ऊँची प्रकृति भी है, उसे समझो। वह जीव के रूप में है और उसी ने इस जगत को थाम रखा है।"
         en: "That is my lower nature, Arjuna. Know that I have another, higher nature: the living soul, which holds up this world."
       literal:
-        hi: "हे महाबाहु, यह अपरा है; परन्तु इससे अन्य मेरी जीवरूप परा प्रकृति को जानो, जिससे यह जगत धारण किया जाता है।"
+        hi: "हे महाबाहु, यह अपरा है; परंतु इससे अन्य मेरी जीवरूप परा प्रकृति को जानो, जिससे यह जगत धारण किया जाता है।"
         en: "This is the lower; but other than this, know my higher prakriti, which is the living soul, O mighty-armed one, by which this world is upheld."
     words: |
       अपरा | निचली | the lower
       इयम् | यह | this
       इतः | इससे | than this
-      तु | परन्तु | but
+      तु | परंतु | but
       अन्याम् | दूसरी | other
       प्रकृतिम् | प्रकृति को | nature
       विद्धि | जानो | know
@@ -139,8 +139,8 @@ verses:
         hi: "यह समझ लो कि सब प्राणी इन्हीं दो प्रकृतियों से जन्म लेते हैं। सारा जगत मुझसे ही निकलता है और मुझमें ही समा जाता है।"
         en: "Understand that every being is born of these two natures. The whole world comes from me, and into me it dissolves."
       literal:
-        hi: "सब भूत इन्हीं से उत्पत्ति वाले हैं, ऐसा निश्चय करो। मैं समस्त जगत का उद्गम तथा प्रलय हूँ।"
-        en: "Hold it so, that all beings have these as their womb. I am the origin and likewise the dissolution of the entire world."
+        hi: "सब प्राणी इन्हीं से उत्पत्ति वाले हैं, ऐसा निश्चय करो। मैं समस्त जगत का उद्गम तथा प्रलय हूँ।"
+        en: "Be assured that all beings have these as their womb. I am the origin and likewise the dissolution of the entire world."
     words: |
       एतद्योनीनि | इनसे जन्म लेने वाले | having these as their womb
       भूतानि | प्राणी | beings
@@ -186,16 +186,16 @@ verses:
         hi: "अर्जुन, जल का स्वाद मैं हूँ और चाँद-सूरज का उजाला मैं हूँ। सब वेदों का ओंकार, आकाश की ध्वनि और मनुष्यों का पुरुषार्थ भी मैं ही हूँ।"
         en: "Arjuna, I am the taste of water and the light of the moon and sun. I am Om in all the Vedas, sound in space, and the vigour in human beings."
       literal:
-        hi: "हे कौन्तेय, मैं जलों में रस हूँ, चन्द्र और सूर्य में प्रभा हूँ, सब वेदों में प्रणव, आकाश में शब्द और नरों में पौरुष हूँ।"
+        hi: "हे कौंतेय, मैं जलों में रस हूँ, चंद्र और सूर्य में प्रभा हूँ, सब वेदों में प्रणव, आकाश में शब्द और नरों में पौरुष हूँ।"
         en: "I am the savour in the waters, O son of Kunti; I am the radiance in moon and sun, the pranava (Om) in all the Vedas, sound in space, manliness in men."
     words: |
       रसः | रस | the savour
       अहम् | मैं | I
       अप्सु | जल में | in the waters
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       प्रभा | प्रकाश | the radiance
       अस्मि | हूँ | am
-      शशिसूर्ययोः | चन्द्रमा और सूर्य में | in moon and sun
+      शशिसूर्ययोः | चंद्रमा और सूर्य में | in moon and sun
       प्रणवः | ओंकार | the syllable Om
       सर्ववेदेषु | सब वेदों में | in all the Vedas
       शब्दः | शब्द | sound
@@ -210,7 +210,7 @@ verses:
         hi: "धरती की पावन सुगंध मैं हूँ और आग की चमक मैं हूँ। हर प्राणी का जीवन और तपस्वियों की तपस्या भी मैं ही हूँ।"
         en: "I am the sweet scent of the earth and the glow of fire. I am the life of all that lives, and the self-discipline of those who live austerely."
       literal:
-        hi: "और मैं पृथ्वी में पुण्य गन्ध तथा अग्नि में तेज हूँ; सब भूतों में जीवन और तपस्वियों में तप हूँ।"
+        hi: "और मैं पृथ्वी में पुण्य गंध तथा अग्नि में तेज हूँ; सब प्राणियों में जीवन और तपस्वियों में तप हूँ।"
         en: "And I am the pure fragrance in the earth and the brilliance in fire; I am the life in all beings and the tapas (austerity) in ascetics."
     words: |
       पुण्यः | पवित्र | pure
@@ -235,7 +235,7 @@ verses:
         hi: "अर्जुन, मुझे वह बीज समझो जो सदा से है और जिससे सब प्राणी उपजते हैं। समझदारों की समझ और तेजस्वी लोगों का तेज मैं ही हूँ।"
         en: "Arjuna, know me as the everlasting seed from which every being grows. I am the wisdom of the wise and the brilliance of the brilliant."
       literal:
-        hi: "हे पार्थ, मुझे सब भूतों का सनातन बीज जानो। मैं बुद्धिमानों की बुद्धि हूँ, मैं तेजस्वियों का तेज हूँ।"
+        hi: "हे पार्थ, मुझे सब प्राणियों का सनातन बीज जानो। मैं बुद्धिमानों की बुद्धि हूँ, मैं तेजस्वियों का तेज हूँ।"
         en: "Know me, O Partha, as the eternal seed of all beings. I am the intellect of those who have intellect; I am the splendour of those who have splendour."
     words: |
       बीजम् | बीज | the seed
@@ -258,7 +258,7 @@ verses:
         hi: "अर्जुन, बलवानों में मैं वह बल हूँ जिसमें न लालसा है, न आसक्ति। और प्राणियों में मैं वह इच्छा हूँ जो धर्म के विरुद्ध नहीं जाती।"
         en: "In the strong, Arjuna, I am the strength that is free of craving and attachment. In all beings I am the desire that does not go against what is right."
       literal:
-        hi: "और मैं बलवानों का काम और राग से रहित बल हूँ; हे भरतश्रेष्ठ, भूतों में मैं धर्म से अविरुद्ध काम हूँ।"
+        hi: "और मैं बलवानों का काम और राग से रहित बल हूँ; हे भरतश्रेष्ठ, प्राणियों में मैं धर्म से अविरुद्ध काम हूँ।"
         en: "And I am the strength of the strong, devoid of desire and passion; in beings I am desire unopposed to dharma, O best of the Bharatas."
     words: |
       बलम् | बल | the strength
@@ -279,7 +279,7 @@ verses:
         hi: "सत्त्व, रज और तम, इन तीनों गुणों से जो भी भाव बनते हैं, उन्हें मुझसे ही आया समझो। फिर भी मैं उनमें नहीं हूँ, वे मुझमें हैं।"
         en: "Whatever arises from sattva (clarity), rajas (passion) or tamas (dullness), know that it comes from me. Yet I am not contained in these things; they are contained in me."
       literal:
-        hi: "और जो भी सात्त्विक भाव हैं तथा जो राजस और तामस हैं, उन्हें ‘मुझसे ही हैं’ ऐसा जानो; परन्तु मैं उनमें नहीं, वे मुझमें हैं।"
+        hi: "और जो भी सात्त्विक भाव हैं तथा जो राजस और तामस हैं, उन्हें ‘मुझसे ही हैं’ ऐसा जानो; परंतु मैं उनमें नहीं, वे मुझमें हैं।"
         en: "And whatever states are of sattva, and those that are of rajas and of tamas, know them to be from me alone; but I am not in them, they are in me."
     words: |
       ये | जो | whatever
@@ -297,7 +297,7 @@ verses:
       तान् | उन्हें | them
       विद्धि | जानो | know
       न | नहीं | not
-      तु | परन्तु | but
+      तु | परंतु | but
       अहम् | मैं | I
       तेषु | उनमें | in them
       ते | वे | they
@@ -431,16 +431,16 @@ verses:
         hi: "ये सभी भक्त श्रेष्ठ हैं, पर ज्ञानी को तो मैं अपनी आत्मा ही मानता हूँ। वह स्थिर मन से मुझे ही सबसे ऊँचा लक्ष्य मानकर मुझमें टिका रहता है।"
         en: "All of them are noble, but I look on the wise one as my very self, for with a steady heart that person rests in me alone as the highest goal."
       literal:
-        hi: "ये सब ही उदार हैं, परन्तु ज्ञानी तो आत्मा ही है, यह मेरा मत है; क्योंकि वह युक्तात्मा सर्वोत्तम गति रूप मुझमें ही स्थित है।"
-        en: "Noble indeed are all these, but the knower is my very Self: this is my view. For he, with self yoked, is established in me alone, the unsurpassed goal."
+        hi: "ये सब ही उदार हैं, परंतु ज्ञानी तो मेरी आत्मा ही है, यह मेरा मत है; क्योंकि वह युक्तात्मा सर्वोत्तम गति रूप मुझमें ही स्थित है।"
+        en: "Noble indeed are all these, but the knower is my very self: this is my view. For he, with self yoked, is established in me alone, the unsurpassed goal."
     words: |
       उदाराः | उदार, श्रेष्ठ | noble
       सर्वे | सब | all
       एव | ही | indeed
       एते | ये | these
       ज्ञानी | ज्ञानी | the knower
-      तु | परन्तु | but
-      आत्मा | आत्मा | Self
+      तु | परंतु | but
+      आत्मा | आत्मा | self
       एव | ही | very
       मे | मेरा | my
       मतम् | मत | view
@@ -460,7 +460,7 @@ verses:
         hi: "बहुत जन्मों के बाद ज्ञानी यह जानकर मेरी शरण में आता है कि सब कुछ वासुदेव ही हैं। ऐसा महात्मा बहुत कम मिलता है।"
         en: "After many lives, a person of wisdom takes refuge in me, seeing that I, Vasudeva, am everything. Such a great soul is very rare."
       literal:
-        hi: "बहुत जन्मों के अन्त में ज्ञानवान ‘वासुदेव सब कुछ है’ ऐसा जानकर मेरी शरण में आता है; वह महात्मा अति दुर्लभ है।"
+        hi: "बहुत जन्मों के अंत में ज्ञानवान ‘वासुदेव सब कुछ है’ ऐसा जानकर मेरी शरण में आता है; वह महात्मा अति दुर्लभ है।"
         en: "At the end of many births, the one who has knowledge takes refuge in me, knowing ‘Vasudeva is all’; that great soul is very hard to find."
     words: |
       बहूनाम् | बहुत | of many
@@ -483,8 +483,8 @@ verses:
         hi: "तरह-तरह की इच्छाएँ जिनकी समझ हर लेती हैं, वे अपने स्वभाव के वश होकर दूसरे देवताओं की शरण लेते हैं और उनके अलग-अलग नियम निभाते हैं।"
         en: "People whose judgement is swept away by one desire or another turn to other gods and follow their various observances, each led by their own nature."
       literal:
-        hi: "उन-उन कामनाओं से जिनका ज्ञान हर लिया गया है, वे अपनी प्रकृति से नियन्त्रित होकर, उस-उस नियम का आश्रय लेकर अन्य देवताओं की शरण में जाते हैं।"
-        en: "Those whose knowledge is carried off by these and those desires take refuge in other deities, adopting this or that rule, constrained by their own prakriti."
+        hi: "उन-उन कामनाओं से जिनका ज्ञान हर लिया गया है, वे अपनी प्रकृति से नियंत्रित होकर, उस-उस नियम का आश्रय लेकर अन्य देवताओं की शरण में जाते हैं।"
+        en: "Those whose knowledge is carried off by this or that desire take refuge in other deities, adopting this or that rule, constrained by their own prakriti."
     words: |
       कामैः | कामनाओं से | by desires
       तैः तैः | उन-उन | these and those
@@ -557,11 +557,11 @@ verses:
         hi: "पर थोड़ी समझ वाले इन लोगों को मिला फल एक दिन समाप्त हो जाता है। देवताओं को पूजने वाले देवताओं के पास जाते हैं और मेरे भक्त मेरे पास आते हैं।"
         en: "But the reward that these short-sighted people win comes to an end. Those who worship the gods go to the gods, and my devotees come to me."
       literal:
-        hi: "परन्तु उन अल्प मेधा वालों का वह फल अन्त वाला होता है। देवों के पूजक देवों को जाते हैं, मेरे भक्त मुझे ही प्राप्त होते हैं।"
+        hi: "परंतु उन अल्प मेधा वालों का वह फल अंत वाला होता है। देवों के पूजक देवों को जाते हैं, मेरे भक्त मुझे ही प्राप्त होते हैं।"
         en: "But that fruit of theirs, who are of small understanding, has an end. Worshippers of the gods go to the gods; my devotees, for their part, go to me."
     words: |
       अन्तवत् | अंत वाला | having an end
-      तु | परन्तु | but
+      तु | परंतु | but
       फलम् | फल | fruit
       तेषाम् | उन | of those
       तत् | वह | that
@@ -629,7 +629,7 @@ verses:
         hi: "अर्जुन, जो प्राणी हो चुके, जो आज हैं और जो आगे होंगे, मैं उन सबको जानता हूँ। पर मुझे कोई नहीं जानता।"
         en: "Arjuna, I know every being that has lived, that lives now and that is yet to live. But no one knows me."
       literal:
-        hi: "हे अर्जुन, मैं बीते हुए, वर्तमान और भविष्य के भूतों को जानता हूँ; परन्तु मुझे कोई भी नहीं जानता।"
+        hi: "हे अर्जुन, मैं बीते हुए, वर्तमान और भविष्य के प्राणियों को जानता हूँ; परंतु मुझे कोई भी नहीं जानता।"
         en: "I know the beings that have passed and those that are present, O Arjuna, and those that are to be; but me no one knows."
     words: |
       वेद | जानता हूँ | know
@@ -642,7 +642,7 @@ verses:
       च | और | and
       भूतानि | प्राणियों को | beings
       माम् | मुझे | me
-      तु | परन्तु | but
+      तु | परंतु | but
       वेद | जानता | knows
       न | नहीं | not
       कश्चन | कोई भी | anyone
@@ -654,11 +654,11 @@ verses:
         hi: "अर्जुन, चाह और द्वेष से सुख-दुःख जैसे जोड़ों का मोह पैदा होता है। उसी के कारण सब प्राणी जन्म लेते ही भ्रम में पड़ जाते हैं।"
         en: "Liking and disliking, Arjuna, cast the spell of opposites such as pleasure and pain. Because of it, all beings fall into confusion as soon as they are born."
       literal:
-        hi: "हे भारत, हे परन्तप, इच्छा और द्वेष से उठे द्वन्द्वों के मोह से सब भूत सृष्टि में सम्मोह को प्राप्त होते हैं।"
+        hi: "हे भारत, हे परंतप, इच्छा और द्वेष से उठे द्वंद्वों के मोह से सब प्राणी जन्म के समय सम्मोह को प्राप्त होते हैं।"
         en: "By the delusion of the pairs of opposites, arising from desire and aversion, O Bharata, all beings go into bewilderment at birth, O scorcher of foes."
     words: |
       इच्छाद्वेषसमुत्थेन | इच्छा और द्वेष से उठे | arising from desire and aversion
-      द्वन्द्वमोहेन | द्वन्द्वों के मोह से | by the delusion of opposites
+      द्वन्द्वमोहेन | द्वंद्वों के मोह से | by the delusion of opposites
       भारत | हे भरतवंशी | O descendant of Bharata
       सर्वभूतानि | सब प्राणी | all beings
       सम्मोहम् | भ्रम में | into bewilderment
@@ -673,17 +673,17 @@ verses:
         hi: "पर अच्छे कर्म करने वाले जिन लोगों के पाप मिट चुके हैं, वे सुख-दुःख के इस मोह से छूटकर पक्के निश्चय से मुझे भजते हैं।"
         en: "But people who do good, and whose sins have come to an end, are freed from that spell of opposites and worship me with firm resolve."
       literal:
-        hi: "परन्तु जिन पुण्यकर्मा जनों का पाप अन्त को पहुँच गया है, वे द्वन्द्वों के मोह से मुक्त, दृढ़ व्रत वाले होकर मुझे भजते हैं।"
+        hi: "परंतु जिन पुण्यकर्मा जनों का पाप अंत को पहुँच गया है, वे द्वंद्वों के मोह से मुक्त, दृढ़ व्रत वाले होकर मुझे भजते हैं।"
         en: "But those people of meritorious deeds whose sin has reached its end, they, freed from the delusion of the opposites, worship me, firm in their vows."
     words: |
       येषाम् | जिन | whose
-      तु | परन्तु | but
+      तु | परंतु | but
       अन्तगतम् | समाप्त हो गया | has ended
       पापम् | पाप | sin
       जनानाम् | लोगों का | of people
       पुण्यकर्मणाम् | पुण्य कर्म वाले | of meritorious deeds
       ते | वे | they
-      द्वन्द्वमोहनिर्मुक्ताः | द्वन्द्वों के मोह से छूटे | freed from the delusion of opposites
+      द्वन्द्वमोहनिर्मुक्ताः | द्वंद्वों के मोह से छूटे | freed from the delusion of opposites
       भजन्ते | भजते हैं | worship
       माम् | मुझे | me
       दृढव्रताः | दृढ़ व्रत वाले | firm in vows
@@ -717,7 +717,7 @@ verses:
       प्रयाणकालेऽपि च मां ते विदुर्युक्तचेतसः॥
     translations:
       simple:
-        hi: "जो मुझे भौतिक जगत, देवताओं और यज्ञ, इन सबके आधार के रूप में जानते हैं, उनका मन मुझसे जुड़ा रहता है और वे अंत समय में भी मुझे पहचानते हैं।"
+        hi: "जो मुझे भौतिक जगत, देवताओं और यज्ञ, इन सबमें विद्यमान जानते हैं, उनका मन मुझसे जुड़ा रहता है और वे अंत समय में भी मुझे पहचानते हैं।"
         en: "Those who know me as present in the material world, in the gods and in sacrifice keep their minds joined to me, and know me even in the hour of death."
       literal:
         hi: "जो मुझे अधिभूत और अधिदैव सहित तथा अधियज्ञ सहित जानते हैं, वे युक्त चित्त वाले प्रयाण के समय भी मुझे जानते हैं।"

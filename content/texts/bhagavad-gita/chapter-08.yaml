@@ -62,15 +62,15 @@ verses:
     translations:
       simple:
         hi: "जो सबसे ऊँचा और अविनाशी है, वह ब्रह्म है। हर जीव का अपना मूल स्वरूप अध्यात्म कहलाता है। जिस अर्पण या सृजन से प्राणी अस्तित्व में आते हैं, उसका नाम कर्म है।"
-        en: "Brahman is the highest reality, which never perishes. Each being's own essential nature is called the inner self. The outpouring that brings beings into existence is known as action."
+        en: "Brahman is the highest reality, which never perishes. Each being’s own essential nature is called the inner self. The outpouring that brings beings into existence is known as action."
       literal:
-        hi: "परम अक्षर ब्रह्म है; स्वभाव अध्यात्म कहा जाता है; भूतों के भाव का उद्भव करने वाला विसर्ग कर्म नाम वाला है।"
-        en: "Brahman is the supreme Imperishable; one's own being is called adhyatma; the sending forth that gives rise to the existence of beings is named karma."
+        hi: "परम अक्षर ब्रह्म है; स्वभाव अध्यात्म कहा जाता है; प्राणियों के भाव का उद्भव करने वाला विसर्ग कर्म नाम वाला है।"
+        en: "Brahman is the supreme Imperishable; one’s own being is called adhyatma; the sending forth that gives rise to the existence of beings is named karma."
     words: |
       अक्षरम् | अविनाशी | the Imperishable
       ब्रह्म | ब्रह्म | Brahman
       परमम् | परम | supreme
-      स्वभावः | अपना स्वरूप | one's own being
+      स्वभावः | अपना स्वरूप | one’s own being
       अध्यात्मम् | अध्यात्म | the inner self
       उच्यते | कहा जाता है | is called
       भूतभावोद्भवकरः | प्राणियों को उत्पन्न करने वाला | giving rise to beings
@@ -108,7 +108,7 @@ verses:
         hi: "जो अंत समय में मुझे ही याद करते हुए शरीर छोड़ता है, वह मेरे स्वरूप को पा लेता है। इसमें कोई संदेह नहीं।"
         en: "Whoever leaves the body at the end of life remembering me alone comes to share my being. Of this there is no doubt."
       literal:
-        hi: "और अन्तकाल में मेरा ही स्मरण करता हुआ जो शरीर छोड़कर प्रयाण करता है, वह मेरे भाव को जाता है; इसमें संशय नहीं है।"
+        hi: "और अंतकाल में मेरा ही स्मरण करता हुआ जो शरीर छोड़कर प्रयाण करता है, वह मेरे भाव को जाता है; इसमें संशय नहीं है।"
         en: "And he who at the last hour departs, giving up the body while remembering me alone, goes to my state of being; there is no doubt in this."
     words: |
       अन्तकाले | अंत समय में | at the last hour
@@ -135,8 +135,8 @@ verses:
         hi: "अर्जुन, मनुष्य शरीर छोड़ते समय जिसे भी याद करता है, उसी को पाता है, क्योंकि उसका मन सदा उसी के रंग में रँगा रहा है।"
         en: "Whatever a person is thinking of when they finally leave the body, Arjuna, is what they go to, because that thought has been shaping them all along."
       literal:
-        hi: "हे कौन्तेय, अथवा जिस-जिस भी भाव का स्मरण करता हुआ मनुष्य अन्त में शरीर त्यागता है, सदा उस भाव से भावित वह उस-उस को ही प्राप्त होता है।"
-        en: "Or remembering whatever state he abandons the body at the end, to that very state he goes, O son of Kunti, having always been steeped in that state."
+        hi: "अथवा हे कौंतेय, जिस-जिस भी भाव का स्मरण करता हुआ मनुष्य अंत में शरीर त्यागता है, सदा उस भाव से भावित वह उस-उस को ही प्राप्त होता है।"
+        en: "Or whatever state he is remembering as he abandons the body at the end, to that very state he goes, O son of Kunti, having always been steeped in that state."
     words: |
       यम् यम् | जिस-जिस | whatever
       वा | अथवा | or
@@ -149,7 +149,7 @@ verses:
       तम् तम् | उस-उस को | to that
       एव | ही | very one
       एति | पाता है | goes
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       सदा | सदा | always
       तद्भावभावितः | उसी भाव में रँगा | steeped in that state
   - original: |
@@ -184,7 +184,7 @@ verses:
         hi: "अर्जुन, जिसका मन अभ्यास से सध गया है और कहीं और नहीं भटकता, वह दिव्य परम पुरुष का ध्यान करते-करते उन्हीं को पा लेता है।"
         en: "Arjuna, when the mind is trained by practice and strays nowhere else, one who keeps meditating on the supreme, divine Person reaches him."
       literal:
-        hi: "हे पार्थ, अभ्यासयोग से युक्त और अन्यत्र न जाने वाले चित्त से अनुचिन्तन करता हुआ मनुष्य दिव्य परम पुरुष को जाता है।"
+        hi: "हे पार्थ, अभ्यासयोग से युक्त और अन्यत्र न जाने वाले चित्त से अनुचिंतन करता हुआ मनुष्य दिव्य परम पुरुष को जाता है।"
         en: "With thought yoked by the yoga of practice and going nowhere else, meditating continually, one goes to the supreme, divine Purusha, O Partha."
     words: |
       अभ्यासयोगयुक्तेन | अभ्यासयोग से युक्त | yoked by the yoga of practice
@@ -206,7 +206,7 @@ verses:
         hi: "साधक उनका स्मरण करे जो सब जानते हैं, सदा से हैं और सब पर शासन करते हैं। वे सूक्ष्म से भी सूक्ष्म हैं और सबको सँभालते हैं। उनका रूप सोच में नहीं आता। वे सूर्य जैसे उज्ज्वल और अंधकार से परे हैं।"
         en: "The seeker should remember him who knows all, who has always been and who rules all. He is finer than the finest particle, yet supports everything. His form cannot be imagined; he shines like the sun, beyond all darkness."
       literal:
-        hi: "जो उस सर्वज्ञ, पुरातन, अनुशासन करने वाले, अणु से भी अणु, सबके धाता, अचिन्त्य रूप वाले, आदित्य के वर्ण वाले और तम से परे स्थित का अनुस्मरण करे,"
+        hi: "जो उस सर्वज्ञ, पुरातन, अनुशासन करने वाले, अणु से भी अणु, सबके धाता, अचिंत्य रूप वाले, आदित्य के वर्ण वाले और तम से परे स्थित का अनुस्मरण करे,"
         en: "Whoever would remember the seer, the ancient, the ruler, subtler than the atom, the supporter of all, of unthinkable form, of the colour of the sun, beyond darkness,"
     words: |
       कविम् | सर्वज्ञ | the seer
@@ -218,7 +218,7 @@ verses:
       यः | जो | whoever
       सर्वस्य | सबके | of all
       धातारम् | धारण करने वाले | the supporter
-      अचिन्त्यरूपम् | अचिन्त्य रूप वाले | of unthinkable form
+      अचिन्त्यरूपम् | अचिंत्य रूप वाले | of unthinkable form
       आदित्यवर्णम् | सूर्य जैसे उज्ज्वल | sun-coloured
       तमसः | अंधकार से | darkness
       परस्तात् | परे | beyond
@@ -289,7 +289,7 @@ verses:
       मूर्ध्न्याधायात्मनः प्राणमास्थितो योगधारणाम्॥
     translations:
       simple:
-        hi: "साधक इन्द्रियों के सब द्वार बंद करे, मन को हृदय में रोके, अपने प्राण को मस्तक में ले जाए और योग की एकाग्रता में टिक जाए।"
+        hi: "साधक इंद्रियों के सब द्वार बंद करे, मन को हृदय में रोके, अपने प्राण को मस्तक में ले जाए और योग की एकाग्रता में टिक जाए।"
         en: "The seeker closes all the doors of the senses, holds the mind in the heart, draws the life-breath up into the head, and settles into the concentration of yoga."
       literal:
         hi: "सब द्वारों का संयम करके और मन को हृदय में निरुद्ध करके, अपने प्राण को मूर्धा में रखकर, योगधारणा में स्थित हुआ,"
@@ -341,7 +341,7 @@ verses:
         hi: "अर्जुन, जो मन को और कहीं लगाए बिना हर दिन, हर घड़ी मुझे याद करता है, सदा मुझसे जुड़े उस योगी को मैं सहज ही मिल जाता हूँ।"
         en: "Arjuna, I am easy to reach for the yogi who stays joined to me, remembering me day after day with an undivided heart."
       literal:
-        hi: "हे पार्थ, जो अनन्य चित्त वाला निरन्तर, नित्य मेरा स्मरण करता है, उस नित्ययुक्त योगी के लिए मैं सुलभ हूँ।"
+        hi: "हे पार्थ, जो अनन्य चित्त वाला निरंतर, नित्य मेरा स्मरण करता है, उस नित्ययुक्त योगी के लिए मैं सुलभ हूँ।"
         en: "He who, with thought on no other, remembers me constantly and always, for that ever-yoked yogi I am easy to attain, O Partha."
     words: |
       अनन्यचेताः | अनन्य चित्त वाला | with thought on no other
@@ -383,10 +383,10 @@ verses:
       मामुपेत्य तु कौन्तेय पुनर्जन्म न विद्यते॥
     translations:
       simple:
-        hi: "अर्जुन, ब्रह्मा के लोक तक जितने भी लोक हैं, सबसे लौटना पड़ता है। पर मुझे पा लेने के बाद फिर जन्म नहीं होता।"
+        hi: "अर्जुन, ब्रह्मा के लोक तक जितने भी लोक हैं, उन सबसे लौटना पड़ता है। पर मुझे पा लेने के बाद फिर जन्म नहीं होता।"
         en: "From every world, Arjuna, even that of Brahma the creator, one must come back. But for one who reaches me there is no further birth."
       literal:
-        hi: "हे अर्जुन, ब्रह्मा के भुवन तक के लोक पुनरावृत्ति वाले हैं; परन्तु हे कौन्तेय, मुझे प्राप्त करके पुनर्जन्म नहीं होता।"
+        hi: "हे अर्जुन, ब्रह्मा के भुवन तक के लोक पुनरावृत्ति वाले हैं; परंतु हे कौंतेय, मुझे प्राप्त करके पुनर्जन्म नहीं होता।"
         en: "The worlds up to the realm of Brahma are subject to return, O Arjuna; but on reaching me, O son of Kunti, there is no rebirth."
     words: |
       आब्रह्मभुवनात् | ब्रह्मलोक तक | up to the realm of Brahma
@@ -395,8 +395,8 @@ verses:
       अर्जुन | हे अर्जुन | O Arjuna
       माम् | मुझे | me
       उपेत्य | पाकर | on reaching
-      तु | परन्तु | but
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      तु | परंतु | but
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       पुनर्जन्म | पुनर्जन्म | rebirth
       न | नहीं | not
       विद्यते | होता | there is
@@ -408,7 +408,7 @@ verses:
         hi: "ब्रह्मा का एक दिन हज़ार चतुर्युगों का होता है और उनकी रात भी उतनी ही लंबी होती है। जो यह जानते हैं, वही दिन और रात को सचमुच समझते हैं।"
         en: "One day of Brahma lasts a thousand cycles of the ages, and his night lasts a thousand more. Those who know this truly understand day and night."
       literal:
-        hi: "जो ब्रह्मा के दिन को सहस्र युगों तक का और रात्रि को सहस्र युगों में अन्त होने वाली जानते हैं, वे जन दिन-रात के ज्ञाता हैं।"
+        hi: "जो ब्रह्मा के दिन को सहस्र युगों तक का और रात्रि को सहस्र युगों में अंत होने वाली जानते हैं, वे जन दिन-रात के ज्ञाता हैं।"
         en: "Those who know the day of Brahma, which extends to a thousand yugas, and the night that ends in a thousand yugas, those people are knowers of day and night."
     words: |
       सहस्रयुगपर्यन्तम् | हज़ार युगों तक का | lasting a thousand ages
@@ -450,7 +450,7 @@ verses:
         hi: "अर्जुन, वही प्राणी बार-बार जन्म लेते हैं। रात आने पर वे बेबस होकर लीन हो जाते हैं और दिन आने पर फिर प्रकट हो जाते हैं।"
         en: "The same host of beings is born over and over, Arjuna. With no say in the matter, they dissolve when night comes and appear again at daybreak."
       literal:
-        hi: "हे पार्थ, वही यह भूतसमूह हो-होकर रात्रि के आगमन पर विवश हुआ लीन होता है और दिन के आगमन पर उत्पन्न होता है।"
+        hi: "हे पार्थ, वही यह प्राणिसमूह हो-होकर रात्रि के आगमन पर विवश हुआ लीन होता है और दिन के आगमन पर उत्पन्न होता है।"
         en: "This very same multitude of beings, coming to be again and again, dissolves helplessly at the coming of night, O Partha, and arises at the coming of day."
     words: |
       भूतग्रामः | प्राणियों का समूह | the multitude of beings
@@ -472,12 +472,12 @@ verses:
         hi: "पर उस अप्रकट अवस्था से भी परे एक और अप्रकट सत्ता है, जो सदा रहती है। सब प्राणियों के मिट जाने पर भी वह नहीं मिटती।"
         en: "But beyond that unseen state is another unseen reality, which is eternal. When all beings pass away, it does not pass away."
       literal:
-        hi: "परन्तु उस अव्यक्त से परे जो अन्य सनातन अव्यक्त भाव है, वह सब भूतों के नष्ट होने पर नष्ट नहीं होता।"
+        hi: "परंतु उस अव्यक्त से परे जो अन्य सनातन अव्यक्त भाव है, वह सब प्राणियों के नष्ट होने पर नष्ट नहीं होता।"
         en: "But higher than that unmanifest is another existence, unmanifest and eternal, which does not perish when all beings perish."
     words: |
       परः | परे | higher
       तस्मात् | उस | than that
-      तु | परन्तु | but
+      तु | परंतु | but
       भावः | सत्ता | existence
       अन्यः | दूसरी | another
       अव्यक्तः | अप्रकट | unmanifest
@@ -525,8 +525,8 @@ verses:
         hi: "अर्जुन, सब प्राणी जिनके भीतर बसते हैं और जो इस सारे जगत में समाए हैं, वे परम पुरुष अनन्य भक्ति से मिलते हैं।"
         en: "All beings live within that supreme Person, Arjuna, and he fills this whole world. He is reached by undivided devotion."
       literal:
-        hi: "हे पार्थ, जिसके भीतर भूत स्थित हैं और जिससे यह सब व्याप्त है, वह परम पुरुष तो अनन्य भक्ति से प्राप्य है।"
-        en: "That supreme Purusha, O Partha, within whom beings stand and by whom all this is pervaded, is attainable by devotion to no other."
+        hi: "हे पार्थ, जिसके भीतर प्राणी स्थित हैं और जिससे यह सब व्याप्त है, वह परम पुरुष तो अनन्य भक्ति से प्राप्य है।"
+        en: "That supreme Purusha, O Partha, within whom beings stand and by whom all this is pervaded, is attainable by devotion directed to no other."
     words: |
       पुरुषः | पुरुष | Person
       सः | वह | that
@@ -551,16 +551,16 @@ verses:
         hi: "अर्जुन, अब मैं बताता हूँ कि किस काल में शरीर छोड़कर गए योगी फिर नहीं लौटते, और किस काल में गए योगी लौट आते हैं।"
         en: "Now, Arjuna, I will tell you at what time yogis depart never to return, and at what time they depart to come back again."
       literal:
-        hi: "हे भरतश्रेष्ठ, जिस काल में प्रयाण किए हुए योगी अनावृत्ति को और जिसमें आवृत्ति को ही जाते हैं, उस काल को मैं कहूँगा।"
+        hi: "हे भरतश्रेष्ठ, जिस काल में प्रयाण किए हुए योगी अनावृत्ति को और जिसमें आवृत्ति को जाते हैं, उस काल को मैं कहूँगा।"
         en: "But the time at which yogis, having departed, go to non-return, and also to return, that time I shall declare, O best of the Bharatas."
     words: |
       यत्र | जिस | at which
       काले | काल में | time
-      तु | परन्तु | but
+      तु | परंतु | but
       अनावृत्तिम् | न लौटने की गति को | to non-return
       आवृत्तिम् | लौटने की गति को | to return
       च | और | and
-      एव | ही | also
+      एव | भी | also
       योगिनः | योगी | yogis
       प्रयाताः | देह छोड़कर गए | having departed
       यान्ति | पाते हैं | go
@@ -577,7 +577,7 @@ verses:
         en: "One way is that of fire, light, day, the waxing moon and the six months when the sun moves north. Those who know Brahman and depart by it go to Brahman."
       literal:
         hi: "अग्नि, ज्योति, दिन, शुक्ल पक्ष, उत्तरायण के छह मास; उसमें प्रयाण किए हुए ब्रह्मवेत्ता जन ब्रह्म को जाते हैं।"
-        en: "Fire, light, day, the bright fortnight, the six months of the northward course: having departed there, people who know Brahman go to Brahman."
+        en: "Fire, light, day, the bright fortnight, the six months of the northward course: having departed in these, people who know Brahman go to Brahman."
     words: |
       अग्निः | अग्नि | fire
       ज्योतिः | प्रकाश | light
@@ -596,10 +596,10 @@ verses:
       तत्र चान्द्रमसं ज्योतिर्योगी प्राप्य निवर्तते॥
     translations:
       simple:
-        hi: "दूसरा मार्ग धुएँ, रात, कृष्ण पक्ष और दक्षिणायन के छह महीनों का है। उससे जाने वाला योगी चन्द्रमा के प्रकाश तक पहुँचकर लौट आता है।"
+        hi: "दूसरा मार्ग धुएँ, रात, कृष्ण पक्ष और दक्षिणायन के छह महीनों का है। उससे जाने वाला योगी चंद्रमा के प्रकाश तक पहुँचकर लौट आता है।"
         en: "The other way is that of smoke, night, the waning moon and the six months when the sun moves south. The yogi who goes by it reaches the light of the moon and then comes back."
       literal:
-        hi: "धूम, रात्रि तथा कृष्ण पक्ष, दक्षिणायन के छह मास; उसमें योगी चन्द्रमा की ज्योति को पाकर लौटता है।"
+        hi: "धूम, रात्रि तथा कृष्ण पक्ष, दक्षिणायन के छह मास; उसमें योगी चंद्रमा की ज्योति को पाकर लौटता है।"
         en: "Smoke, night, and likewise the dark fortnight, the six months of the southward course: there the yogi, having reached the lunar light, returns."
     words: |
       धूमः | धुआँ | smoke
@@ -609,7 +609,7 @@ verses:
       षण्मासाः | छह महीने | the six months
       दक्षिणायनम् | दक्षिणायन | the southward course
       तत्र | उसमें | there
-      चान्द्रमसम् | चन्द्रमा की | lunar
+      चान्द्रमसम् | चंद्रमा की | lunar
       ज्योतिः | ज्योति को | light
       योगी | योगी | the yogi
       प्राप्य | पाकर | having reached
@@ -620,7 +620,7 @@ verses:
     translations:
       simple:
         hi: "उजाले और अँधेरे के ये दो मार्ग संसार में सदा से माने गए हैं। एक से जाने वाला लौटता नहीं, दूसरे से जाने वाला फिर लौट आता है।"
-        en: "These two paths, the bright and the dark, are held to be as old as the world. By one a person goes and does not return; by the other, they come back."
+        en: "The world is held always to have these two paths, the bright and the dark. By one a person goes and does not return; by the other, they come back."
       literal:
         hi: "क्योंकि जगत की ये शुक्ल और कृष्ण दो गतियाँ शाश्वत मानी गई हैं; एक से मनुष्य अनावृत्ति को जाता है, दूसरी से फिर लौटता है।"
         en: "For these two courses of the world, the bright and the dark, are deemed eternal; by one he goes to non-return, by the other he returns again."

@@ -57,7 +57,7 @@ verses:
         hi: "अर्जुन, जिन्हें इस धर्म पर श्रद्धा नहीं, वे मुझ तक नहीं पहुँचते और जन्म-मरण की राह पर लौटते रहते हैं।"
         en: "People who have no faith in this teaching do not reach me, Arjuna. They keep returning to the round of birth and death."
       literal:
-        hi: "हे परन्तप, इस धर्म में श्रद्धा न रखने वाले पुरुष मुझे न पाकर मृत्युमय संसार के मार्ग में लौटते हैं।"
+        hi: "हे परंतप, इस धर्म में श्रद्धा न रखने वाले पुरुष मुझे न पाकर मृत्युमय संसार के मार्ग में लौटते हैं।"
         en: "Persons without faith in this dharma, O scorcher of foes, not attaining me, return on the path of death and samsara."
     words: |
       अश्रद्दधानाः | श्रद्धा न रखने वाले | without faith
@@ -77,7 +77,7 @@ verses:
         hi: "मैं अपने अदृश्य रूप से इस सारे जगत में समाया हूँ। सब प्राणी मुझमें टिके हैं, पर मैं उनमें नहीं टिका हूँ।"
         en: "In a form that cannot be seen, I fill this whole world. All beings rest in me, but I do not rest in them."
       literal:
-        hi: "अव्यक्त मूर्ति वाले मुझसे यह सब जगत व्याप्त है। सब भूत मुझमें स्थित हैं, और मैं उनमें अवस्थित नहीं हूँ।"
+        hi: "अव्यक्त रूप वाले मुझसे यह सब जगत व्याप्त है। सब प्राणी मुझमें स्थित हैं, और मैं उनमें अवस्थित नहीं हूँ।"
         en: "By me, whose form is unmanifest, all this world is pervaded. All beings abide in me, and I do not abide in them."
     words: |
       मया | मुझसे | by me
@@ -101,8 +101,8 @@ verses:
         hi: "और फिर भी प्राणी मुझमें नहीं टिके हैं। मेरी यह अद्भुत ईश्वरीय शक्ति देखो! मैं ही उन्हें जन्म देता और सँभालता हूँ, पर उनमें बँधकर नहीं रहता।"
         en: "And yet beings do not rest in me. See the wonder of my divine power! I bring them into being and sustain them without being confined in them."
       literal:
-        hi: "और भूत मुझमें स्थित नहीं हैं; मेरे ऐश्वर योग को देखो। मेरा आत्मा भूतों को धारण करने वाला और भूतों को उत्पन्न करने वाला है, पर भूतों में स्थित नहीं।"
-        en: "Nor do beings abide in me: behold my sovereign yoga! Bearing beings, yet not abiding in beings, my Self causes beings to be."
+        hi: "और प्राणी मुझमें स्थित नहीं हैं; मेरे ईश्वरीय योग को देखो। मेरी आत्मा प्राणियों को धारण करने वाली और प्राणियों को उत्पन्न करने वाली है, पर प्राणियों में स्थित नहीं।"
+        en: "Nor do beings abide in me: behold my sovereign yoga! Bearing beings, yet not abiding in beings, my self causes beings to be."
     words: |
       न | नहीं | not
       च | और | and
@@ -117,7 +117,7 @@ verses:
       च | और | yet
       भूतस्थः | प्राणियों में स्थित | abiding in beings
       मम | मेरा | my
-      आत्मा | स्वरूप | Self
+      आत्मा | स्वरूप | self
       भूतभावनः | प्राणियों को उत्पन्न करने वाला | causing beings to be
   - original: |
       यथाकाशस्थितो नित्यं वायुः सर्वत्रगो महान्।
@@ -127,14 +127,14 @@ verses:
         hi: "हर ओर बहने वाली विशाल हवा सदा आकाश में ही रहती है। समझ लो कि सब प्राणी भी इसी तरह मुझमें रहते हैं।"
         en: "The great wind blows everywhere, yet always stays within space. Understand that all beings stay within me in the same way."
       literal:
-        hi: "जैसे सर्वत्र जाने वाला महान वायु नित्य आकाश में स्थित है, वैसे सब भूत मुझमें स्थित हैं, ऐसा निश्चय करो।"
-        en: "As the great wind, going everywhere, abides always in space, so all beings abide in me: hold it so."
+        hi: "जैसे सर्वत्र जाने वाली महान वायु नित्य आकाश में स्थित है, वैसे सब प्राणी मुझमें स्थित हैं, ऐसा निश्चय करो।"
+        en: "As the great wind, going everywhere, abides always in space, so all beings abide in me: be assured of this."
     words: |
       यथा | जैसे | as
       आकाशस्थितः | आकाश में स्थित | abiding in space
       नित्यम् | सदा | always
       वायुः | वायु | the wind
-      सर्वत्रगः | सब जगह जाने वाला | going everywhere
+      सर्वत्रगः | सब जगह जाने वाली | going everywhere
       महान् | महान | great
       तथा | वैसे | so
       सर्वाणि | सब | all
@@ -150,11 +150,11 @@ verses:
         hi: "अर्जुन, सृष्टि का एक चक्र पूरा होने पर सब प्राणी मेरी प्रकृति में समा जाते हैं। नया चक्र शुरू होने पर मैं उन्हें फिर रच देता हूँ।"
         en: "When a cycle of creation ends, Arjuna, all beings merge into my nature. When the next begins, I bring them forth again."
       literal:
-        hi: "हे कौन्तेय, कल्प के क्षय पर सब भूत मेरी प्रकृति को जाते हैं; कल्प के आदि में मैं उन्हें फिर उत्पन्न करता हूँ।"
+        hi: "हे कौंतेय, कल्प के क्षय पर सब प्राणी मेरी प्रकृति को जाते हैं; कल्प के आदि में मैं उन्हें फिर उत्पन्न करता हूँ।"
         en: "All beings, O son of Kunti, go into my prakriti at the close of a kalpa (an aeon); at the beginning of a kalpa I send them forth again."
     words: |
       सर्वभूतानि | सब प्राणी | all beings
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       प्रकृतिम् | प्रकृति में | into nature
       यान्ति | जाते हैं | go
       मामिकाम् | मेरी | my
@@ -172,7 +172,7 @@ verses:
         hi: "अपनी प्रकृति को साधन बनाकर मैं इन सारे प्राणियों को बार-बार रचता हूँ। प्रकृति के अधीन होने से इनका अपना कोई वश नहीं चलता।"
         en: "Working through my own nature, I create this whole host of beings time after time. They have no say in it, for nature holds them in its power."
       literal:
-        hi: "अपनी प्रकृति को अधीन करके मैं प्रकृति के वश से अवश हुए इस समस्त भूतसमूह को पुनः पुनः उत्पन्न करता हूँ।"
+        hi: "अपनी प्रकृति को अधीन करके मैं प्रकृति के वश से अवश हुए इस समस्त प्राणिसमूह को पुनः पुनः उत्पन्न करता हूँ।"
         en: "Taking hold of my own prakriti, I send forth again and again this entire multitude of beings, helpless under the sway of prakriti."
     words: |
       प्रकृतिम् | प्रकृति को | nature
@@ -195,7 +195,7 @@ verses:
         en: "None of this work binds me, Arjuna, because I am not attached to it and remain like an onlooker."
       literal:
         hi: "और हे धनंजय, उन कर्मों में अनासक्त, उदासीन के समान बैठे हुए मुझको वे कर्म नहीं बाँधते।"
-        en: "And those actions do not bind me, O Dhananjaya, who sit as though indifferent, unattached to those actions."
+        en: "And, O Dhananjaya, those actions do not bind me, who sit as though indifferent, unattached to those actions."
     words: |
       न | नहीं | not
       च | और | and
@@ -214,10 +214,10 @@ verses:
       हेतुनानेन कौन्तेय जगद्विपरिवर्तते॥
     translations:
       simple:
-        hi: "अर्जुन, मेरी देखरेख में प्रकृति चलने वाली और स्थिर, सारी सृष्टि को जन्म देती है। इसी से संसार का चक्र घूमता रहता है।"
+        hi: "अर्जुन, मेरी देखरेख में प्रकृति सारी चर-अचर सृष्टि को जन्म देती है। इसी से संसार का चक्र घूमता रहता है।"
         en: "Under my watch, nature gives birth to everything that moves and everything that is still. That, Arjuna, is what keeps the world turning."
       literal:
-        hi: "मुझ अध्यक्ष के द्वारा प्रकृति चर और अचर सहित जगत को जनती है; हे कौन्तेय, इस हेतु से जगत घूमता रहता है।"
+        hi: "मुझ अध्यक्ष के द्वारा प्रकृति चर और अचर सहित जगत को उत्पन्न करती है; हे कौंतेय, इस हेतु से जगत घूमता रहता है।"
         en: "With me as overseer, prakriti brings forth the moving and the unmoving; by this cause, O son of Kunti, the world revolves."
     words: |
       मया | मुझ | with me
@@ -227,7 +227,7 @@ verses:
       सचराचरम् | चर-अचर जगत को | the moving and unmoving
       हेतुना | कारण से | by cause
       अनेन | इस | this
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       जगत् | जगत | the world
       विपरिवर्तते | घूमता रहता है | revolves
   - original: |
@@ -238,8 +238,8 @@ verses:
         hi: "मुझे मनुष्य के शरीर में देखकर नासमझ लोग मेरा अनादर करते हैं। वे मेरे परम स्वरूप को नहीं जानते कि मैं सब प्राणियों का महान स्वामी हूँ।"
         en: "Seeing me in a human body, foolish people look down on me. They do not know my higher being as the great Lord of all that lives."
       literal:
-        hi: "भूतों के महेश्वर रूप मेरे परम भाव को न जानते हुए मूढ़ लोग मानुषी देह का आश्रय लिए हुए मेरी अवज्ञा करते हैं।"
-        en: "The deluded disregard me, who have resorted to a human body, not knowing my higher state as the great Lord of beings."
+        hi: "प्राणियों के महेश्वर रूप मेरे परम भाव को न जानते हुए मूढ़ लोग मुझ मानव-देहधारी की अवज्ञा करते हैं।"
+        en: "Not knowing my higher state as the great Lord of beings, the deluded disregard me, who have resorted to a human body."
     words: |
       अवजानन्ति | अनादर करते हैं | disregard
       माम् | मेरा | me
@@ -282,11 +282,11 @@ verses:
         hi: "पर अर्जुन, दैवी स्वभाव वाले महात्मा जानते हैं कि मैं सब प्राणियों का अविनाशी मूल हूँ, और वे पूरे मन से मुझे भजते हैं।"
         en: "But great souls, Arjuna, whose nature is godly, know me as the undying source of all beings and worship me with their whole heart."
       literal:
-        hi: "परन्तु हे पार्थ, दैवी प्रकृति के आश्रित महात्मा मुझे भूतों का आदि और अव्यय जानकर अनन्य मन से भजते हैं।"
+        hi: "परंतु हे पार्थ, दैवी प्रकृति के आश्रित महात्मा मुझे प्राणियों का आदि और अव्यय जानकर अनन्य मन से भजते हैं।"
         en: "But the great souls, O Partha, resorting to the divine nature, worship me with mind on no other, knowing me as the imperishable origin of beings."
     words: |
       महात्मानः | महात्मा | great souls
-      तु | परन्तु | but
+      तु | परंतु | but
       माम् | मुझे | me
       पार्थ | हे पृथापुत्र | O son of Pritha
       दैवीम् | दैवी | divine
@@ -305,7 +305,7 @@ verses:
         hi: "वे सदा मेरे गुण गाते हैं, पक्के निश्चय से साधना करते हैं और प्रेम से मुझे प्रणाम करते हैं। इस तरह हर समय मुझसे जुड़े रहकर वे मेरी उपासना करते हैं।"
         en: "They sing of me always, strive with firm resolve, and bow to me with love. In this way they stay close to me and worship me at all times."
       literal:
-        hi: "निरन्तर मेरा कीर्तन करते हुए और दृढ़व्रत होकर यत्न करते हुए तथा भक्ति से मुझे नमस्कार करते हुए वे नित्ययुक्त होकर उपासना करते हैं।"
+        hi: "निरंतर मेरा कीर्तन करते हुए और दृढ़व्रत होकर यत्न करते हुए तथा भक्ति से मुझे नमस्कार करते हुए वे नित्ययुक्त होकर उपासना करते हैं।"
         en: "Constantly glorifying me, and striving, firm in their vows, and bowing to me with devotion, ever yoked, they worship."
     words: |
       सततम् | निरंतर | constantly
@@ -350,7 +350,7 @@ verses:
         hi: "वैदिक अनुष्ठान और यज्ञ मैं हूँ। पितरों को दिया अन्न और जड़ी-बूटियाँ मैं हूँ। मंत्र, घी, अग्नि और उसमें पड़ने वाली आहुति, सब मैं ही हूँ।"
         en: "I am the ritual and the sacrifice, the food given to the ancestors and the healing herb. The mantra, the ghee, the fire and the offering poured into it are all myself."
       literal:
-        hi: "मैं क्रतु हूँ, मैं यज्ञ हूँ, मैं स्वधा हूँ, मैं औषध हूँ; मैं मन्त्र हूँ, मैं ही आज्य हूँ, मैं अग्नि हूँ, मैं आहुति हूँ।"
+        hi: "मैं क्रतु हूँ, मैं यज्ञ हूँ, मैं स्वधा हूँ, मैं औषध हूँ; मैं मंत्र हूँ, मैं ही आज्य हूँ, मैं अग्नि हूँ, मैं आहुति हूँ।"
         en: "I am the kratu (Vedic rite), I the yajna, I the svadha (ancestral offering), I the herb; I am the mantra, I alone the ghee, I the fire, I the oblation."
     words: |
       अहम् | मैं | I
@@ -376,7 +376,7 @@ verses:
     translations:
       simple:
         hi: "इस जगत का पिता, माता, पालनहार और दादा मैं हूँ। जानने योग्य मैं हूँ और पवित्र करने वाला मैं हूँ। ओंकार, ऋग्वेद, सामवेद और यजुर्वेद भी मैं ही हूँ।"
-        en: "I am this world's father and mother, its provider and its grandfather. I am what is worth knowing and what makes pure. I am Om, and the Rig, Sama and Yajur Vedas."
+        en: "I am this world’s father and mother, its provider and its grandfather. I am what is worth knowing and what makes pure. I am Om, and the Rig, Sama and Yajur Vedas."
       literal:
         hi: "मैं इस जगत का पिता, माता, धाता, पितामह, वेद्य, पवित्र, ओंकार तथा ऋक्, साम और यजुः भी हूँ।"
         en: "I am the father of this world, the mother, the supporter, the grandsire; that which is to be known, the purifier, the syllable Om, and also the Rik, the Saman and the Yajus."
@@ -402,7 +402,7 @@ verses:
     translations:
       simple:
         hi: "मैं ही सबकी मंज़िल, पालनहार, स्वामी और साक्षी हूँ। मैं ही घर, शरण और सच्चा मित्र हूँ। सबका आरंभ, अंत, आधार, भंडार और कभी नष्ट न होने वाला बीज मैं हूँ।"
-        en: "I am the journey's end, the provider, the master and the witness. I am home, shelter and true friend. I am where all things begin and end, where they stand and are stored, and their undying seed."
+        en: "I am the journey’s end, the provider, the master and the witness. I am home, shelter and true friend. I am where all things begin and end, where they stand and are stored, and their undying seed."
       literal:
         hi: "मैं गति, भर्ता, प्रभु, साक्षी, निवास, शरण, सुहृद्, उत्पत्ति, प्रलय, स्थान, निधान और अव्यय बीज हूँ।"
         en: "I am goal, upholder, lord, witness, dwelling, refuge, friend; origin, dissolution, ground, repository, imperishable seed."
@@ -426,7 +426,7 @@ verses:
     translations:
       simple:
         hi: "अर्जुन, धूप बनकर मैं तपता हूँ, और वर्षा को रोकता और बरसाता भी मैं हूँ। अमरता भी मैं हूँ और मृत्यु भी; जो है वह भी मैं, और जो नहीं है वह भी।"
-        en: "I give the sun's warmth, and I hold back the rain or let it fall. I am both deathlessness and death, Arjuna, both what is and what is not."
+        en: "I give the sun’s warmth, and I hold back the rain or let it fall. I am both deathlessness and death, Arjuna, both what is and what is not."
       literal:
         hi: "मैं तपता हूँ, मैं वर्षा को रोकता और छोड़ता हूँ; हे अर्जुन, अमृत और मृत्यु भी, सत् और असत् मैं हूँ।"
         en: "I give heat; I withhold and release the rain. Immortality and also death, being and non-being am I, O Arjuna."
@@ -455,16 +455,16 @@ verses:
       अश्नन्ति दिव्यान्दिवि देवभोगान्॥
     translations:
       simple:
-        hi: "तीनों वेदों के जानकार यज्ञ का सोमरस पीकर पाप से शुद्ध होते हैं और यज्ञों से मुझे पूजकर स्वर्ग माँगते हैं। वे इन्द्र के पुण्यलोक में पहुँचकर देवताओं के दिव्य सुख भोगते हैं।"
+        hi: "तीनों वेदों के जानकार यज्ञ का सोमरस पीकर पापों से छूटते हैं और यज्ञों से मुझे पूजकर स्वर्ग माँगते हैं। वे इंद्र के पुण्यलोक में पहुँचकर देवताओं के दिव्य सुख भोगते हैं।"
         en: "Those versed in the three Vedas, who drink the ritual soma juice and are cleansed of sin, worship me with sacrifices and pray for heaven. They reach the holy world of Indra and there enjoy the pleasures of the gods."
       literal:
-        hi: "तीन विद्याओं वाले, सोम पीने वाले, पाप से पवित्र हुए लोग यज्ञों से मेरा यजन करके स्वर्गगति की प्रार्थना करते हैं। वे पुण्य सुरेन्द्रलोक को पाकर स्वर्ग में दिव्य देवभोगों को भोगते हैं।"
+        hi: "तीन विद्याओं वाले, सोम पीने वाले, निष्पाप हुए लोग यज्ञों से मेरा यजन करके स्वर्गगति की प्रार्थना करते हैं। वे पुण्य सुरेंद्रलोक को पाकर स्वर्ग में दिव्य देवभोगों को भोगते हैं।"
         en: "Knowers of the three Vedas, drinkers of soma, purified of sin, having worshipped me with yajnas, pray for passage to heaven. Reaching the meritorious world of the lord of the gods, they taste in heaven the celestial enjoyments of the gods."
     words: |
       त्रैविद्याः | तीनों वेदों के ज्ञाता | knowers of the three Vedas
       माम् | मुझे | me
       सोमपाः | सोम पीने वाले | drinkers of soma
-      पूतपापाः | पाप से शुद्ध | purified of sin
+      पूतपापाः | जिनके पाप धुल गए | purified of sin
       यज्ञैः | यज्ञों से | with sacrifices
       इष्ट्वा | पूजकर | having worshipped
       स्वर्गतिम् | स्वर्ग की प्राप्ति | passage to heaven
@@ -472,7 +472,7 @@ verses:
       ते | वे | they
       पुण्यम् | पुण्यमय | meritorious
       आसाद्य | पाकर | reaching
-      सुरेन्द्रलोकम् | इन्द्र के लोक को | the world of Indra
+      सुरेन्द्रलोकम् | इंद्र के लोक को | the world of Indra
       अश्नन्ति | भोगते हैं | taste
       दिव्यान् | दिव्य | celestial
       दिवि | स्वर्ग में | in heaven
@@ -513,7 +513,7 @@ verses:
         hi: "जो लोग केवल मेरा चिंतन करते हुए मेरी उपासना करते हैं और सदा मुझसे जुड़े रहते हैं, उनका भार मैं उठाता हूँ। जो उनके पास नहीं, वह मैं लाता हूँ और जो है, उसकी रक्षा करता हूँ।"
         en: "Some people worship me with no other thought and stay close to me always. I myself bring them what they lack and keep safe what they have."
       literal:
-        hi: "जो जन अनन्य होकर मेरा चिन्तन करते हुए उपासना करते हैं, उन नित्य मुझमें लगे हुओं का योगक्षेम मैं वहन करता हूँ।"
+        hi: "जो जन अनन्य होकर मेरा चिंतन करते हुए उपासना करते हैं, उन नित्य मुझमें लगे हुओं का योगक्षेम मैं वहन करता हूँ।"
         en: "Those people who worship me, thinking of me and of no other, for them, ever steadfast, I carry yoga and kshema (gain and safekeeping)."
     words: |
       अनन्याः | अनन्य भाव वाले | having no other
@@ -535,8 +535,8 @@ verses:
         hi: "अर्जुन, जो भक्त श्रद्धा से दूसरे देवताओं को पूजते हैं, वे भी मुझे ही पूजते हैं, भले ही उनकी पूजा ठीक विधि से नहीं होती।"
         en: "Even those who faithfully worship other gods are really worshipping me, Arjuna, though not in the prescribed way."
       literal:
-        hi: "हे कौन्तेय, जो अन्य देवताओं के भक्त भी श्रद्धा से युक्त होकर यजन करते हैं, वे भी मेरा ही अविधिपूर्वक यजन करते हैं।"
-        en: "Even those devotees of other deities who sacrifice endowed with faith, they too sacrifice to me alone, O son of Kunti, not according to rule."
+        hi: "हे कौंतेय, जो भी भक्त श्रद्धा से युक्त होकर अन्य देवताओं का यजन करते हैं, वे भी मेरा ही अविधिपूर्वक यजन करते हैं।"
+        en: "Even those devotees who, endowed with faith, sacrifice to other deities, they too sacrifice to me alone, O son of Kunti, not according to rule."
     words: |
       ये | जो | who
       अपि | भी | even
@@ -549,7 +549,7 @@ verses:
       अपि | भी | too
       माम् | मुझे | me
       एव | ही | alone
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       यजन्ति | पूजते हैं | worship
       अविधिपूर्वकम् | विधि के बिना | not according to rule
   - original: |
@@ -560,7 +560,7 @@ verses:
         hi: "सब यज्ञों को ग्रहण करने वाला और उनका स्वामी मैं ही हूँ। पर वे लोग मेरे सच्चे स्वरूप को नहीं पहचानते, इसलिए फिर नीचे आ जाते हैं।"
         en: "It is I who receive every sacrifice, and I am its Lord. But those worshippers do not know me as I am, and so they fall back."
       literal:
-        hi: "क्योंकि मैं ही सब यज्ञों का भोक्ता और प्रभु भी हूँ; परन्तु वे मुझे तत्त्व से नहीं पहचानते, इसलिए च्युत होते हैं।"
+        hi: "क्योंकि मैं ही सब यज्ञों का भोक्ता और प्रभु भी हूँ; परंतु वे मुझे तत्त्व से नहीं पहचानते, इसलिए च्युत होते हैं।"
         en: "For I am the enjoyer and indeed the lord of all yajnas; but they do not recognise me in truth, and hence they fall."
     words: |
       अहम् | मैं | I
@@ -572,7 +572,7 @@ verses:
       एव | ही | indeed
       च | भी | also
       न | नहीं | not
-      तु | परन्तु | but
+      तु | परंतु | but
       माम् | मुझे | me
       अभिजानन्ति | पहचानते | recognise
       तत्त्वेन | तत्त्व से | in truth
@@ -635,7 +635,7 @@ verses:
         hi: "अर्जुन, तुम्हारा हर काम, तुम्हारा भोजन, तुम्हारा हवन, दान और तप, यह सब मुझे अर्पित कर दो।"
         en: "Arjuna, let all of it be a gift to me: your work, your food, your offerings in the fire, your charity and your self-discipline."
       literal:
-        hi: "हे कौन्तेय, तुम जो करते हो, जो खाते हो, जो होमते हो, जो देते हो, जो तप करते हो, उसे मेरे अर्पण करो।"
+        hi: "हे कौंतेय, तुम जो करते हो, जो खाते हो, जो होमते हो, जो देते हो, जो तप करते हो, वह मुझे अर्पण करो।"
         en: "What you do, what you eat, what you offer in the fire, what you give, what austerity you perform, O son of Kunti, make that an offering to me."
     words: |
       यत् | जो | what
@@ -648,7 +648,7 @@ verses:
       यत् | जो | what
       यत् | जो | what
       तपस्यसि | तप करते हो | austerity you perform
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       तत् | वह | that
       कुरुष्व | करो | make
       मदर्पणम् | मुझे अर्पण | an offering to me
@@ -660,7 +660,7 @@ verses:
         hi: "ऐसा करने से तुम कर्मों के अच्छे और बुरे फलों के बंधन से छूट जाओगे। सब कुछ सौंप देने के इस योग में मन लगाकर तुम मुक्त होगे और मुझे पाओगे।"
         en: "In this way you will be free of the ties of action and its good and bad results. With your heart set on this yoga of letting go, you will be liberated and come to me."
       literal:
-        hi: "इस प्रकार तुम शुभ और अशुभ फल वाले कर्मबन्धनों से मुक्त होगे; संन्यासयोग से युक्त आत्मा वाले, विमुक्त होकर मुझे प्राप्त होगे।"
+        hi: "इस प्रकार तुम शुभ और अशुभ फल वाले कर्मबंधनों से मुक्त होगे; संन्यासयोग से युक्त आत्मा वाले, विमुक्त होकर मुझे प्राप्त होगे।"
         en: "Thus you will be released from the bonds of karma, whose fruits are good and evil; with self yoked by the yoga of sannyasa, liberated, you will come to me."
     words: |
       शुभाशुभफलैः | शुभ-अशुभ फल वाले | with good and evil fruits
@@ -676,10 +676,10 @@ verses:
       ये भजन्ति तु मां भक्त्या मयि ते तेषु चाप्यहम्॥
     translations:
       simple:
-        hi: "मैं सब प्राणियों के लिए एक जैसा हूँ। न किसी से मेरा बैर है, न किसी का पक्ष। पर जो प्रेम से मुझे भजते हैं, वे मुझमें बसते हैं और मैं उनमें।"
+        hi: "मैं सब प्राणियों के लिए एक जैसा हूँ। न किसी से मेरा बैर है, न मैं किसी का पक्ष लेता हूँ। पर जो प्रेम से मुझे भजते हैं, वे मुझमें बसते हैं और मैं उनमें।"
         en: "I treat all beings alike; I dislike no one and have no favourites. But those who worship me with love live in me, and I live in them."
       literal:
-        hi: "मैं सब भूतों में सम हूँ; न कोई मेरा द्वेष्य है, न प्रिय। परन्तु जो मुझे भक्ति से भजते हैं, वे मुझमें हैं और मैं भी उनमें हूँ।"
+        hi: "मैं सब प्राणियों में सम हूँ; न कोई मेरा द्वेष्य है, न प्रिय। परंतु जो मुझे भक्ति से भजते हैं, वे मुझमें हैं और मैं भी उनमें हूँ।"
         en: "I am the same in all beings; none is hateful to me, none dear. But those who worship me with devotion, they are in me, and I too am in them."
     words: |
       समः | समान | the same
@@ -693,7 +693,7 @@ verses:
       प्रियः | प्रिय | dear
       ये | जो | who
       भजन्ति | भजते हैं | worship
-      तु | परन्तु | but
+      तु | परंतु | but
       माम् | मुझे | me
       भक्त्या | भक्ति से | with devotion
       मयि | मुझमें | in me
@@ -735,7 +735,7 @@ verses:
         hi: "वह जल्दी ही धर्म की राह पर आ जाता है और सदा की शांति पाता है। अर्जुन, तुम दावे से कह दो कि मेरे भक्त का कभी नाश नहीं होता।"
         en: "Such a person soon becomes good at heart and finds lasting peace. You may give your word on it, Arjuna: no devotee of mine is ever lost."
       literal:
-        hi: "वह शीघ्र धर्मात्मा होता है और शाश्वत शान्ति को जाता है। हे कौन्तेय, प्रतिज्ञा करो कि मेरा भक्त नष्ट नहीं होता।"
+        hi: "वह शीघ्र धर्मात्मा होता है और शाश्वत शांति को जाता है। हे कौंतेय, प्रतिज्ञापूर्वक कहो कि मेरा भक्त नष्ट नहीं होता।"
         en: "Quickly he becomes one whose self is dharma, and goes to everlasting peace. O son of Kunti, affirm it: my devotee does not perish."
     words: |
       क्षिप्रम् | शीघ्र | quickly
@@ -744,7 +744,7 @@ verses:
       शश्वत् | सदा रहने वाली | everlasting
       शान्तिम् | शांति को | peace
       निगच्छति | पाता है | attains
-      कौन्तेय | हे कुन्तीपुत्र | O son of Kunti
+      कौन्तेय | हे कुंतीपुत्र | O son of Kunti
       प्रतिजानीहि | प्रतिज्ञा से कहो | affirm
       न | नहीं | not
       मे | मेरा | my
@@ -784,7 +784,7 @@ verses:
     translations:
       simple:
         hi: "फिर पुण्यवान ब्राह्मणों और भक्त राजर्षियों की तो बात ही क्या! तुम इस संसार में आए हो, जो न टिकता है, न सच्चा सुख देता है, इसलिए मुझे भजो।"
-        en: "How much more surely, then, do holy brahmins and devoted royal sages! You have come into a world that does not last and cannot satisfy, so worship me."
+        en: "How much more surely, then, do holy brahmins and devoted royal sages reach it! You have come into a world that does not last and cannot satisfy, so worship me."
       literal:
         hi: "फिर पुण्यशील ब्राह्मणों तथा भक्त राजर्षियों का क्या कहना! इस अनित्य, सुखरहित लोक को पाकर मुझे भजो।"
         en: "What then of meritorious brahmins, and likewise devoted royal seers! Having come to this impermanent, joyless world, worship me."
