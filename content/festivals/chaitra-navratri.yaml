@@ -12,6 +12,7 @@ dateRule:
   tieBreak: first
   exception: { type: ends_soon_after_sunrise, muhurtaCount: 1 }
 poojaWindow: purvahna
+poojaId: navratri-ghatasthapana
 significance:
   hi: "चैत्र शुक्ल प्रतिपदा से माँ दुर्गा की उपासना के वसंत वाले नौ दिन आरंभ होते हैं। चैत्र के इसी पक्ष से विक्रम संवत का नया वर्ष भी गिना जाता है। पहले दिन कलश स्थापित करके जौ बोए जाते हैं और फिर हर दिन देवी के एक रूप की पूजा होती है। अष्टमी या नवमी को कन्याओं को भोजन कराया जाता है और राम नवमी के साथ पर्व पूरा होता है।"
   en: "Spring’s nine days of Durga worship open on the first day of Chaitra’s bright fortnight, the fortnight from which the Vikram Samvat year is counted. On the first day a kalash (sacred pot) is set up and barley is sown; each day then honours one form of the Goddess. Young girls are invited to a meal on the eighth or ninth day, and the festival closes with Ram Navami."

@@ -11,6 +11,7 @@ dateRule:
   tieBreak: second
   exception: { type: skipped_dwadashi }
 poojaWindow: purvahna
+poojaId: ekadashi-pooja
 significance:
   hi: "मार्गशीर्ष शुक्ल एकादशी, यानी मोक्षदा एकादशी, वह दिन मानी जाती है जब कुरुक्षेत्र में श्रीकृष्ण ने अर्जुन को गीता सुनाई थी। शोक और दुविधा में पड़े अर्जुन को उन्होंने फल की आसक्ति छोड़कर कर्तव्य करने की राह दिखाई। इस दिन गीता की पोथी का पूजन होता है और पूरे अठारह अध्याय या कोई एक अध्याय पढ़ा जाता है। बहुत से लोग एकादशी का व्रत रखते हैं और गीता की प्रति भेंट करते हैं।"
   en: "Mokshada Ekadashi, the eleventh day of Margashirsha’s bright fortnight, is kept as the day when Krishna spoke the Gita to Arjuna at Kurukshetra. To a man lost in grief and doubt he showed how to do one’s duty without clinging to its fruit. The book itself is worshipped, and all eighteen chapters, or just one, are read. Many keep the Ekadashi fast and give someone a copy of the Gita."
