@@ -2,6 +2,9 @@ import { Asset } from 'expo-asset';
 
 import type { AudioEvent, AudioInput, AudioService } from '@/platform/platform-services';
 
+/** `timeupdate` fires only four times a second, too seldom to stop at the end of a line. */
+const PROGRESS_INTERVAL_MS = 100;
+
 const resolveUri = (input: AudioInput) =>
   typeof input === 'string' ? input : Asset.fromModule(input).uri;
 
@@ -17,6 +20,10 @@ export function createBrowserAudio(): AudioService {
     emitEvent({ type: 'playing', positionMs, durationMs });
   }
 
+  function loadClip(input: AudioInput) {
+    element.src = resolveUri(input);
+  }
+
   function startPlayback() {
     // Other rejections are an abort by a later command, or a failure that `error` reports.
     element.play().catch((error: DOMException) => {
@@ -24,20 +31,24 @@ export function createBrowserAudio(): AudioService {
     });
   }
 
+  setInterval(reportProgress, PROGRESS_INTERVAL_MS);
   element.addEventListener('playing', reportProgress);
-  element.addEventListener('timeupdate', reportProgress);
+  element.addEventListener('waiting', () => emitEvent({ type: 'buffering' }));
   element.addEventListener('ended', () => emitEvent({ type: 'ended' }));
   element.addEventListener('error', () => emitEvent({ type: 'failed' }));
 
   return {
     play(input, { rate, startMs }) {
-      element.src = resolveUri(input);
+      loadClip(input);
       element.playbackRate = rate;
       element.currentTime = startMs / 1000;
       startPlayback();
     },
+    load: loadClip,
     pause: () => element.pause(),
     resume: startPlayback,
+    // A browser has no audio session.
+    releaseSession: () => undefined,
     setLockScreen(metadata) {
       navigator.mediaSession.metadata =
         metadata && new MediaMetadata({ title: metadata.title, artist: metadata.subtitle });

@@ -106,8 +106,10 @@ export interface FileService {
 export type AudioInput = string | number;
 
 export type AudioEvent =
-  /** Repeats several times a second while sound is being produced. */
+  /** Repeats ten times a second while a clip plays, also when the system has resumed it. */
   | { type: 'playing'; positionMs: number; durationMs: number }
+  /** A playing clip ran out of data. */
+  | { type: 'buffering' }
   /** The system paused a playing clip: a call, unplugged headphones or the lock screen. */
   | { type: 'interrupted' }
   | { type: 'ended' }
@@ -121,8 +123,13 @@ export interface LockScreenMetadata {
 export interface AudioService {
   /** Replaces the current clip and starts playing. */
   play(input: AudioInput, options: { rate: number; startMs: number }): void;
+  /** Replaces the current clip and leaves it paused, for the lock screen's Play to start. */
+  load(input: AudioInput): void;
   pause(): void;
+  /** Also restores the rate (iOS) and the audio focus (Android) after the system has resumed. */
   resume(): void;
+  /** Closes the audio session, so that another app's audio can continue. */
+  releaseSession(): void;
   /** Shows lock-screen controls, which Android needs for background playback. Null removes them. */
   setLockScreen(metadata: LockScreenMetadata | null): void;
   /** Plays a short bundled sound without disturbing the current clip. Emits no events. */
@@ -142,10 +149,12 @@ export interface SpeechOptions {
   rate: number;
   onStart(): void;
   onDone(): void;
+  /** Also called when the utterance is stopped before its end. */
   onError(): void;
 }
 
 export interface SpeechService {
+  /** Omits the voices that need a network connection, and novelty voices. */
   listVoices(): Promise<SpeechVoice[]>;
   speak(text: string, options: SpeechOptions): void;
   stop(): void;
