@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { PlaybackController } from '@/audio/playback-types';
 import type { Database } from '@/database/database';
 import type { PlatformServices } from '@/platform/platform-services';
 import type { SettingsStore } from '@/store/settings-store';
@@ -10,6 +11,7 @@ export interface AppServices {
   database: Database;
   settingsStore: SettingsStore;
   queryClient: QueryClient;
+  playback: PlaybackController;
   /** Stops all work and closes the database. */
   dispose(): Promise<void>;
 }

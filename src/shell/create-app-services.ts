@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { createPlaybackController } from '@/audio/playback-controller';
 import { openDatabase } from '@/database/database';
 import type { PlatformServices } from '@/platform/platform-services';
 import type { AppServices } from '@/services/app-services';
@@ -21,13 +22,20 @@ export async function createAppServices(
 ): Promise<AppServices> {
   const database = await openDatabase(platform.database);
   const queryClient = createQueryClient();
+  const playback = createPlaybackController(
+    platform,
+    settingsStore,
+    (path) => platform.catalogUrl + path,
+  );
 
   return {
     platform,
     database,
     settingsStore,
     queryClient,
+    playback,
     async dispose() {
+      playback.dispose();
       queryClient.clear();
       await database.close();
     },

@@ -9,6 +9,7 @@ import DiyaIcon from '@assets/art/tab-diya.svg';
 import LotusOutlineIcon from '@assets/art/tab-lotus-outline.svg';
 import LotusIcon from '@assets/art/tab-lotus.svg';
 import MalaIcon from '@assets/art/tab-mala.svg';
+import { PlaybackBar } from '@/audio';
 import { AppPressable, AppText, Icon, type IconName } from '@/components';
 import { radii, spacing, type ColorName } from '@/styles/theme';
 import { createThemedStyles, useTheme } from '@/styles/theme-context';
@@ -27,7 +28,7 @@ function TabIcon({ icon: Source, color }: { icon: IconName | FC<SvgProps>; color
   return <Source width={24} height={24} color={colors[color]} />;
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+function TabList({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const activeRouteName = state.routes[state.index]?.name;
@@ -57,6 +58,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </AppPressable>
         );
       })}
+    </View>
+  );
+}
+
+export function TabBar(props: BottomTabBarProps) {
+  return (
+    <View>
+      <PlaybackBar />
+      <TabList {...props} />
     </View>
   );
 }
