@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon } from '@/components';
+import { useLanguage } from '@/locales/use-language';
+import { usePlatform } from '@/services/services-context';
+import { spacing } from '@/styles/theme';
+import { getUtcOffsetMinutes } from '@/time/zoned-time';
+
+import { useToday } from './use-today';
+
+/** "+5:30", "−4:00" */
+function formatUtcOffset(offsetMinutes: number): string {
+  const minuteCount = Math.abs(offsetMinutes);
+  const minutes = String(minuteCount % 60).padStart(2, '0');
+  return `${offsetMinutes < 0 ? '−' : '+'}${Math.floor(minuteCount / 60)}:${minutes}`;
+}
+
+/**
+ * Names the location's time zone when its clock differs from the device's. Offsets are compared,
+ * since one zone can have two names, such as Asia/Kolkata and Asia/Calcutta.
+ */
+export function TimeZoneNote() {
+  const { t } = useTranslation('panchang');
+  const language = useLanguage();
+  const { clock } = usePlatform();
+  const { nowMs, tz, location } = useToday();
+  const deviceTz = clock.getTimeZone();
+  if (location === null || tz === deviceTz) return null;
+
+  const offsetMinutes = getUtcOffsetMinutes(nowMs, tz);
+  if (offsetMinutes === getUtcOffsetMinutes(nowMs, deviceTz)) return null;
+
+  const city = location.cityName[language];
+  return (
+    <View style={styles.note}>
+      <Icon name="globe-outline" size={18} color="textSecondary" />
+      <AppText variant="bodySmall" color="textSecondary" style={styles.text}>
+        {t('timeZoneNote', { city, offset: formatUtcOffset(offsetMinutes) })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});
