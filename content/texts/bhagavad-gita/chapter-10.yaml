@@ -13,7 +13,7 @@ verses:
         hi: "अर्जुन, एक बार फिर मेरी सबसे ऊँची बात सुनो। तुम इसे सुनकर प्रसन्न होते हो और मैं तुम्हारा भला चाहता हूँ, इसलिए कह रहा हूँ।"
         en: "Listen once more to my highest teaching, Arjuna. You delight in hearing it, and I tell it because I want what is good for you."
       literal:
-        hi: "हे महाबाहु, फिर से मेरा परम वचन सुनो, जो मैं प्रसन्न होते हुए तुमसे हित की कामना से कहूँगा।"
+        hi: "हे महाबाहु, फिर से मेरा परम वचन सुनो, जिसे मैं हित की कामना से तुमसे कहूँगा, जो सुनकर प्रसन्न होते हो।"
         en: "Once again, O mighty-armed one, hear my supreme word, which I shall speak to you, who take delight in it, out of desire for your welfare."
     words: |
       भूयः | फिर | again
@@ -82,7 +82,7 @@ verses:
       सुखं दुःखं भवोऽभावो भयं चाभयमेव च॥
     translations:
       simple:
-        hi: "समझ, ज्ञान, भ्रम से छुटकारा, क्षमा, सच्चाई, इन्द्रियों पर संयम और मन की शांति मुझसे आते हैं। सुख और दुःख, होना और मिटना, डर और निडरता भी।"
+        hi: "समझ, ज्ञान, भ्रम से छुटकारा, क्षमा, सच्चाई, इंद्रियों पर संयम और मन की शांति मुझसे आते हैं। सुख और दुःख, होना और मिटना, डर और निडरता भी।"
         en: "From me come understanding, knowledge and clear sight, forgiveness and truthfulness, self-control and calm. So do joy and sorrow, arising and passing away, fear and courage."
       literal:
         hi: "बुद्धि, ज्ञान, असम्मोह, क्षमा, सत्य, दम, शम, सुख, दुःख, भव, अभाव, भय और अभय भी,"
@@ -93,7 +93,7 @@ verses:
       असम्मोहः | मोह का न होना | non-delusion
       क्षमा | क्षमा | forbearance
       सत्यम् | सत्य | truth
-      दमः | इन्द्रियों का संयम | restraint
+      दमः | इंद्रियों का संयम | restraint
       शमः | मन की शांति | calm
       सुखम् | सुख | pleasure
       दुःखम् | दुःख | pain
@@ -157,8 +157,8 @@ verses:
       सोऽविकम्पेन योगेन युज्यते नात्र संशयः॥
     translations:
       simple:
-        hi: "जो मेरी इस महिमा और शक्ति को सचमुच जान लेता है, वह अटल योग से मुझसे जुड़ जाता है। इसमें कोई संदेह नहीं।"
-        en: "Whoever truly understands this glory and power of mine is joined to me in a yoga that nothing can shake. There is no doubt of it."
+        hi: "जो मेरी इस महिमा और शक्ति को सचमुच जान लेता है, वह योग में ऐसा टिक जाता है कि फिर डिगता नहीं। इसमें कोई संदेह नहीं।"
+        en: "Whoever truly understands this glory and power of mine becomes settled in a yoga that nothing can shake. There is no doubt of it."
       literal:
         hi: "जो मेरी इस विभूति और योग को तत्त्व से जानता है, वह अविचल योग से युक्त होता है; इसमें संशय नहीं।"
         en: "He who knows in truth this vibhuti (glory) and yoga of mine is yoked with unwavering yoga; in this there is no doubt."
@@ -209,7 +209,7 @@ verses:
         hi: "उनका मन मुझमें लगा रहता है और उनके प्राण मुझमें बसते हैं। वे एक-दूसरे को मेरे बारे में समझाते हैं, सदा मेरी चर्चा करते हैं और इसी में संतोष और आनंद पाते हैं।"
         en: "Their thoughts are with me and their lives are given to me. They help one another to understand, talk of me always, and find contentment and joy in doing so."
       literal:
-        hi: "मुझमें चित्त वाले, मुझमें गए प्राणों वाले, परस्पर बोध कराते हुए और नित्य मेरा कथन करते हुए वे सन्तुष्ट होते हैं और रमते हैं।"
+        hi: "मुझमें चित्त वाले, मुझमें गए प्राणों वाले, परस्पर बोध कराते हुए और नित्य मेरा कथन करते हुए वे संतुष्ट होते हैं और रमते हैं।"
         en: "With thought on me, with life-breaths gone to me, awakening one another and speaking of me always, they are content and they rejoice."
     words: |
       मच्चित्ताः | मुझमें चित्त वाले | with thought on me
@@ -232,7 +232,7 @@ verses:
         hi: "जो सदा मुझसे जुड़े रहकर प्रेम से मुझे भजते हैं, उन्हें मैं वह समझ देता हूँ जिसके सहारे वे मुझ तक पहुँच जाते हैं।"
         en: "To those who stay close to me and worship me with love, I give the understanding that leads them to me."
       literal:
-        hi: "उन निरन्तर युक्त, प्रीतिपूर्वक भजने वालों को मैं वह बुद्धियोग देता हूँ, जिससे वे मुझे प्राप्त होते हैं।"
+        hi: "उन निरंतर युक्त, प्रीतिपूर्वक भजने वालों को मैं वह बुद्धियोग देता हूँ, जिससे वे मुझे प्राप्त होते हैं।"
         en: "To them, constantly yoked, worshipping with affection, I give that buddhi-yoga (yoga of understanding) by which they come to me."
     words: |
       तेषाम् | उन | to them
@@ -254,7 +254,7 @@ verses:
         hi: "उन्हीं पर कृपा करने के लिए मैं उनके हृदय में रहकर ज्ञान का जगमगाता दीपक जलाता हूँ और अज्ञान का अँधेरा मिटा देता हूँ।"
         en: "Out of compassion for them I dwell in their hearts, and with the bright lamp of knowledge I drive out the darkness of ignorance."
       literal:
-        hi: "उन्हीं पर अनुकम्पा के लिए, उनके आत्मभाव में स्थित मैं अज्ञान से उत्पन्न तम को प्रकाशमान ज्ञानदीप से नष्ट करता हूँ।"
+        hi: "उन्हीं पर अनुकंपा के लिए, उनके आत्मभाव में स्थित मैं अज्ञान से उत्पन्न तम को प्रकाशमान ज्ञानदीप से नष्ट करता हूँ।"
         en: "For the sake of compassion for them alone, I, abiding in their own being, destroy the darkness born of ignorance with the shining lamp of knowledge."
     words: |
       तेषाम् | उन पर | for them
@@ -351,7 +351,7 @@ verses:
       भूतभावन भूतेश देवदेव जगत्पते॥
     translations:
       simple:
-        hi: "हे पुरुषोत्तम, आप प्राणियों के रचयिता और स्वामी हैं, देवों के देव और जगत के पालक हैं। आपको तो केवल आप ही अपने से जानते हैं।"
+        hi: "हे पुरुषोत्तम, आप प्राणियों के रचयिता और स्वामी हैं, देवों के देव और जगत के पालक हैं। अपने को तो बस आप ही जानते हैं, अपनी ही शक्ति से।"
         en: "Highest of beings, maker and master of all that lives, God of gods and ruler of the world: only you, by your own power, know yourself."
       literal:
         hi: "हे पुरुषोत्तम, हे भूतभावन, हे भूतेश, हे देवदेव, हे जगत्पति, आप स्वयं ही आत्मा से आत्मा को जानते हैं।"
@@ -376,14 +376,14 @@ verses:
         hi: "कृपा करके अपनी महिमा के वे सारे दिव्य रूप मुझे बताइए, जिनसे आप इन लोकों में समाए हुए हैं।"
         en: "Please tell me, leaving nothing out, of your divine glories, through which you are present in all these worlds."
       literal:
-        hi: "आप अपनी उन दिव्य विभूतियों को निःशेष कहने योग्य हैं, जिन विभूतियों से आप इन लोकों को व्याप्त करके स्थित हैं।"
-        en: "You ought to tell without remainder, for divine are your own vibhutis, by which vibhutis you stand pervading these worlds."
+        hi: "आप ही अपनी उन दिव्य विभूतियों को पूर्ण रूप से कहने योग्य हैं, जिन विभूतियों से आप इन लोकों को व्याप्त करके स्थित हैं।"
+        en: "You ought to tell without remainder your own vibhutis, divine indeed, by which vibhutis you stand pervading these worlds."
     words: |
       वक्तुम् | कहने के | to tell
       अर्हसि | आप योग्य हैं | you ought
       अशेषेण | पूरी तरह | without remainder
       दिव्याः | दिव्य | divine
-      हि | क्योंकि | for
+      हि | ही | indeed
       आत्मविभूतयः | आपकी अपनी विभूतियाँ | your own glories
       याभिः | जिन | by which
       विभूतिभिः | विभूतियों से | glories
@@ -400,7 +400,7 @@ verses:
         hi: "हे योगेश्वर, सदा आपका चिंतन करते हुए मैं आपको कैसे पहचानूँ? भगवन्, मैं किन-किन रूपों में आपका ध्यान करूँ?"
         en: "Master of yoga, how may I come to know you as I keep you always in mind? In which forms should I think of you, Lord?"
       literal:
-        hi: "हे योगी, सदा परिचिन्तन करता हुआ मैं आपको कैसे जानूँ? और हे भगवन्, किन-किन भावों में आप मेरे द्वारा चिन्तनीय हैं?"
+        hi: "हे योगी, सदा परिचिंतन करता हुआ मैं आपको कैसे जानूँ? और हे भगवन्, किन-किन भावों में आप मेरे द्वारा चिंतनीय हैं?"
         en: "How may I know you, O Yogi, always contemplating you? And in what various states of being are you to be thought of by me, O Blessed One?"
     words: |
       कथम् | कैसे | how
@@ -452,14 +452,14 @@ verses:
         hi: "अच्छा अर्जुन, मैं तुम्हें अपनी दिव्य विभूतियाँ बताता हूँ, पर केवल मुख्य-मुख्य, क्योंकि मेरे फैलाव का कोई अंत नहीं।"
         en: "Very well, Arjuna, I will tell you of my divine glories, but only the chief ones, for there is no end to all that I am."
       literal:
-        hi: "अच्छा, हे कुरुश्रेष्ठ, मैं तुमसे अपनी दिव्य विभूतियाँ प्रधानता से कहूँगा; मेरे विस्तार का अन्त नहीं है।"
-        en: "Well then, I shall tell you, for divine are my own vibhutis, according to their prominence, O best of the Kurus; there is no end to my extent."
+        hi: "अच्छा, हे कुरुश्रेष्ठ, मैं तुमसे अपनी दिव्य विभूतियाँ प्रधानता से कहूँगा; मेरे विस्तार का अंत नहीं है।"
+        en: "Well then, I shall tell you my own vibhutis, divine indeed, according to their prominence, O best of the Kurus; there is no end to my extent."
     words: |
       हन्त | अच्छा | well then
       ते | तुमसे | to you
       कथयिष्यामि | कहूँगा | I shall tell
       दिव्याः | दिव्य | divine
-      हि | क्योंकि | for
+      हि | निश्चय ही | indeed
       आत्मविभूतयः | अपनी विभूतियाँ | my own glories
       प्राधान्यतः | मुख्य रूप से | by prominence
       कुरुश्रेष्ठ | हे कुरुश्रेष्ठ | O best of the Kurus
@@ -474,9 +474,9 @@ verses:
     translations:
       simple:
         hi: "अर्जुन, हर प्राणी के हृदय में बसी आत्मा मैं हूँ। सब प्राणियों का आरंभ, उनका बीच का जीवन और उनका अंत भी मैं ही हूँ।"
-        en: "Arjuna, I am the Self that lives in every heart. All beings have their beginning, their middle and their end in me."
+        en: "Arjuna, I am the Self that lives in every heart. I am where all beings begin, I am their life in between, and I am their end."
       literal:
-        hi: "हे गुडाकेश, मैं सब भूतों के अन्तःकरण में स्थित आत्मा हूँ; मैं ही भूतों का आदि और मध्य और अन्त भी हूँ।"
+        hi: "हे गुडाकेश, मैं सब भूतों के अंतःकरण में स्थित आत्मा हूँ; मैं ही भूतों का आदि और मध्य और अंत भी हूँ।"
         en: "I am the Self, O Gudakesha, abiding in the inner seat of all beings; I am the beginning and the middle of beings, and indeed their end."
     words: |
       अहम् | मैं | I
@@ -497,7 +497,7 @@ verses:
       मरीचिर्मरुतामस्मि नक्षत्राणामहं शशी॥
     translations:
       simple:
-        hi: "अदिति के पुत्रों में मैं विष्णु हूँ और उजाला देने वालों में चमकता सूरज। वायु के देवताओं में मैं मरीचि हूँ और तारों के बीच चन्द्रमा।"
+        hi: "अदिति के पुत्रों में मैं विष्णु हूँ और उजाला देने वालों में चमकता सूरज। वायु के देवताओं में मैं मरीचि हूँ और तारों के बीच चंद्रमा।"
         en: "Among the sons of the goddess Aditi I am Vishnu, and among lights the blazing sun. Among the wind gods I am Marichi, and among the stars the moon."
       literal:
         hi: "आदित्यों में मैं विष्णु, ज्योतियों में किरणों वाला रवि हूँ; मरुतों में मरीचि हूँ, नक्षत्रों में मैं शशी हूँ।"
@@ -514,16 +514,16 @@ verses:
       अस्मि | हूँ | I am
       नक्षत्राणाम् | नक्षत्रों में | of the constellations
       अहम् | मैं | I
-      शशी | चन्द्रमा | the moon
+      शशी | चंद्रमा | the moon
   - original: |
       वेदानां सामवेदोऽस्मि देवानामस्मि वासवः।
       इन्द्रियाणां मनश्चास्मि भूतानामस्मि चेतना॥
     translations:
       simple:
-        hi: "वेदों में मैं सामवेद हूँ और देवताओं में इन्द्र। इन्द्रियों में मैं मन हूँ और प्राणियों में उनकी चेतना।"
+        hi: "वेदों में मैं सामवेद हूँ और देवताओं में इंद्र। इंद्रियों में मैं मन हूँ और प्राणियों में उनकी चेतना।"
         en: "Among the Vedas I am the Sama, the Veda of song, and among the gods Indra, their king. Among the senses I am the mind, and in living beings I am awareness."
       literal:
-        hi: "वेदों में सामवेद हूँ, देवों में वासव हूँ, और इन्द्रियों में मन हूँ, भूतों की चेतना हूँ।"
+        hi: "वेदों में सामवेद हूँ, देवों में वासव हूँ, और इंद्रियों में मन हूँ, भूतों की चेतना हूँ।"
         en: "Of the Vedas I am the Sama Veda; of the gods I am Vasava; and of the senses I am the mind; of beings I am the consciousness."
     words: |
       वेदानाम् | वेदों में | of the Vedas
@@ -531,8 +531,8 @@ verses:
       अस्मि | हूँ | I am
       देवानाम् | देवताओं में | of the gods
       अस्मि | हूँ | I am
-      वासवः | इन्द्र | Indra
-      इन्द्रियाणाम् | इन्द्रियों में | of the senses
+      वासवः | इंद्र | Indra
+      इन्द्रियाणाम् | इंद्रियों में | of the senses
       मनः | मन | the mind
       च | और | and
       अस्मि | हूँ | I am
@@ -571,7 +571,7 @@ verses:
         hi: "अर्जुन, पुरोहितों में मुझे उनके प्रधान, देवगुरु बृहस्पति समझो। सेनापतियों में मैं कार्तिकेय हूँ और जलाशयों में समुद्र।"
         en: "Among priests, Arjuna, know me as their chief, Brihaspati, priest of the gods. Among generals I am Kartikeya, and among bodies of water I am the ocean."
       literal:
-        hi: "और हे पार्थ, पुरोहितों में मुख्य बृहस्पति मुझे जानो। सेनानियों में मैं स्कन्द हूँ, सरोवरों में सागर हूँ।"
+        hi: "और हे पार्थ, पुरोहितों में मुख्य बृहस्पति मुझे जानो। सेनानियों में मैं स्कंद हूँ, सरोवरों में सागर हूँ।"
         en: "And of household priests know me, O Partha, as the chief, Brihaspati. Of leaders of armies I am Skanda; of lakes I am the ocean."
     words: |
       पुरोधसाम् | पुरोहितों में | of priests
@@ -618,7 +618,7 @@ verses:
         hi: "सब पेड़ों में मैं पीपल हूँ और देवर्षियों में नारद। स्वर्ग के गायक गंधर्वों में मैं चित्ररथ हूँ और सिद्ध पुरुषों में कपिल मुनि।"
         en: "Among all trees I am the peepal, and among heavenly sages Narada. Among the musicians of heaven I am Chitraratha, and among perfected souls the sage Kapila."
       literal:
-        hi: "सब वृक्षों में अश्वत्थ और देवर्षियों में नारद; गन्धर्वों में चित्ररथ, सिद्धों में कपिल मुनि हूँ।"
+        hi: "सब वृक्षों में अश्वत्थ और देवर्षियों में नारद; गंधर्वों में चित्ररथ, सिद्धों में कपिल मुनि हूँ।"
         en: "Of all trees, the ashvattha; and of divine seers, Narada; of gandharvas, Chitraratha; of siddhas, the sage Kapila."
     words: |
       अश्वत्थः | पीपल | the peepal
@@ -637,9 +637,9 @@ verses:
     translations:
       simple:
         hi: "घोड़ों में मुझे उच्चैःश्रवा समझो, जो समुद्र-मंथन में अमृत के साथ निकला था। श्रेष्ठ हाथियों में मैं ऐरावत हूँ और मनुष्यों में राजा।"
-        en: "Among horses know me as Uchchaihshravas, who rose from the ocean with the nectar of immortality. Among great elephants I am Indra's Airavata, and among people the king."
+        en: "Among horses know me as Uchchaihshravas, who rose from the ocean with the nectar of immortality. Among great elephants I am Indra’s Airavata, and among people the king."
       literal:
-        hi: "अश्वों में अमृत से उत्पन्न उच्चैःश्रवा, गजेन्द्रों में ऐरावत और नरों में नराधिप मुझे जानो।"
+        hi: "अश्वों में अमृत से उत्पन्न उच्चैःश्रवा, गजेंद्रों में ऐरावत और नरों में नराधिप मुझे जानो।"
         en: "Of horses know me as Uchchaihshravas, born of the nectar; of lordly elephants, Airavata; and of men, the ruler of men."
     words: |
       उच्चैःश्रवसम् | उच्चैःश्रवा | Uchchaihshravas
@@ -657,10 +657,10 @@ verses:
       प्रजनश्चास्मि कन्दर्पः सर्पाणामस्मि वासुकिः॥
     translations:
       simple:
-        hi: "हथियारों में मैं वज्र हूँ और गायों में कामधेनु। संतान को जन्म दिलाने वाला कामदेव मैं हूँ और साँपों में वासुकि।"
+        hi: "हथियारों में मैं वज्र हूँ और गायों में कामधेनु। जिससे संतान होती है, वह कामदेव मैं हूँ और साँपों में वासुकि।"
         en: "Among weapons I am the thunderbolt, and among cows Kamadhenu, who grants every wish. I am the god of love, through whom children are born, and among snakes I am their king, Vasuki."
       literal:
-        hi: "आयुधों में मैं वज्र हूँ, धेनुओं में कामधेनु हूँ; और प्रजनन करने वाला कन्दर्प हूँ, सर्पों में वासुकि हूँ।"
+        hi: "आयुधों में मैं वज्र हूँ, धेनुओं में कामधेनु हूँ; और प्रजनन करने वाला कंदर्प हूँ, सर्पों में वासुकि हूँ।"
         en: "Of weapons I am the vajra; of cows I am the yielder of desires; and I am Kandarpa, the begetter; of serpents I am Vasuki."
     words: |
       आयुधानाम् | शस्त्रों में | of weapons
@@ -684,7 +684,7 @@ verses:
         hi: "नागों में मैं शेषनाग हूँ और जल में रहने वालों में उनके देवता वरुण। पितरों में मैं अर्यमा हूँ और नियम में रखने वालों में यमराज।"
         en: "Among the divine serpents I am the endless Shesha, and among those who live in water I am their god, Varuna. Among the ancestors I am their chief, Aryaman, and among those who keep order I am Yama, lord of death."
       literal:
-        hi: "और नागों में अनन्त हूँ, जलचरों में मैं वरुण हूँ; और पितरों में अर्यमा हूँ, संयमन करने वालों में मैं यम हूँ।"
+        hi: "और नागों में अनंत हूँ, जलचरों में मैं वरुण हूँ; और पितरों में अर्यमा हूँ, संयमन करने वालों में मैं यम हूँ।"
         en: "And of nagas I am Ananta; of water-dwellers I am Varuna; and of the ancestors I am Aryaman; of those who restrain I am Yama."
     words: |
       अनन्तः | शेषनाग | Ananta
@@ -709,7 +709,7 @@ verses:
         hi: "दैत्यों में मैं भक्त प्रह्लाद हूँ और गिनती रखने वालों में समय। पशुओं में मैं सिंह हूँ और पक्षियों में गरुड़।"
         en: "Among the demon race I am the devotee Prahlada, and among all that keeps count I am time. Among animals I am the lion, and among birds Garuda."
       literal:
-        hi: "और दैत्यों में प्रह्लाद हूँ, गणना करने वालों में मैं काल हूँ; और मृगों में मैं मृगेन्द्र तथा पक्षियों में वैनतेय हूँ।"
+        hi: "और दैत्यों में प्रह्लाद हूँ, गणना करने वालों में मैं काल हूँ; और मृगों में मैं मृगेंद्र तथा पक्षियों में वैनतेय हूँ।"
         en: "And of the daityas I am Prahlada; of reckoners I am time; and of beasts I am the lord of beasts; and of birds, the son of Vinata."
     words: |
       प्रह्लादः | प्रह्लाद | Prahlada
@@ -758,7 +758,7 @@ verses:
         hi: "अर्जुन, हर सृष्टि का आरंभ, मध्य और अंत मैं हूँ। विद्याओं में मैं आत्मा की विद्या हूँ और चर्चा करने वालों में वह तर्क, जो सत्य की खोज के लिए होता है।"
         en: "Arjuna, I am the start, the middle and the end of everything created. Among kinds of learning I am knowledge of the Self, and in debate I am the reasoning that seeks the truth."
       literal:
-        hi: "हे अर्जुन, सर्गों का आदि और अन्त और मध्य भी मैं ही हूँ; विद्याओं में अध्यात्मविद्या, वाद करने वालों का वाद मैं हूँ।"
+        hi: "हे अर्जुन, सर्गों का आदि और अंत और मध्य भी मैं ही हूँ; विद्याओं में अध्यात्मविद्या, वाद करने वालों का वाद मैं हूँ।"
         en: "Of creations I am the beginning and the end and also the middle, O Arjuna; of sciences, the science of the Self; of those who debate I am the reasoning."
     words: |
       सर्गाणाम् | सृष्टियों का | of creations
@@ -780,16 +780,16 @@ verses:
       अहमेवाक्षयः कालो धाताहं विश्वतोमुखः॥
     translations:
       simple:
-        hi: "अक्षरों में मैं ‘अ’ हूँ और समासों में द्वन्द्व, जिसमें दोनों शब्द बराबर होते हैं। कभी न चुकने वाला समय मैं हूँ और हर ओर मुख किए सबका पालनहार भी मैं।"
+        hi: "अक्षरों में मैं ‘अ’ हूँ और समासों में द्वंद्व, जिसमें दोनों शब्द बराबर होते हैं। कभी न चुकने वाला समय मैं हूँ और हर ओर मुख किए सबका पालनहार भी मैं।"
         en: "Among letters I am A, and among compound words the kind that joins two equals. I am time that never runs out, and the sustainer who faces every way."
       literal:
-        hi: "अक्षरों में अकार हूँ और समाससमूह में द्वन्द्व; मैं ही अक्षय काल हूँ, मैं विश्वतोमुख धाता हूँ।"
+        hi: "अक्षरों में अकार हूँ और समाससमूह में द्वंद्व; मैं ही अक्षय काल हूँ, मैं विश्वतोमुख धाता हूँ।"
         en: "Of letters I am the letter A, and of compounds the dvandva; I alone am inexhaustible time; I am the ordainer, facing everywhere."
     words: |
       अक्षराणाम् | अक्षरों में | of letters
       अकारः | अकार | the letter A
       अस्मि | हूँ | I am
-      द्वन्द्वः | द्वन्द्व समास | the pairing compound
+      द्वन्द्वः | द्वंद्व समास | the pairing compound
       सामासिकस्य | समासों में | of compounds
       च | और | and
       अहम् | मैं | I
@@ -805,7 +805,7 @@ verses:
     translations:
       simple:
         hi: "सब कुछ ले जाने वाली मृत्यु मैं हूँ और आगे होने वालों का जन्म भी मैं। स्त्रियों में मैं कीर्ति, समृद्धि, वाणी, स्मरण-शक्ति, समझ, धीरज और क्षमा हूँ।"
-        en: "I am death, which takes everything away, and the birth of all that is yet to come. Among the feminine I am fame, fortune and speech, memory, intelligence, steadfastness and forgiveness."
+        en: "I am death, which takes everything away, and the birth of all that is yet to come. Among women I am fame, fortune and speech, memory, intelligence, steadfastness and forgiveness."
       literal:
         hi: "और मैं सबको हरने वाली मृत्यु तथा भविष्य में होने वालों का उद्भव हूँ; और नारियों में कीर्ति, श्री, वाक्, स्मृति, मेधा, धृति, क्षमा हूँ।"
         en: "And I am all-seizing death, and the arising of those that are to be; and of women, Fame, Fortune, Speech, Memory, Intelligence, Firmness, Forbearance."
@@ -834,7 +834,7 @@ verses:
         hi: "सामवेद के गीतों में मैं बृहत्साम हूँ और छंदों में गायत्री। महीनों में मैं अगहन हूँ और ऋतुओं में फूलों से भरा वसंत।"
         en: "Among the chants of the Sama Veda I am the great Brihat chant, and among poetic metres the Gayatri. Among months I am Margashirsha, at the start of winter, and among seasons the flowering spring."
       literal:
-        hi: "तथा सामों में बृहत्साम, छन्दों में मैं गायत्री हूँ; मासों में मैं मार्गशीर्ष, ऋतुओं में कुसुमाकर हूँ।"
+        hi: "तथा सामों में बृहत्साम, छंदों में मैं गायत्री हूँ; मासों में मैं मार्गशीर्ष, ऋतुओं में कुसुमाकर हूँ।"
         en: "Likewise of the Saman chants, the Brihat Saman; of metres I am the Gayatri; of months I am Margashirsha; of seasons, the one that abounds in flowers."
     words: |
       बृहत्साम | बृहत्साम | the Brihat chant
@@ -877,16 +877,16 @@ verses:
       मुनीनामप्यहं व्यासः कवीनामुशना कविः॥
     translations:
       simple:
-        hi: "वृष्णि वंश में मैं वसुदेव का पुत्र कृष्ण हूँ और पाण्डवों में तुम, अर्जुन। मुनियों में मैं व्यास हूँ और दूरदर्शी कवियों में शुक्राचार्य।"
+        hi: "वृष्णि वंश में मैं वसुदेव का पुत्र कृष्ण हूँ और पांडवों में तुम, अर्जुन। मुनियों में मैं व्यास हूँ और दूरदर्शी कवियों में शुक्राचार्य।"
         en: "In the Vrishni clan I am Krishna, and among the Pandavas I am you, Arjuna. Among sages I am Vyasa, and among visionary poets Shukracharya."
       literal:
-        hi: "वृष्णियों में वासुदेव हूँ, पाण्डवों में धनंजय; मुनियों में भी मैं व्यास हूँ, कवियों में उशना कवि।"
+        hi: "वृष्णियों में वासुदेव हूँ, पांडवों में धनंजय; मुनियों में भी मैं व्यास हूँ, कवियों में उशना कवि।"
         en: "Of the Vrishnis I am Vasudeva; of the Pandavas, Dhananjaya; of sages too I am Vyasa; of seer-poets, the poet Ushanas."
     words: |
       वृष्णीनाम् | वृष्णिवंशियों में | of the Vrishnis
       वासुदेवः | वासुदेव कृष्ण | Vasudeva, Krishna
       अस्मि | हूँ | I am
-      पाण्डवानाम् | पाण्डवों में | of the Pandavas
+      पाण्डवानाम् | पांडवों में | of the Pandavas
       धनञ्जयः | अर्जुन | Arjuna
       मुनीनाम् | मुनियों में | of sages
       अपि | भी | too
@@ -903,7 +903,7 @@ verses:
         hi: "शासन करने वालों में मैं दंड देने की शक्ति हूँ और जीत चाहने वालों में सही नीति। रहस्यों में मैं मौन हूँ और ज्ञानियों में उनका ज्ञान।"
         en: "In those who govern I am the power to punish, and in those who seek victory I am sound policy. Among secrets I am silence, and in the wise I am their wisdom."
       literal:
-        hi: "दमन करने वालों का दण्ड हूँ, जय चाहने वालों की नीति हूँ; और गुह्यों में मौन ही हूँ, ज्ञानवानों का ज्ञान मैं हूँ।"
+        hi: "दमन करने वालों का दंड हूँ, जय चाहने वालों की नीति हूँ; और गुह्यों में मौन ही हूँ, ज्ञानवानों का ज्ञान मैं हूँ।"
         en: "Of those who subdue I am the rod; of those who wish to conquer I am the policy; and of secrets I am indeed silence; of the knowing I am the knowledge."
     words: |
       दण्डः | दंड | the rod
@@ -956,7 +956,7 @@ verses:
         hi: "अर्जुन, मेरी दिव्य विभूतियों का कोई अंत नहीं। उनके फैलाव की यह तो मैंने बस एक झलक दी है।"
         en: "My divine glories have no end, Arjuna. What I have told you is only a sample of how far they reach."
       literal:
-        hi: "हे परन्तप, मेरी दिव्य विभूतियों का अन्त नहीं है; विभूति का यह विस्तार तो मेरे द्वारा संकेत रूप में कहा गया है।"
+        hi: "हे परंतप, मेरी दिव्य विभूतियों का अंत नहीं है; विभूति का यह विस्तार तो मेरे द्वारा संकेत रूप में कहा गया है।"
         en: "There is no end to my divine vibhutis, O scorcher of foes; but this extent of my vibhuti has been declared by me by way of indication."
     words: |
       न | नहीं | not
@@ -979,9 +979,9 @@ verses:
     translations:
       simple:
         hi: "जहाँ भी तुम्हें महिमा, सुंदरता या शक्ति दिखाई दे, समझ लेना कि वह मेरे ही तेज के एक अंश से आई है।"
-        en: "Wherever you see anything glorious, beautiful or powerful, understand that it has come from a spark of my splendour."
+        en: "Wherever you see anything glorious, beautiful or powerful, understand that it has come from one small part of my brilliance."
       literal:
-        hi: "जो-जो सत्ता विभूतियुक्त, श्रीयुक्त अथवा ऊर्जायुक्त है, उस-उस को तुम मेरे तेज के अंश से ही उत्पन्न समझो।"
+        hi: "जो-जो सत्ता विभूतियुक्त, श्रीयुक्त अथवा बलयुक्त है, उस-उस को तुम मेरे तेज के अंश से ही उत्पन्न समझो।"
         en: "Whatever being has vibhuti, has beauty or indeed has might, understand each such one to have its origin in a portion of my splendour."
     words: |
       यत् यत् | जो-जो | whatever
@@ -1005,7 +1005,7 @@ verses:
         hi: "पर अर्जुन, इतना सब जानकर तुम्हें क्या करना है? बस यह जान लो कि मैंने अपने एक ही अंश से इस सारे जगत को थाम रखा है।"
         en: "But what need have you of all this detail, Arjuna? It is enough to know that I hold up this whole world with a single part of myself."
       literal:
-        hi: "अथवा हे अर्जुन, इस बहुत जाने हुए से तुम्हें क्या? मैं इस समस्त जगत को एक अंश से धारण करके स्थित हूँ।"
+        hi: "अथवा हे अर्जुन, इस बहुत जानने से तुम्हें क्या? मैं इस समस्त जगत को एक अंश से धारण करके स्थित हूँ।"
         en: "Or rather, what is it to you to know this much, O Arjuna? I stand supporting this entire world with one portion."
     words: |
       अथवा | अथवा | or rather

@@ -2,7 +2,7 @@ sanskritName: "विश्वरूपदर्शनयोग"
 title: { hi: "विश्वरूप का दर्शन", en: "The Vision of the Universal Form" }
 summary:
   hi: "अर्जुन की प्रार्थना पर श्रीकृष्ण उन्हें दिव्य दृष्टि देकर अपना विश्वरूप दिखाते हैं, जिसमें सारा जगत एक साथ दिखाई देता है। योद्धाओं को काल के मुख में जाते देखकर अर्जुन का आश्चर्य भय में बदल जाता है, और वे स्तुति करके क्षमा माँगते हैं। श्रीकृष्ण फिर अपना सौम्य रूप धारण करते हैं और बताते हैं कि ऐसा दर्शन केवल अनन्य भक्ति से होता है।"
-  en: "At Arjuna's request, Krishna gives him divine sight and shows his universal form, in which the whole world is seen at once. Wonder turns to terror as Arjuna sees the warriors rushing into the mouths of Time, and he offers praise and begs forgiveness. Krishna returns to his gentle form and says that such a vision comes only through undivided devotion."
+  en: "At Arjuna’s request, Krishna gives him divine sight and shows his universal form, in which the whole world is seen at once. Wonder turns to terror as Arjuna sees the warriors rushing into the mouths of Time, and he offers praise and begs forgiveness. Krishna returns to his gentle form and says that such a vision comes only through undivided devotion."
 verses:
   - speaker: { hi: "अर्जुन उवाच", en: "Arjuna said" }
     original: |
@@ -182,11 +182,11 @@ verses:
         hi: "पर अपनी इन आँखों से तुम मुझे नहीं देख पाओगे। मैं तुम्हें दिव्य दृष्टि देता हूँ। अब मेरी ईश्वरीय शक्ति देखो।"
         en: "But you cannot see me with your ordinary eyes, so I am giving you divine sight. Now look at my power as Lord."
       literal:
-        hi: "परन्तु अपने इसी चक्षु से तुम मुझे नहीं देख सकते। मैं तुम्हें दिव्य चक्षु देता हूँ; मेरे ऐश्वर योग को देखो।"
+        hi: "परंतु अपने इसी चक्षु से तुम मुझे नहीं देख सकते। मैं तुम्हें दिव्य चक्षु देता हूँ; मेरे ऐश्वर योग को देखो।"
         en: "But you are not able to see me with just this eye of your own. I give you a divine eye: behold my sovereign yoga."
     words: |
       न | नहीं | not
-      तु | परन्तु | but
+      तु | परंतु | but
       माम् | मुझे | me
       शक्यसे | समर्थ हो | you are able
       द्रष्टुम् | देखने में | to see
@@ -247,7 +247,7 @@ verses:
         hi: "भगवान दिव्य मालाएँ और वस्त्र पहने थे और उनके शरीर पर दिव्य सुगंध का लेप था। वे हर अचरज से भरे थे, उनका कोई छोर न था और उनके मुख हर ओर थे।"
         en: "The Lord wore heavenly garlands and robes and was anointed with heavenly perfumes. He was full of every wonder, he had no end, and he faced in all directions."
       literal:
-        hi: "दिव्य माला और वस्त्र धारण किए, दिव्य गन्ध के अनुलेप वाला, सब आश्चर्यों से पूर्ण, अनन्त और विश्वतोमुख देव।"
+        hi: "दिव्य माला और वस्त्र धारण किए, दिव्य गंध के अनुलेप वाला, सब आश्चर्यों से पूर्ण, अनंत और विश्वतोमुख देव।"
         en: "Wearing divine garlands and garments, anointed with divine fragrances, made of all marvels, the God, endless, facing everywhere."
     words: |
       दिव्यमाल्याम्बरधरम् | दिव्य माला और वस्त्र पहने | wearing divine garlands and robes
@@ -288,7 +288,7 @@ verses:
         hi: "उस समय अर्जुन ने अनगिनत भागों में बँटे सारे संसार को देवों के देव के शरीर में एक ही जगह देखा।"
         en: "In that moment Arjuna saw the whole universe, with all its many parts, gathered into one in the body of the God of gods."
       literal:
-        hi: "तब पाण्डव ने वहाँ देवदेव के शरीर में अनेक प्रकार से विभक्त समस्त जगत को एक स्थान में स्थित देखा।"
+        hi: "तब पांडव ने वहाँ देवदेव के शरीर में अनेक प्रकार से विभक्त समस्त जगत को एक स्थान में स्थित देखा।"
         en: "There, in the body of the God of gods, the son of Pandu then saw the entire world, divided in many ways, standing as one."
     words: |
       तत्र | वहाँ | there
@@ -307,10 +307,10 @@ verses:
       प्रणम्य शिरसा देवं कृताञ्जलिरभाषत॥
     translations:
       simple:
-        hi: "अर्जुन अचरज से भर गए और उनके रोंगटे खड़े हो गए। उन्होंने सिर झुकाकर भगवान को प्रणाम किया और हाथ जोड़कर बोले।"
+        hi: "अर्जुन अचरज से भर गए और उनके रोंगटे खड़े हो गए। उन्होंने सिर झुकाकर भगवान को प्रणाम किया और हाथ जोड़कर कहा।"
         en: "Arjuna was overcome with wonder, and his hair stood on end. He bowed his head to the Lord, joined his palms and began to speak."
       literal:
-        hi: "तब विस्मय से आविष्ट, हर्षित रोमों वाला वह धनंजय देव को सिर से प्रणाम करके, अंजलि बाँधे बोला।"
+        hi: "तब विस्मय से आविष्ट, पुलकित रोमों वाला वह धनंजय देव को सिर से प्रणाम करके, अंजलि बाँधे बोला।"
         en: "Then he, Dhananjaya, possessed by amazement, his hair bristling, having bowed with his head to the God, spoke with joined palms."
     words: |
       ततः | तब | then
@@ -364,7 +364,7 @@ verses:
         hi: "आपकी अनगिनत भुजाएँ, पेट, मुख और आँखें हैं, और आपका रूप हर ओर फैला है। हे विश्व के स्वामी, हे विश्वरूप, मुझे न आपका अंत दिखता है, न मध्य, न आरंभ।"
         en: "You have countless arms, bellies, mouths and eyes, and your form stretches away on every side. Lord of the universe, whose body is the universe, I can find no end to you, no middle and no beginning."
       literal:
-        hi: "मैं आपको अनेक बाहु, उदर, मुख और नेत्र वाला, सब ओर अनन्त रूप वाला देखता हूँ। हे विश्वेश्वर, हे विश्वरूप, मैं न आपका अन्त, न मध्य और न ही आदि देखता हूँ।"
+        hi: "मैं आपको अनेक बाहु, उदर, मुख और नेत्र वाला, सब ओर अनंत रूप वाला देखता हूँ। हे विश्वेश्वर, हे विश्वरूप, मैं न आपका अंत, न मध्य और न ही आदि देखता हूँ।"
         en: "I see you with many arms, bellies, mouths and eyes, of endless form on all sides. Neither your end, nor middle, nor again your beginning do I see, O Lord of all, O form of all."
     words: |
       अनेकबाहूदरवक्त्रनेत्रम् | अनेक भुजा, पेट, मुख, नेत्र वाले | of many arms, bellies, mouths, eyes
@@ -449,13 +449,13 @@ verses:
         hi: "मैं देख रहा हूँ कि आपका न आरंभ है, न मध्य, न अंत। आपकी शक्ति और भुजाएँ अनंत हैं। चाँद और सूरज आपकी आँखें हैं, मुख धधकती आग है, और आपके तेज से यह विश्व तप रहा है।"
         en: "I see that you have no beginning, middle or end, and no limit to your strength or your arms. The moon and sun are your eyes, your mouth is a blazing fire, and your brilliance scorches the universe."
       literal:
-        hi: "मैं आपको आदि, मध्य और अन्त से रहित, अनन्त पराक्रम वाला, अनन्त बाहु वाला, शशि-सूर्य रूप नेत्रों वाला, प्रदीप्त अग्नि रूप मुख वाला और अपने तेज से इस विश्व को तपाता हुआ देखता हूँ।"
+        hi: "मैं आपको आदि, मध्य और अंत से रहित, अनंत पराक्रम वाला, अनंत बाहु वाला, शशि-सूर्य रूप नेत्रों वाला, प्रदीप्त अग्नि रूप मुख वाला और अपने तेज से इस विश्व को तपाता हुआ देखता हूँ।"
         en: "Without beginning, middle or end, of endless might, of endless arms, with moon and sun for eyes, I see you, with blazing fire for a mouth, heating this universe with your own splendour."
     words: |
       अनादिमध्यान्तम् | आदि, मध्य, अंत से रहित | without beginning, middle or end
       अनन्तवीर्यम् | अनंत शक्ति वाले | of endless might
       अनन्तबाहुम् | अनंत भुजाओं वाले | of endless arms
-      शशिसूर्यनेत्रम् | चन्द्र-सूर्य रूपी नेत्रों वाले | with moon and sun for eyes
+      शशिसूर्यनेत्रम् | चंद्र-सूर्य रूपी नेत्रों वाले | with moon and sun for eyes
       पश्यामि | देखता हूँ | I see
       त्वाम् | आपको | you
       दीप्तहुताशवक्त्रम् | जलती अग्नि रूपी मुख वाले | with blazing fire for a mouth
@@ -473,13 +473,13 @@ verses:
         hi: "हे महात्मा, स्वर्ग और धरती के बीच का सारा आकाश और सब दिशाएँ अकेले आपसे भरी हैं। आपका यह अद्भुत और भयानक रूप देखकर तीनों लोक काँप रहे हैं।"
         en: "You alone fill all the space between heaven and earth, and every direction too. Great one, the three worlds tremble at the sight of this wondrous and terrible form."
       literal:
-        hi: "द्युलोक और पृथ्वी का यह अन्तराल और सब दिशाएँ एक आपसे ही व्याप्त हैं। हे महात्मन्, आपका यह अद्भुत उग्र रूप देखकर तीनों लोक अत्यन्त व्यथित हैं।"
-        en: "For this interval between heaven and earth is pervaded by you alone, and all the directions. Having seen this wondrous, fierce form of yours, the three worlds are shaken, O great Self."
+        hi: "द्युलोक और पृथ्वी का यह अंतराल और सब दिशाएँ एक आपसे ही व्याप्त हैं। हे महात्मन्, आपका यह अद्भुत उग्र रूप देखकर तीनों लोक अत्यंत व्यथित हैं।"
+        en: "This interval between heaven and earth is indeed pervaded by you alone, and all the directions. Having seen this wondrous, fierce form of yours, the three worlds are shaken, O great Self."
     words: |
       द्यावापृथिव्योः | स्वर्ग और पृथ्वी के | of heaven and earth
       इदम् | यह | this
       अन्तरम् | बीच का आकाश | space between
-      हि | ही | for
+      हि | ही | indeed
       व्याप्तम् | व्याप्त है | is pervaded
       त्वया | आपसे | by you
       एकेन | अकेले | alone
@@ -535,7 +535,7 @@ verses:
         hi: "सब के सब चकित होकर आपको निहार रहे हैं, चाहे वे रुद्र, आदित्य, वसु, साध्य, विश्वेदेव, अश्विनीकुमार और मरुत जैसे देवता हों, या पितर, गंधर्व, यक्ष, असुर और सिद्ध।"
         en: "Every order of gods is gazing at you in amazement: Rudras, Adityas, Vasus, Sadhyas, Vishvedevas, the twin Ashvins and the Maruts. So are the ancestors, and crowds of heavenly musicians, nature spirits, demons and perfected souls."
       literal:
-        hi: "जो रुद्र, आदित्य, वसु और साध्य हैं, विश्वेदेव, दोनों अश्विन, मरुत और ऊष्मपा पितर, तथा गन्धर्व, यक्ष, असुर और सिद्धों के संघ हैं, वे सभी विस्मित होकर आपको देखते हैं।"
+        hi: "जो रुद्र, आदित्य, वसु और साध्य हैं, विश्वेदेव, दोनों अश्विन, मरुत और ऊष्मपा पितर, तथा गंधर्व, यक्ष, असुर और सिद्धों के संघ हैं, वे सभी विस्मित होकर आपको देखते हैं।"
         en: "The Rudras and Adityas, the Vasus and those who are Sadhyas, the Vishvas, the two Ashvins, the Maruts and the steam-drinking ancestors, the hosts of gandharvas, yakshas, asuras and siddhas gaze at you, all indeed amazed."
     words: |
       रुद्रादित्याः | रुद्र और आदित्य | Rudras and Adityas
@@ -566,7 +566,7 @@ verses:
         hi: "हे महाबाहु, आपके इस विशाल रूप में कितने ही मुख, आँखें, भुजाएँ, जाँघें, पैर, पेट और डरावनी दाढ़ें हैं। इसे देखकर सारे लोक घबरा उठे हैं और मैं भी।"
         en: "Mighty Lord, this vast form has so many mouths and eyes, so many arms, thighs, feet and bellies, so many fearful fangs. The worlds are terrified to see it, and so am I."
       literal:
-        hi: "हे महाबाहु, बहुत मुख और नेत्रों वाले, बहुत बाहु, जंघा और पैरों वाले, बहुत उदरों वाले और बहुत दाढ़ों से विकराल आपके महान रूप को देखकर लोक अत्यन्त व्यथित हैं, वैसे ही मैं।"
+        hi: "हे महाबाहु, बहुत मुख और नेत्रों वाले, बहुत बाहु, जंघा और पैरों वाले, बहुत उदरों वाले और बहुत दाढ़ों से विकराल आपके महान रूप को देखकर लोक अत्यंत व्यथित हैं, वैसे ही मैं।"
         en: "Having seen your great form, of many mouths and eyes, O mighty-armed one, of many arms, thighs and feet, of many bellies, dreadful with many fangs, the worlds are shaken, and likewise I."
     words: |
       रूपम् | रूप को | form
@@ -592,7 +592,7 @@ verses:
         hi: "हे विष्णु, आप आकाश को छू रहे हैं और अनेक रंगों में दहक रहे हैं। आपके मुख खुले हैं और बड़ी-बड़ी आँखें जल रही हैं। यह देखकर मैं भीतर तक काँप गया हूँ; मुझमें न धीरज बचा है, न शांति।"
         en: "Vishnu, you touch the sky and blaze with many colours, your mouths wide open, your huge eyes on fire. The sight shakes me to the core, and I can find neither courage nor calm."
       literal:
-        hi: "क्योंकि हे विष्णु, नभ को छूते, प्रदीप्त, अनेक वर्ण वाले, फैले मुख वाले और प्रदीप्त विशाल नेत्रों वाले आपको देखकर अत्यन्त व्यथित अन्तरात्मा वाला मैं धृति और शम नहीं पाता।"
+        hi: "क्योंकि हे विष्णु, नभ को छूते, प्रदीप्त, अनेक वर्ण वाले, फैले मुख वाले और प्रदीप्त विशाल नेत्रों वाले आपको देखकर अत्यंत व्यथित अंतरात्मा वाला मैं धृति और शम नहीं पाता।"
         en: "For having seen you touching the sky, blazing, many-coloured, with gaping mouths, with blazing wide eyes, my inner self shaken, I find no firmness and no calm, O Vishnu."
     words: |
       नभःस्पृशम् | आकाश को छूते | touching the sky
@@ -621,7 +621,7 @@ verses:
         en: "Your mouths, with their terrible fangs, are like the fire at the end of the world. One look, and I lose my bearings and find no comfort. Have mercy, Lord of the gods, home of the universe!"
       literal:
         hi: "और दाढ़ों से विकराल, कालाग्नि के समान आपके मुखों को देखकर ही मैं दिशाओं को नहीं जानता और सुख नहीं पाता। हे देवेश, हे जगन्निवास, प्रसन्न होइए।"
-        en: "And having merely seen your mouths, dreadful with fangs, resembling the fire of Time, I know not the directions and find no shelter. Be gracious, O Lord of gods, O abode of the world."
+        en: "And having merely seen your mouths, dreadful with fangs, resembling the fire of Time, I know not the directions and find no ease. Be gracious, O Lord of gods, O abode of the world."
     words: |
       दंष्ट्राकरालानि | दाढ़ों से विकराल | dreadful with fangs
       च | और | and
@@ -636,7 +636,7 @@ verses:
       न | नहीं | not
       लभे | पाता | I find
       च | और | and
-      शर्म | चैन | shelter, comfort
+      शर्म | चैन | ease, comfort
       प्रसीद | प्रसन्न होइए | be gracious
       देवेश | हे देवों के स्वामी | O Lord of gods
       जगन्निवास | हे जगत के आधार | O abode of the world
@@ -664,7 +664,7 @@ verses:
       अवनिपालसङ्घैः | राजाओं के समूहों के | the hosts of kings
       भीष्मः | भीष्म | Bhishma
       द्रोणः | द्रोण | Drona
-      सूतपुत्रः | सूतपुत्र कर्ण | Karna, the charioteer's son
+      सूतपुत्रः | सूतपुत्र कर्ण | Karna, the charioteer’s son
       तथा | तथा | likewise
       असौ | वह | that
       सह | साथ | together with
@@ -681,7 +681,7 @@ verses:
         hi: "वे तेज़ी से आपके विकराल दाढ़ों वाले डरावने मुखों में घुसे जा रहे हैं। कुछ तो दाँतों के बीच फँसे दिख रहे हैं और उनके सिर चूर-चूर हो गए हैं।"
         en: "They are rushing into your terrifying mouths with their dreadful fangs. I can see some caught between your teeth, their heads crushed."
       literal:
-        hi: "शीघ्रता करते हुए आपके दाढ़ों से विकराल, भयानक मुखों में प्रवेश करते हैं। कुछ चूर्ण हुए सिरों के साथ दाँतों के अन्तरालों में लगे हुए दिखाई देते हैं।"
+        hi: "शीघ्रता करते हुए आपके दाढ़ों से विकराल, भयानक मुखों में प्रवेश करते हैं। कुछ चूर्ण हुए सिरों के साथ दाँतों के अंतरालों में लगे हुए दिखाई देते हैं।"
         en: "Hastening, they enter your mouths, dreadful with fangs, fearsome. Some are seen stuck in the gaps of the teeth, with their heads ground to powder."
     words: |
       वक्त्राणि | मुखों में | mouths
@@ -822,11 +822,11 @@ verses:
       येऽवस्थिताः प्रत्यनीकेषु योधाः॥
     translations:
       simple:
-        hi: "मैं लोकों का नाश करने वाला महाकाल हूँ और यहाँ इन लोगों को समेट लेने में लगा हूँ। तुम न लड़ो, तब भी विरोधी सेनाओं में खड़े इन योद्धाओं में से कोई नहीं बचेगा।"
+        hi: "मैं लोकों का नाश करने वाला विराट काल हूँ और यहाँ इन लोगों को समेट लेने में लगा हूँ। तुम न लड़ो, तब भी विरोधी सेनाओं में खड़े इन योद्धाओं में से कोई नहीं बचेगा।"
         en: "I am Time, grown vast, which brings worlds to their end, and I have come here to take these people away. Even without you, none of the warriors drawn up in the opposing ranks will survive."
       literal:
         hi: "मैं लोकों का क्षय करने वाला बढ़ा हुआ काल हूँ, यहाँ लोकों का संहार करने को प्रवृत्त हूँ। जो योद्धा प्रतिपक्षी सेनाओं में अवस्थित हैं, वे सब तुम्हारे बिना भी नहीं रहेंगे।"
-        en: "I am Time, the maker of the worlds' destruction, grown great, engaged here in withdrawing the worlds. Even without you, all the warriors who stand in the opposing armies shall cease to be."
+        en: "I am Time, the maker of the worlds’ destruction, grown great, engaged here in withdrawing the worlds. Even without you, all the warriors who stand in the opposing armies shall cease to be."
     words: |
       कालः | काल | Time
       अस्मि | हूँ | I am
@@ -921,9 +921,9 @@ verses:
     translations:
       simple:
         hi: "श्रीकृष्ण की यह बात सुनकर अर्जुन ने काँपते हुए हाथ जोड़े और नमस्कार किया। बहुत डरे हुए वे फिर झुके और रुँधे गले से श्रीकृष्ण से बोले।"
-        en: "Hearing Krishna's words, Arjuna joined his palms, trembling, and paid homage. Overcome with fear, he bowed low and spoke to Krishna again in a choking voice."
+        en: "Hearing Krishna’s words, Arjuna joined his palms, trembling, and paid homage. Overcome with fear, he bowed low and spoke to Krishna again in a choking voice."
       literal:
-        hi: "केशव का यह वचन सुनकर किरीटी ने अंजलि बाँधे, काँपते हुए नमस्कार करके, अत्यन्त भयभीत हो प्रणाम करके फिर से कृष्ण से गद्गद स्वर में कहा।"
+        hi: "केशव का यह वचन सुनकर किरीटी ने अंजलि बाँधे, काँपते हुए नमस्कार करके, अत्यंत भयभीत हो प्रणाम करके फिर से कृष्ण से गद्गद स्वर में कहा।"
         en: "Having heard this word of Keshava, the crowned one, with joined palms, trembling, having paid homage, spoke once again to Krishna, falteringly, greatly afraid, bowing down."
     words: |
       एतत् | यह | this
@@ -956,7 +956,7 @@ verses:
         en: "Fittingly, O Hrishikesha, does the world rejoice and grow devoted at your praise; the rakshasas, frightened, run in all directions, and all the hosts of siddhas bow."
     words: |
       स्थाने | उचित ही है | fittingly
-      हृषीकेश | हे इन्द्रियों के स्वामी | O Lord of the senses
+      हृषीकेश | हे इंद्रियों के स्वामी | O Lord of the senses
       तव | आपके | your
       प्रकीर्त्या | गुणगान से | at the praise
       जगत् | जगत | the world
@@ -981,7 +981,7 @@ verses:
         hi: "हे महात्मा, वे आपको प्रणाम क्यों न करें? आप ब्रह्मा से भी बड़े और सबसे पहले रचयिता हैं। हे अनंत, देवों के स्वामी, जगत के आधार, जो है, जो नहीं है और जो इन दोनों से परे अविनाशी है, वह सब आप हैं।"
         en: "And why would they not bow to you, great one? You are the first creator, greater even than Brahma. Endless Lord of the gods, home of the universe, you are what is, what is not, and the undying reality beyond both."
       literal:
-        hi: "और हे महात्मन्, ब्रह्मा से भी गुरुतर, आदिकर्ता आपको वे क्यों न नमें? हे अनन्त, हे देवेश, हे जगन्निवास, आप सत्, असत् और जो उनसे परे है, वह अक्षर हैं।"
+        hi: "और हे महात्मन्, ब्रह्मा से भी गुरुतर, आदिकर्ता आपको वे क्यों न नमें? हे अनंत, हे देवेश, हे जगन्निवास, आप सत्, असत् और जो उनसे परे है, वह अक्षर हैं।"
         en: "And why should they not bow to you, O great Self, the first maker, more venerable even than Brahma? O endless one, Lord of gods, abode of the world, you are the Imperishable, being, non-being, and that which is beyond them."
     words: |
       कस्मात् | क्यों | why
@@ -1013,7 +1013,7 @@ verses:
         hi: "आप सबसे पहले देव और सनातन पुरुष हैं, इस विश्व के अंतिम आधार हैं। जानने वाले भी आप, जानने योग्य भी आप और परम धाम भी आप हैं। हे अनंत रूपों वाले, सारा विश्व आपसे भरा है।"
         en: "You are the first of the gods and the most ancient Person, the final resting place of this universe. You are the one who knows, all that can be known, and the highest home. Your forms are endless, and you fill everything."
       literal:
-        hi: "आप आदिदेव, पुराण पुरुष हैं; आप इस विश्व के परम निधान हैं। आप वेत्ता और वेद्य और परम धाम हैं; हे अनन्तरूप, आपसे विश्व व्याप्त है।"
+        hi: "आप आदिदेव, पुराण पुरुष हैं; आप इस विश्व के परम निधान हैं। आप वेत्ता और वेद्य और परम धाम हैं; हे अनंतरूप, आपसे विश्व व्याप्त है।"
         en: "You are the primal God, the ancient Purusha; you are the supreme repository of this universe. You are the knower and what is to be known and the supreme abode; by you the universe is pervaded, O you of endless form."
     words: |
       त्वम् | आप | you
@@ -1043,7 +1043,7 @@ verses:
       पुनश्च भूयोऽपि नमो नमस्ते॥
     translations:
       simple:
-        hi: "वायु, यमराज, अग्नि, वरुण और चन्द्रमा आप ही हैं। आप ही प्रजापति हैं और सबके परदादा भी। आपको हज़ार बार प्रणाम, और फिर बार-बार प्रणाम!"
+        hi: "वायु, यमराज, अग्नि, वरुण और चंद्रमा आप ही हैं। आप ही प्रजापति हैं और सबके परदादा भी। आपको हज़ार बार प्रणाम, और फिर बार-बार प्रणाम!"
         en: "You are the gods of wind, death, fire and water, and you are the moon. You are the lord of creatures and the great-grandfather of all. I bow to you a thousand times, and then I bow again and again!"
       literal:
         hi: "आप वायु, यम, अग्नि, वरुण, शशांक, प्रजापति और प्रपितामह हैं। आपको सहस्र बार नमस्कार, नमस्कार हो; और पुनः फिर भी आपको नमस्कार, नमस्कार।"
@@ -1053,7 +1053,7 @@ verses:
       यमः | यमराज | the god of death
       अग्निः | अग्नि | the fire god
       वरुणः | वरुण | the god of waters
-      शशाङ्कः | चन्द्रमा | the moon
+      शशाङ्कः | चंद्रमा | the moon
       प्रजापतिः | प्रजापति | the lord of creatures
       त्वम् | आप | you
       प्रपितामहः | परदादा | the great-grandfather
@@ -1080,7 +1080,7 @@ verses:
         hi: "हे सर्वरूप, आपको आगे से, पीछे से और हर ओर से प्रणाम। आपकी शक्ति अनंत है और पराक्रम अपार। आप सबमें समाए हैं, इसलिए सब कुछ आप ही हैं।"
         en: "I bow to you from the front, from behind and from every side, you who are all. Your strength has no end and your might no measure. You reach into everything, and so you are everything."
       literal:
-        hi: "आपको सामने से और पीछे से नमस्कार; हे सर्व, आपको सब ओर से ही नमस्कार हो। आप अनन्त शक्ति और अमित विक्रम वाले हैं; आप सबको व्याप्त करते हैं, इसलिए सर्व हैं।"
+        hi: "आपको सामने से और पीछे से नमस्कार; हे सर्व, आपको सब ओर से ही नमस्कार हो। आप अनंत शक्ति और अमित विक्रम वाले हैं; आप सबको व्याप्त करते हैं, इसलिए सर्व हैं।"
         en: "Homage to you in front and behind; homage be to you on every side, O All. Of endless might and measureless valour, you encompass all; therefore you are all."
     words: |
       नमः | प्रणाम | homage
@@ -1143,11 +1143,11 @@ verses:
       तत्क्षामये त्वामहमप्रमेयम्॥
     translations:
       simple:
-        hi: "हे अच्युत, घूमते, लेटते, बैठते या खाते समय, अकेले में या दूसरों के सामने, हँसी-हँसी में मुझसे आपका जो भी अनादर हुआ, उसके लिए क्षमा माँगता हूँ। आपकी तो कोई थाह नहीं।"
-        en: "And if I have slighted you in fun while we were playing, resting, sitting or eating, alone or in front of others, I beg you to forgive it all, Krishna, you who are beyond measure."
+        hi: "और हे अच्युत, खेलते-घूमते, लेटते, बैठते या खाते समय, अकेले में या दूसरों के सामने, हँसी-हँसी में मुझसे आपका जो भी अनादर हुआ, उस सबके लिए मैं आपसे क्षमा माँगता हूँ। आपकी महिमा की कोई थाह नहीं।"
+        en: "And there were times when I slighted you in fun, while we were playing, resting, sitting or eating, alone or in front of others. I beg you to forgive it all, Krishna, you who are beyond measure."
       literal:
-        hi: "और हे अच्युत, विहार, शय्या, आसन और भोजन में, अकेले अथवा उनके समक्ष भी, परिहास के लिए आप जो असत्कृत हुए हैं, उसकी मैं आप अप्रमेय से क्षमा माँगता हूँ।"
-        en: "And in whatever way you were dishonoured for the sake of jest, at play, on the couch, on the seat or at meals, alone or else before others, O Achyuta, for that I ask pardon of you, the immeasurable."
+        hi: "और हे अच्युत, विहार, शय्या, आसन और भोजन में, अकेले में अथवा दूसरों के समक्ष भी, परिहास के लिए आप जो असत्कृत हुए हैं, उसके लिए मैं आप अप्रमेय से क्षमा माँगता हूँ।"
+        en: "And in whatever way you were dishonoured for the sake of jest, at play, lying down, sitting or at meals, alone or even before others, O Achyuta, for that I ask pardon of you, the immeasurable."
     words: |
       यत् | जो | in whatever way
       च | और | and
@@ -1157,10 +1157,10 @@ verses:
       विहारशय्यासनभोजनेषु | घूमते, लेटते, बैठते, खाते समय | at play, rest, sitting or meals
       एकः | अकेले | alone
       अथवा | अथवा | or
-      अपि | भी | else
+      अपि | भी | even
       अच्युत | हे अच्युत | O unfailing one
       तत्समक्षम् | दूसरों के सामने | before others
-      तत् | उसकी | for that
+      तत् | उसके लिए | for that
       क्षामये | क्षमा माँगता हूँ | ask pardon
       त्वाम् | आपसे | of you
       अहम् | मैं | I
@@ -1173,7 +1173,7 @@ verses:
     translations:
       simple:
         hi: "आप इस सारे चर-अचर संसार के पिता हैं, इसके पूजनीय और सबसे बड़े गुरु हैं। आपका प्रभाव बेजोड़ है। तीनों लोकों में कोई आपके बराबर नहीं, तो आपसे बढ़कर कौन होगा?"
-        en: "You are the father of all that moves and all that is still, worthy of the world's worship and its greatest teacher. Your power has no match. No one in the three worlds is your equal, so who could be greater?"
+        en: "You are the father of all that moves and all that is still, worthy of the world’s worship and its greatest teacher. Your power has no match. No one in the three worlds is your equal, so who could be greater?"
       literal:
         hi: "आप चराचर लोक के पिता हैं, और आप इसके पूज्य तथा गुरुतर गुरु हैं। हे अप्रतिम प्रभाव वाले, तीनों लोकों में भी आपके समान नहीं है, अन्य अधिक कहाँ से होगा?"
         en: "You are the father of the world, moving and unmoving; you are to be worshipped by it, and its most venerable guru. There is none equal to you; how could another be greater, even in the three worlds, O you of matchless power?"
@@ -1240,7 +1240,7 @@ verses:
         hi: "जो पहले कभी नहीं देखा गया, उसे देखकर मैं आनंदित हूँ, पर मेरा मन डर से काँप भी रहा है। मुझे अपना वही पहले वाला दिव्य रूप दिखाइए। हे देवों के स्वामी, हे जगत के आधार, कृपा कीजिए।"
         en: "I am thrilled to have seen what was never seen before, yet my heart is shaking with fear. Show me again the divine form I know. Have mercy, Lord of the gods, home of the universe."
       literal:
-        hi: "पहले न देखे हुए को देखकर मैं हर्षित हूँ, और मेरा मन भय से अत्यन्त व्यथित है। मुझे वही देवरूप दिखाइए; हे देवेश, हे जगन्निवास, प्रसन्न होइए।"
+        hi: "पहले न देखे हुए को देखकर मैं हर्षित हूँ, और मेरा मन भय से अत्यंत व्यथित है। मुझे वही देवरूप दिखाइए; हे देवेश, हे जगन्निवास, प्रसन्न होइए।"
         en: "Having seen what was unseen before, I am thrilled, and my mind is shaken with fear. Show me that same divine form; be gracious, O Lord of gods, O abode of the world."
     words: |
       अदृष्टपूर्वम् | पहले न देखे हुए को | what was unseen before
@@ -1270,7 +1270,7 @@ verses:
         hi: "मैं आपको पहले की तरह मुकुट पहने, गदा और चक्र हाथ में लिए देखना चाहता हूँ। हे हज़ार भुजाओं वाले विश्वरूप, अपने उसी चार भुजाओं वाले रूप में आ जाइए।"
         en: "I long to see you as before, with your crown, your mace and the discus in your hand. Thousand-armed Lord, whose body is the universe, take that four-armed form again."
       literal:
-        hi: "मैं आपको वैसे ही किरीट वाला, गदा वाला और हाथ में चक्र वाला देखना चाहता हूँ। हे सहस्रबाहु, हे विश्वमूर्ति, उसी चतुर्भुज रूप से हो जाइए।"
+        hi: "मैं आपको वैसे ही किरीट वाला, गदा वाला और हाथ में चक्र वाला देखना चाहता हूँ। हे सहस्रबाहु, हे विश्वमूर्ति, उसी चतुर्भुज रूप से युक्त हो जाइए।"
         en: "Crowned, bearing the mace, discus in hand: just so do I wish to see you. Be of that same four-armed form, O thousand-armed one, O embodiment of all."
     words: |
       किरीटिनम् | मुकुटधारी | crowned
@@ -1297,10 +1297,10 @@ verses:
       यन्मे त्वदन्येन न दृष्टपूर्वम्॥
     translations:
       simple:
-        hi: "अर्जुन, मैंने प्रसन्न होकर अपनी शक्ति से तुम्हें यह परम रूप दिखाया है। यह तेज से भरा, सारे विश्व में फैला, अनंत और सबका आदि है। तुमसे पहले इसे किसी ने नहीं देखा।"
+        hi: "अर्जुन, मैंने प्रसन्न होकर अपनी शक्ति से तुम्हें यह परम रूप दिखाया है। यह तेज से भरा, सारे विश्व में फैला, अनंत और सबका आदि है। तुम्हारे सिवा इसे आज तक किसी ने नहीं देखा।"
         en: "Because I am pleased with you, Arjuna, I have used my own power to show you this highest form. It is made of light, universal, endless and first of all, and no one but you has ever seen it."
       literal:
-        hi: "हे अर्जुन, प्रसन्न हुए मेरे द्वारा आत्मयोग से तुम्हें यह तेजोमय, विश्वरूप, अनन्त, आद्य परम रूप दिखाया गया, जो मेरा रूप तुमसे अन्य के द्वारा पहले नहीं देखा गया।"
+        hi: "हे अर्जुन, प्रसन्न हुए मेरे द्वारा आत्मयोग से तुम्हें यह तेजोमय, विश्वरूप, अनंत, आद्य परम रूप दिखाया गया, जो मेरा रूप तुमसे अन्य के द्वारा पहले नहीं देखा गया।"
         en: "By me, being gracious, O Arjuna, this supreme form has been shown to you through my own yoga: made of splendour, universal, endless, primal, which form of mine has not been seen before by any other than you."
     words: |
       मया | मेरे द्वारा | by me
@@ -1345,10 +1345,10 @@ verses:
       तपोभिः | तपों से | by austerities
       उग्रैः | कठोर | fierce
       एवंरूपः | ऐसे रूप वाला | in such a form
-      शक्यः | संभव हूँ | am possible
+      शक्यः | सकता हूँ | can
       अहम् | मैं | I
       नृलोके | मनुष्यलोक में | in the world of men
-      द्रष्टुम् | देखा जाना | to be seen
+      द्रष्टुम् | देखा जाना | be seen
       त्वदन्येन | तुम्हारे सिवा किसी से | by any other than you
       कुरुप्रवीर | हे कुरुओं के श्रेष्ठ वीर | O hero of the Kurus
   - original: |
@@ -1488,9 +1488,9 @@ verses:
       न | न | not
       च | और | and
       इज्यया | यज्ञ से | by sacrifice
-      शक्यः | संभव हूँ | am possible
+      शक्यः | सकता हूँ | can
       एवंविधः | इस प्रकार का | in such a way
-      द्रष्टुम् | देखा जाना | to be seen
+      द्रष्टुम् | देखा जाना | be seen
       दृष्टवान् | देख चुके | seen
       असि | हो | you have
       माम् | मुझे | me
@@ -1503,21 +1503,21 @@ verses:
         hi: "पर अर्जुन, अनन्य भक्ति से मुझे इस रूप में सचमुच जाना जा सकता है, देखा जा सकता है और मुझमें प्रवेश भी किया जा सकता है।"
         en: "But through undivided devotion, Arjuna, a person can truly know me like this, see me, and enter into me."
       literal:
-        hi: "परन्तु हे अर्जुन, हे परन्तप, अनन्य भक्ति से इस प्रकार का मैं तत्त्व से जानने, देखने और प्रवेश करने के लिए शक्य हूँ।"
+        hi: "परंतु हे अर्जुन, हे परंतप, अनन्य भक्ति से इस प्रकार का मैं तत्त्व से जाना और देखा जा सकता हूँ, और मुझमें प्रवेश किया जा सकता है।"
         en: "But by devotion to no other, O Arjuna, I can in such a way be known and seen in truth, and entered, O scorcher of foes."
     words: |
       भक्त्या | भक्ति से | by devotion
-      तु | परन्तु | but
+      तु | परंतु | but
       अनन्यया | अनन्य | undivided
-      शक्यः | संभव हूँ | am possible
+      शक्यः | सकता हूँ | can
       अहम् | मैं | I
       एवंविधः | इस प्रकार का | in such a way
       अर्जुन | हे अर्जुन | O Arjuna
-      ज्ञातुम् | जानना | to know
-      द्रष्टुम् | देखना | to see
+      ज्ञातुम् | जाना जाना | be known
+      द्रष्टुम् | देखा जाना | be seen
       च | और | and
       तत्त्वेन | तत्त्व से | in truth
-      प्रवेष्टुम् | प्रवेश करना | to enter
+      प्रवेष्टुम् | प्रवेश किया जाना | be entered
       च | और | and
       परन्तप | हे शत्रुओं को तपाने वाले | O scorcher of foes
   - original: |
@@ -1528,7 +1528,7 @@ verses:
         hi: "अर्जुन, जो मेरे लिए काम करता है, मुझे ही सबसे ऊँचा लक्ष्य मानता है, मुझसे प्रेम करता है, आसक्ति से दूर है और किसी प्राणी से बैर नहीं रखता, वह मुझे पा लेता है।"
         en: "Whoever works for me, makes me their highest goal, loves me, is free of attachment and bears no creature any ill will, that person comes to me, Arjuna."
       literal:
-        hi: "हे पाण्डव, जो मेरा कर्म करने वाला, मुझे परम मानने वाला, मेरा भक्त, संग से रहित और सब भूतों में निर्वैर है, वह मुझे प्राप्त होता है।"
+        hi: "हे पांडव, जो मेरा कर्म करने वाला, मुझे परम मानने वाला, मेरा भक्त, संग से रहित और सब भूतों में निर्वैर है, वह मुझे प्राप्त होता है।"
         en: "He who does my work, who holds me supreme, my devotee, devoid of attachment, without enmity towards all beings, he comes to me, O son of Pandu."
     words: |
       मत्कर्मकृत् | मेरे लिए कर्म करने वाला | doing my work
@@ -1541,4 +1541,4 @@ verses:
       सः | वह | he
       माम् | मुझे | to me
       एति | पाता है | comes
-      पाण्डव | हे पाण्डुपुत्र | O son of Pandu
+      पाण्डव | हे पांडुपुत्र | O son of Pandu

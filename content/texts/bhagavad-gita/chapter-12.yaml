@@ -13,7 +13,7 @@ verses:
         hi: "कुछ भक्त इस तरह सदा आपमें मन लगाकर आपको भजते हैं और कुछ अविनाशी निराकार की उपासना करते हैं। इन दोनों में योग को अधिक अच्छी तरह कौन समझते हैं?"
         en: "Some devotees worship you in this way, with their minds always on you. Others worship the formless that never perishes. Which of them understand the spiritual path best?"
       literal:
-        hi: "इस प्रकार निरंतर युक्त जो भक्त आपकी उपासना करते हैं, और जो अव्यक्त अक्षर की भी, उनमें सबसे उत्तम योगवेत्ता कौन हैं?"
+        hi: "इस प्रकार निरंतर युक्त जो भक्त आपकी उपासना करते हैं, और वे भी जो अव्यक्त अक्षर की करते हैं, उनमें सबसे उत्तम योगवेत्ता कौन हैं?"
         en: "The devotees who, thus constantly joined in yoga, worship you, and those also who worship the imperishable, the unmanifest: of these, who are the best knowers of yoga?"
     words: |
       एवम् | इस प्रकार | thus
@@ -243,7 +243,7 @@ verses:
     translations:
       simple:
         hi: "यदि यह भी न कर सको, तो मेरा सहारा लो, अपने मन को वश में रखो और अपने सब कामों के फल की चाह छोड़ दो।"
-        en: "If you cannot manage even that, then lean on me, keep yourself in hand and let go of the results of everything you do."
+        en: "If you cannot manage even that, then lean on me, practise self-control and let go of the results of everything you do."
       literal:
         hi: "यदि यह भी करने में अशक्त हो, तो मेरे योग के आश्रित और संयत मन वाले होकर सब कर्मों के फल का त्याग करो।"
         en: "Now if you are unable to do even this, then, resorting to my yoga, self-controlled, practise the relinquishment of the fruit of all actions."
@@ -431,7 +431,7 @@ verses:
         hi: "जिसके लिए बुराई और बड़ाई बराबर हैं, जो वाणी पर संयम रखता है, जो मिल जाए उसी में संतोष करता है, घर-ठिकाने का मोह नहीं रखता और जिसकी बुद्धि टिकी हुई है, ऐसा भक्त मुझे प्यारा है।"
         en: "I love the person who takes blame and praise alike, is quiet, is content with whatever comes, is tied to no place, and is steady of mind and full of devotion."
       literal:
-        hi: "निंदा और स्तुति को तुल्य मानने वाला, मौनी, जिस किसी से भी संतुष्ट, निकेतरहित, स्थिर मति वाला भक्तिमान मनुष्य मुझे प्रिय है।"
+        hi: "निंदा और स्तुति को तुल्य मानने वाला, मौनी, जिस किसी भी वस्तु से संतुष्ट, निकेतरहित, स्थिर मति वाला भक्तिमान मनुष्य मुझे प्रिय है।"
         en: "Holding blame and praise equal, silent, contented with anything whatever, without a dwelling, steady in thought, possessed of devotion: that man is dear to me."
     words: |
       तुल्यनिन्दास्तुतिः | निंदा-स्तुति में समान | equal in blame and praise
@@ -439,7 +439,7 @@ verses:
       सन्तुष्टः | संतुष्ट | contented
       येन | जिस | with whatever
       केनचित् | किसी से भी | it may be
-      अनिकेतः | घर के मोह से रहित | without a fixed home
+      अनिकेतः | बिना स्थायी घर वाला | without a fixed home
       स्थिरमतिः | स्थिर बुद्धि वाला | steady in thought
       भक्तिमान् | भक्ति वाला | full of devotion
       मे | मुझे | to me
@@ -451,7 +451,7 @@ verses:
     translations:
       simple:
         hi: "और जो भक्त श्रद्धा रखकर, मुझे ही सबसे बढ़कर मानकर, धर्म की इस अमृत जैसी सीख को मेरे कहे अनुसार जीवन में उतारते हैं, वे तो मुझे बहुत ही प्यारे हैं।"
-        en: "And I love beyond measure those devotees who have faith, make me their highest goal and live by this life-giving teaching of goodness, just as I have given it."
+        en: "And I love beyond measure those devotees who have faith, make me their highest goal and live by this nectar-like teaching of dharma (right living), just as I have given it."
       literal:
         hi: "परंतु जो श्रद्धा रखते हुए, मेरे परायण होकर, इस यथोक्त धर्ममय अमृत का सेवन करते हैं, वे भक्त मुझे अत्यंत प्रिय हैं।"
         en: "But those who attend upon this nectar of dharma as it has been spoken, having faith, holding me supreme: those devotees are exceedingly dear to me."

@@ -162,10 +162,10 @@ verses:
         hi: "ज्ञान के लक्षण ये हैं कि मनुष्य अपने को बड़ा न माने, दिखावा न करे, किसी को न सताए, क्षमा करे और सरल रहे। वह गुरु की सेवा करे, पवित्र और स्थिर रहे तथा अपने को वश में रखे।"
         en: "Wisdom means being humble and free of pretence, harming no one, and being patient and honest. It means serving your teacher and being clean, steady and self-controlled."
       literal:
-        hi: "मान का अभाव, दंभ का अभाव, अहिंसा, क्षमा, सरलता, आचार्य की उपासना, शुद्धि, स्थिरता और आत्मसंयम,"
+        hi: "अभिमान का अभाव, दंभ का अभाव, अहिंसा, क्षमा, सरलता, आचार्य की उपासना, शुद्धि, स्थिरता और आत्मसंयम,"
         en: "Absence of pride, absence of hypocrisy, non-violence, forbearance, uprightness, attendance on the teacher, purity, steadiness, self-restraint,"
     words: |
-      अमानित्वम् | मान का अभाव | absence of pride
+      अमानित्वम् | अभिमान का अभाव | absence of pride
       अदम्भित्वम् | दिखावे का अभाव | absence of pretence
       अहिंसा | अहिंसा | non-violence
       क्षान्तिः | क्षमा | forbearance
@@ -449,7 +449,7 @@ verses:
       पुरुषः सुखदुःखानां भोक्तृत्वे हेतुरुच्यते॥
     translations:
       simple:
-        hi: "शरीर और इंद्रियों के बनने और काम करने का कारण प्रकृति कही गई है। सुख-दुःख के अनुभव का कारण पुरुष यानी जीवात्मा कहा गया है।"
+        hi: "शरीर और इंद्रियों के बनने और काम करने का कारण प्रकृति कही गई है। सुख-दुःख के अनुभव का कारण पुरुष यानी जीव कहा गया है।"
         en: "Nature is said to be what produces the body and senses and sets them working. Spirit is said to be the reason that pleasure and pain are felt."
       literal:
         hi: "कार्य और करण के कर्तृत्व में प्रकृति हेतु कही जाती है; सुख-दुःखों के भोक्तृत्व में पुरुष हेतु कहा जाता है।"
@@ -469,15 +469,15 @@ verses:
       कारणं गुणसङ्गोऽस्य सदसद्योनिजन्मसु॥
     translations:
       simple:
-        hi: "प्रकृति में रहकर जीवात्मा उससे उपजे गुणों को भोगता है। इन्हीं गुणों से लगाव के कारण उसे अच्छे या बुरे जन्म मिलते हैं।"
+        hi: "प्रकृति में रहकर जीव उससे उपजे गुणों को भोगता है। इन्हीं गुणों से लगाव के कारण उसे अच्छे या बुरे जन्म मिलते हैं।"
         en: "Living within nature, the spirit experiences the qualities that nature brings forth. It is because it clings to them that it is born into better or worse lives."
       literal:
-        hi: "प्रकृति में स्थित पुरुष ही प्रकृति से उत्पन्न गुणों को भोगता है; गुणों का संग इसके सत् और असत् योनियों में जन्मों का कारण है।"
+        hi: "क्योंकि प्रकृति में स्थित पुरुष प्रकृति से उत्पन्न गुणों को भोगता है; गुणों का संग इसके सत् और असत् योनियों में जन्मों का कारण है।"
         en: "For purusha, abiding in prakriti, experiences the gunas born of prakriti; attachment to the gunas is the cause of his births in good and bad wombs."
     words: |
       पुरुषः | पुरुष | spirit
       प्रकृतिस्थः | प्रकृति में स्थित | abiding in nature
-      हि | ही | for
+      हि | क्योंकि | for
       भुङ्क्ते | भोगता है | experiences
       प्रकृतिजान् | प्रकृति से उत्पन्न | born of nature
       गुणान् | गुणों को | the gunas
@@ -657,7 +657,7 @@ verses:
       यः पश्यति तथात्मानमकर्तारं स पश्यति॥
     translations:
       simple:
-        hi: "सारे काम हर तरह से प्रकृति ही करती है, आत्मा कुछ नहीं करता। जो यह देखता है, उसी का देखना सही है।"
+        hi: "सारे काम हर तरह से प्रकृति ही करती है, आत्मा कर्ता नहीं है। जो यह देखता है, उसी का देखना सही है।"
         en: "All actions are carried out by nature alone, and the Self is not the doer. Whoever sees this sees things as they are."
       literal:
         hi: "और जो कर्मों को सब प्रकार से प्रकृति द्वारा ही किए जाते हुए तथा आत्मा को अकर्ता देखता है, वह देखता है।"
@@ -681,7 +681,7 @@ verses:
       तत एव च विस्तारं ब्रह्म सम्पद्यते तदा॥
     translations:
       simple:
-        hi: "जब मनुष्य देख लेता है कि अलग-अलग दिखने वाले सब प्राणी एक में ही टिके हैं और उसी एक से फैले हैं, तब वह ब्रह्म को पा लेता है।"
+        hi: "जब मनुष्य देख लेता है कि भाँति-भाँति के सब प्राणी एक में ही टिके हैं और उसी एक से फैले हैं, तब वह ब्रह्म को पा लेता है।"
         en: "When you see that all the many different beings rest in the One, and spread out from that One alone, you reach Brahman, the supreme reality."
       literal:
         hi: "जब वह भूतों के पृथक् भाव को एक में स्थित और उसी से उनका विस्तार देखता है, तब ब्रह्म को प्राप्त होता है।"
@@ -726,10 +726,10 @@ verses:
       सर्वत्रावस्थितो देहे तथात्मा नोपलिप्यते॥
     translations:
       simple:
-        hi: "आकाश हर जगह फैला है, पर इतना सूक्ष्म है कि उस पर कुछ चिपकता नहीं। वैसे ही आत्मा पूरे शरीर में रहकर भी अछूता रहता है।"
+        hi: "आकाश हर जगह फैला है, पर इतना सूक्ष्म है कि उस पर कुछ चिपकता नहीं। वैसे ही आत्मा पूरे शरीर में रहकर भी अछूती रहती है।"
         en: "Space is everywhere, yet it is so fine that nothing sticks to it. In the same way the Self is present throughout the body and remains untouched."
       literal:
-        hi: "जैसे सर्वव्यापी आकाश सूक्ष्मता के कारण लिप्त नहीं होता, वैसे ही देह में सर्वत्र स्थित आत्मा लिप्त नहीं होता।"
+        hi: "जैसे सर्वव्यापी आकाश सूक्ष्मता के कारण लिप्त नहीं होता, वैसे ही देह में सर्वत्र स्थित आत्मा लिप्त नहीं होती।"
         en: "As all-pervading space, because of its subtlety, is not stained, so the Self, abiding everywhere in the body, is not stained."
     words: |
       यथा | जैसे | as
@@ -750,7 +750,7 @@ verses:
       क्षेत्रं क्षेत्री तथा कृत्स्नं प्रकाशयति भारत॥
     translations:
       simple:
-        hi: "अर्जुन, जैसे अकेला सूर्य सारे संसार में उजाला कर देता है, वैसे ही आत्मा पूरे शरीर को चेतना के उजाले से भर देता है।"
+        hi: "अर्जुन, जैसे अकेला सूर्य सारे संसार में उजाला कर देता है, वैसे ही आत्मा पूरे शरीर को चेतना के उजाले से भर देती है।"
         en: "A single sun lights up this whole world, Arjuna. Just so, the Self that lives in the field of the body lights up all of it."
       literal:
         hi: "हे भारत, जैसे एक सूर्य इस संपूर्ण लोक को प्रकाशित करता है, वैसे ही क्षेत्री संपूर्ण क्षेत्र को प्रकाशित करता है।"
@@ -784,7 +784,7 @@ verses:
       एवम् | इस प्रकार | thus
       अन्तरम् | भेद को | the distinction
       ज्ञानचक्षुषा | ज्ञान की आँख से | by the eye of knowledge
-      भूतप्रकृतिमोक्षम् | भूतों की प्रकृति से मुक्ति को | release from the nature of beings
+      भूतप्रकृतिमोक्षम् | प्राणियों की प्रकृति से मुक्ति को | release from the nature of beings
       च | और | and
       ये | जो | who
       विदुः | जानते हैं | know

@@ -87,7 +87,7 @@ verses:
         hi: "अर्जुन, किसी भी योनि में जितने शरीर जन्म लेते हैं, प्रकृति उन सबकी माता है और बीज देने वाला पिता मैं हूँ।"
         en: "Whatever creatures are born, Arjuna, of whatever kind, nature is their mother and I am the father who gives the seed."
       literal:
-        hi: "हे कौंतेय, सब योनियों में जो मूर्तियाँ उत्पन्न होती हैं, उनकी योनि महत् ब्रह्म है और मैं बीज देने वाला पिता हूँ।"
+        hi: "हे कौंतेय, सब योनियों में जो आकृतियाँ उत्पन्न होती हैं, उनकी योनि महत् ब्रह्म है और मैं बीज देने वाला पिता हूँ।"
         en: "Whatever forms arise in all wombs, O son of Kunti, of them the great brahman is the womb, and I am the seed-giving father."
     words: |
       सर्वयोनिषु | सब योनियों में | in all wombs
@@ -245,7 +245,7 @@ verses:
         hi: "जब इस शरीर की हर इंद्रिय में सजगता और समझ का उजाला हो, तब जान लेना चाहिए कि सत्त्वगुण बढ़ा हुआ है।"
         en: "When the light of understanding shines through all the senses, which are the doors of the body, you can be sure that sattva is strong."
       literal:
-        hi: "जब इस देह में सब द्वारों में प्रकाश और ज्ञान उत्पन्न होता है, तब ऐसा जाने कि सत्त्व ही बढ़ा हुआ है।"
+        hi: "जब इस देह में सब द्वारों में ज्ञानरूप प्रकाश उत्पन्न होता है, तब जानना चाहिए कि सत्त्व ही बढ़ा हुआ है।"
         en: "When light, which is knowledge, arises at all the gates in this body, then one should know that sattva has indeed increased."
     words: |
       सर्वद्वारेषु | सब द्वारों में | at all the gates
@@ -311,7 +311,7 @@ verses:
       तदोत्तमविदां लोकानमलान्प्रतिपद्यते॥
     translations:
       simple:
-        hi: "जिसकी मृत्यु सत्त्वगुण के बढ़े रहते होती है, वह उन पवित्र लोकों में जाता है जहाँ उत्तम ज्ञानी रहते हैं।"
+        hi: "जिसकी मृत्यु सत्त्वगुण के बढ़े रहते होती है, वह उन पवित्र लोकों में जाता है जहाँ सबसे ऊँचे तत्त्व को जानने वाले रहते हैं।"
         en: "Someone who dies while sattva is strong goes to the pure worlds of those who know the highest."
       literal:
         hi: "जब देहधारी सत्त्व के बढ़े होने पर मृत्यु को प्राप्त होता है, तब उत्तम को जानने वालों के निर्मल लोकों को पाता है।"
@@ -325,7 +325,7 @@ verses:
       याति | प्राप्त होता है | goes
       देहभृत् | देहधारी | the embodied one
       तदा | तब | then
-      उत्तमविदाम् | उत्तम ज्ञानियों के | of knowers of the highest
+      उत्तमविदाम् | उत्तम को जानने वालों के | of knowers of the highest
       लोकान् | लोकों को | worlds
       अमलान् | निर्मल | stainless
       प्रतिपद्यते | पाता है | attains
@@ -452,7 +452,7 @@ verses:
         hi: "शरीर इन्हीं तीन गुणों से बनता है। इन्हें पार करके जीव जन्म, मृत्यु, बुढ़ापे और दुःख से छूट जाता है और अमर पद पाता है।"
         en: "The body arises from these three qualities. The soul that goes beyond them is freed from birth, death, old age and sorrow, and finds life that does not end."
       literal:
-        hi: "देह की उत्पत्ति के कारण इन तीनों गुणों को लाँघकर देही जन्म, मृत्यु, जरा और दुःखों से विमुक्त होकर अमृत को प्राप्त करता है।"
+        hi: "देह की उत्पत्ति के कारणरूप इन तीनों गुणों को लाँघकर देही जन्म, मृत्यु, जरा और दुःखों से विमुक्त होकर अमृत को प्राप्त करता है।"
         en: "Having transcended these three gunas, the source of the body, the embodied one, released from birth, death, old age and pain, attains immortality."
     words: |
       गुणान् | गुणों को | gunas
@@ -527,7 +527,7 @@ verses:
         en: "Such a person sits like an onlooker, unshaken by the qualities, and stays firm and still, knowing that it is only they that are at work."
       literal:
         hi: "जो उदासीन की भाँति बैठा हुआ गुणों से विचलित नहीं किया जाता; जो ‘गुण ही बरत रहे हैं’ ऐसा जानकर स्थित रहता है, डिगता नहीं,"
-        en: "He who, seated like one unconcerned, is not moved by the gunas; who, knowing only that ‘the gunas are acting’, stands firm and does not stir,"
+        en: "He who, seated like one unconcerned, is not moved by the gunas; who, knowing that ‘only the gunas are acting’, stands firm and does not stir,"
     words: |
       उदासीनवत् | तटस्थ की तरह | like one unconcerned
       आसीनः | बैठा हुआ | seated
@@ -552,11 +552,11 @@ verses:
         en: "At home in the Self, such a person takes joy and sorrow alike and values earth, stone and gold the same, staying calm through the pleasant and the unpleasant, through blame and praise."
       literal:
         hi: "जो दुःख-सुख में सम, स्वरूप में स्थित, ढेले, पत्थर और स्वर्ण में सम, प्रिय-अप्रिय में तुल्य, धीर और अपनी निंदा-स्तुति में तुल्य है,"
-        en: "Equal in pain and pleasure, abiding in the Self, equal towards a clod, a stone and gold, alike to the dear and the undear, steadfast, alike in blame and praise of himself,"
+        en: "Equal in pain and pleasure, abiding in the Self, equal towards a clod, a stone and gold, alike to the liked and the disliked, steadfast, alike in blame and praise of himself,"
     words: |
       समदुःखसुखः | दुःख-सुख में समान | equal in pain and pleasure
       स्वस्थः | अपने में स्थित | abiding in the Self
-      समलोष्टाश्मकाञ्चनः | ढेले, पत्थर, सोने में समान | equal to clod, stone, gold
+      समलोष्टाश्मकाञ्चनः | ढेले, पत्थर, सोने में समान | equal towards clod, stone, gold
       तुल्यप्रियाप्रियः | प्रिय-अप्रिय में समान | alike to liked and disliked
       धीरः | धीर | steadfast
       तुल्यनिन्दात्मसंस्तुतिः | अपनी निंदा-स्तुति में समान | alike when blamed or praised
@@ -587,7 +587,7 @@ verses:
         hi: "और जो अटल भक्ति से मेरी सेवा करता है, वह इन गुणों को पूरी तरह पार कर लेता है और ब्रह्म को पाने योग्य हो जाता है।"
         en: "And whoever serves me with a love that never strays passes right beyond these qualities and is ready for the state of Brahman, the supreme reality."
       literal:
-        hi: "और जो अविचल भक्तियोग से मेरा सेवन करता है, वह इन गुणों को भली प्रकार लाँघकर ब्रह्मभाव के योग्य होता है।"
+        hi: "और जो अविचल भक्तियोग से मेरी सेवा करता है, वह इन गुणों को भली प्रकार लाँघकर ब्रह्मभाव के योग्य होता है।"
         en: "And he who serves me with unswerving bhakti yoga, having fully transcended these gunas, is fit for becoming Brahman."
     words: |
       माम् | मुझे | me
@@ -607,7 +607,7 @@ verses:
       शाश्वतस्य च धर्मस्य सुखस्यैकान्तिकस्य च॥
     translations:
       simple:
-        hi: "क्योंकि अमर और अविनाशी ब्रह्म का आधार मैं ही हूँ। सनातन धर्म और अखंड आनंद भी मुझमें ही टिके हैं।"
+        hi: "क्योंकि अमर और अविनाशी ब्रह्म का आधार मैं ही हूँ। सदा रहने वाला धर्म और अखंड आनंद भी मुझमें ही टिके हैं।"
         en: "For Brahman, deathless and unchanging, rests in me. So does the eternal law of goodness, and so does the joy that nothing can break."
       literal:
         hi: "क्योंकि अमृत और अव्यय ब्रह्म की, शाश्वत धर्म की और ऐकांतिक सुख की प्रतिष्ठा मैं हूँ।"

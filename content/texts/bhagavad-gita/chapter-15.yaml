@@ -135,7 +135,7 @@ verses:
         en: "Without pride and delusion, the fault of attachment conquered, constant in the Self, desires turned away, released from the dualities named pleasure and pain, the undeluded go to that imperishable state."
     words: |
       निर्मानमोहाः | मान और मोह से रहित | without pride or delusion
-      जितसङ्गदोषाः | आसक्ति का दोष जीत चुके | past the fault of attachment
+      जितसङ्गदोषाः | आसक्ति का दोष जीत चुके | fault of attachment conquered
       अध्यात्मनित्याः | सदा आत्मा में स्थित | constant in the Self
       विनिवृत्तकामाः | कामनाओं से छूटे | with desires ended
       द्वन्द्वैः | द्वंद्वों से | from dualities
@@ -181,14 +181,14 @@ verses:
         hi: "इस संसार में हर जीव मेरा ही सनातन अंश है। वह प्रकृति में रहने वाले मन और पाँचों इंद्रियों को अपनी ओर खींच लेता है।"
         en: "Every soul in this world is an eternal part of me. It gathers round itself the mind and the five senses, which belong to nature."
       literal:
-        hi: "जीवलोक में जीव बना हुआ मेरा ही सनातन अंश प्रकृति में स्थित इंद्रियों को, जिनमें मन छठा है, खींचता है।"
-        en: "An eternal portion of me alone, having become the jiva in the world of the living, draws to itself the senses, with the mind as the sixth, that abide in prakriti."
+        hi: "जीवलोक में जीवरूप मेरा ही सनातन अंश प्रकृति में स्थित इंद्रियों को, जिनमें मन छठा है, खींचता है।"
+        en: "An eternal portion of my very self, being the jiva (soul) in the world of the living, draws to itself the senses, with the mind as the sixth, that abide in prakriti."
     words: |
       मम | मेरा | my
       एव | ही | own
       अंशः | अंश | portion
       जीवलोके | जीवलोक में | in the world of the living
-      जीवभूतः | जीव बना हुआ | being the soul
+      जीवभूतः | जीवरूप | being the soul
       सनातनः | सनातन | eternal
       मनःषष्ठानि | छठे मन सहित | with mind as the sixth
       इन्द्रियाणि | इंद्रियों को | the senses
@@ -202,13 +202,13 @@ verses:
         hi: "जैसे हवा फूलों से सुगंध उठाकर ले जाती है, वैसे ही शरीर का स्वामी जीव एक शरीर छोड़कर दूसरे में जाते समय मन और इंद्रियों को साथ ले जाता है।"
         en: "When the soul, the master of the body, leaves one body and enters another, it carries the mind and senses along, as the breeze carries scent from a flower."
       literal:
-        hi: "देह का ईश्वर जिस शरीर को प्राप्त करता है और जिससे निकलता है, इन्हें ग्रहण करके जाता है, जैसे वायु गंधों को उनके स्थान से।"
+        hi: "देह का ईश्वर जब शरीर को प्राप्त करता है और जब उससे निकलता है, तब इन्हें ग्रहण करके जाता है, जैसे वायु गंधों को उनके स्थान से।"
         en: "When the lord of the body obtains a body, and also when he departs from it, he takes these and goes, as the wind takes scents from their seat."
     words: |
       शरीरम् | शरीर को | a body
-      यत् | जिस | when
+      यत् | जब | when
       अवाप्नोति | पाता है | obtains
-      यत् | जिसे | when
+      यत् | जब | when
       च | और | and
       अपि | भी | also
       उत्क्रामति | छोड़ता है | departs
@@ -239,7 +239,7 @@ verses:
       घ्राणम् | नाक | smell
       एव | भी | also
       च | और | and
-      अधिष्ठाय | आश्रय लेकर | presiding over
+      अधिष्ठाय | अधिष्ठाता होकर | presiding over
       मनः | मन का | the mind
       च | और | and
       अयम् | यह जीव | this one
@@ -254,7 +254,7 @@ verses:
         en: "Whether the soul is leaving the body, living in it or experiencing the world through nature’s qualities, confused people never notice it. Those with the eye of wisdom do."
       literal:
         hi: "निकलते हुए या स्थित, अथवा भोगते हुए, गुणों से युक्त इसको विमूढ़ नहीं देखते; ज्ञानचक्षु वाले देखते हैं।"
-        en: "Whether departing or staying, or experiencing, accompanied by the gunas, the deluded do not perceive him; those with the eye of knowledge see."
+        en: "Whether he is departing or staying, or experiencing, accompanied by the gunas, the deluded do not perceive him; those with the eye of knowledge see."
     words: |
       उत्क्रामन्तम् | निकलते हुए को | departing
       स्थितम् | स्थित को | staying
@@ -327,7 +327,7 @@ verses:
         hi: "मैं ही धरती में समाकर अपनी शक्ति से सब प्राणियों को थामे रहता हूँ। मैं ही रस से भरा चंद्रमा बनकर सब पेड़-पौधों को पोसता हूँ।"
         en: "I enter the earth and hold up all creatures with my strength. I become the moon, the giver of sap, and feed every plant."
       literal:
-        hi: "और पृथ्वी में प्रवेश करके मैं ओज से भूतों को धारण करता हूँ, तथा रसस्वरूप सोम होकर सब औषधियों को पुष्ट करता हूँ।"
+        hi: "और पृथ्वी में प्रवेश करके मैं ओज से भूतों को धारण करता हूँ, तथा रसस्वरूप सोम होकर सब ओषधियों (वनस्पतियों) को पुष्ट करता हूँ।"
         en: "And entering the earth, I uphold beings by my energy; and becoming Soma, the moon whose nature is sap, I nourish all plants."
     words: |
       गाम् | पृथ्वी में | the earth
@@ -372,7 +372,7 @@ verses:
       वेदान्तकृद्वेदविदेव चाहम्॥
     translations:
       simple:
-        hi: "मैं सबके हृदय में बैठा हूँ। याद और समझ मुझसे ही आती हैं और मुझसे ही चली जाती हैं। सब वेद मुझे ही जानने के लिए हैं। वेदांत मैंने ही रचा है और वेदों को जानने वाला भी मैं ही हूँ।"
+        hi: "मैं सबके हृदय में बैठा हूँ। याद और समझ मुझसे ही मिलती हैं और उनका खो जाना भी मुझसे ही होता है। सब वेद मुझे ही जानने के लिए हैं। वेदांत मैंने ही रचा है और वेदों को जानने वाला भी मैं ही हूँ।"
         en: "I live in everyone’s heart. Memory and understanding come from me, and so does their loss. I am what all the Vedas seek to know. I am the source of Vedanta, their final teaching, and I am the one who truly knows them."
       literal:
         hi: "और मैं सबके हृदय में प्रविष्ट हूँ; मुझसे स्मृति, ज्ञान और अपोहन (उनका हटना) होते हैं। सब वेदों से मैं ही जानने योग्य हूँ, और वेदांत का कर्ता तथा वेदवेत्ता भी मैं ही हूँ।"
@@ -457,7 +457,7 @@ verses:
         hi: "मैं नाशवान से परे हूँ और अविनाशी से भी ऊँचा हूँ। इसीलिए संसार और वेद, दोनों मुझे पुरुषोत्तम नाम से जानते हैं।"
         en: "I am beyond what perishes, and higher even than what does not. That is why both the world and the Vedas know me as Purushottama, the Supreme Person."
       literal:
-        hi: "क्योंकि मैं क्षर से अतीत और अक्षर से भी उत्तम हूँ, इसलिए लोक में और वेद में ‘पुरुषोत्तम’ प्रसिद्ध हूँ।"
+        hi: "क्योंकि मैं क्षर से अतीत और अक्षर से भी उत्तम हूँ, इसलिए लोक में और वेद में ‘पुरुषोत्तम’ नाम से प्रसिद्ध हूँ।"
         en: "Since I transcend the perishable and am higher even than the imperishable, therefore in the world and in the Veda I am renowned as Purushottama."
     words: |
       यस्मात् | क्योंकि | since

@@ -66,7 +66,7 @@ verses:
       धृतिः | धैर्य | fortitude
       शौचम् | पवित्रता | purity
       अद्रोहः | बैर न रखना | absence of malice
-      नातिमानिता | अभिमान न होना | absence of conceit
+      नातिमानिता | अति अभिमान न होना | no excess of pride
       भवन्ति | होते हैं | belong
       सम्पदम् | संपदा को | endowment
       दैवीम् | दैवी | divine
@@ -103,7 +103,7 @@ verses:
     translations:
       simple:
         hi: "दैवी गुण मुक्ति दिलाते हैं और आसुरी गुण बाँधते हैं। अर्जुन, तुम चिंता मत करो, तुम दैवी गुण लेकर जन्मे हो।"
-        en: "Divine qualities lead to freedom, and demonic ones to bondage. Do not worry, Arjuna. You were born with the divine."
+        en: "Divine qualities lead to freedom, and demonic ones to bondage. Do not worry, Arjuna. You were born with divine qualities."
       literal:
         hi: "दैवी संपदा मोक्ष के लिए और आसुरी बंधन के लिए मानी गई है। हे पांडव, शोक मत करो, तुम दैवी संपदा को लेकर जन्मे हो।"
         en: "The divine endowment is held to be for liberation, the demonic for bondage. Do not grieve; you are born to the divine endowment, O Pandava."
@@ -206,7 +206,7 @@ verses:
         en: "Clinging to this view, these small-minded people lose themselves. They become enemies of the world, and their cruel deeds work towards its ruin."
       literal:
         hi: "इस दृष्टि का अवलंबन करके नष्टात्मा, अल्पबुद्धि, उग्र कर्म वाले अहितकारी जन जगत के क्षय के लिए उत्पन्न होते हैं।"
-        en: "Holding fast to this view, lost in self, of little intellect and fierce deeds, they come forth as enemies, for the destruction of the world."
+        en: "Holding fast to this view, their selves ruined, of little intellect and fierce deeds, they come forth as enemies, for the destruction of the world."
     words: |
       एताम् | इस | this
       दृष्टिम् | दृष्टि को | view
@@ -226,7 +226,7 @@ verses:
         hi: "वे कभी न भरने वाली इच्छाओं के पीछे चलते हैं और दिखावे, अभिमान तथा मद में चूर रहते हैं। भ्रम में पड़कर वे गलत धारणाएँ पकड़ लेते हैं और बुरे इरादों से काम करते हैं।"
         en: "They live for cravings that can never be met, and are full of pretence, pride and arrogance. In their confusion they seize on false ideas and act with unclean aims."
       literal:
-        hi: "कठिनाई से पूर्ण होने वाले काम का आश्रय लेकर, दंभ, मान और मद से युक्त, मोह से असत् आग्रहों को ग्रहण करके वे अपवित्र व्रतों वाले प्रवृत्त होते हैं।"
+        hi: "कठिनाई से पूर्ण होने वाली कामना का आश्रय लेकर, दंभ, मान और मद से युक्त, मोह से असत् आग्रहों को ग्रहण करके वे अपवित्र व्रतों वाले प्रवृत्त होते हैं।"
         en: "Resorting to desire that is hard to fill, possessed of hypocrisy, pride and intoxication, having grasped false notions through delusion, they act with impure vows."
     words: |
       कामम् | कामना का | desire
@@ -264,7 +264,7 @@ verses:
     translations:
       simple:
         hi: "वे आशाओं के सैकड़ों फंदों में जकड़े और वासना तथा क्रोध में डूबे रहते हैं। अपने भोगों के लिए वे बेईमानी से धन बटोरने में लगे रहते हैं।"
-        en: "Caught in a hundred snares of hope and ruled by desire and anger, they try to pile up money by unfair means to pay for their pleasures."
+        en: "Caught in hundreds of snares of hope and ruled by desire and anger, they try to pile up money by unfair means to pay for their pleasures."
       literal:
         hi: "सैकड़ों आशापाशों से बँधे, काम और क्रोध के परायण वे कामभोग के लिए अन्याय से अर्थ के संचय की चेष्टा करते हैं।"
         en: "Bound by hundreds of nooses of hope, devoted to desire and anger, they strive for hoards of wealth by injustice, for the sake of enjoying desires."
@@ -444,7 +444,7 @@ verses:
         en: "Born into such lives time after time, Arjuna, these confused people fail to reach me and sink lower still."
       literal:
         hi: "हे कौंतेय, जन्म-जन्म में आसुरी योनि को प्राप्त वे मूढ़ मुझे न पाकर ही उससे भी अधम गति को जाते हैं।"
-        en: "Fallen into a demonic womb, deluded in birth after birth, without ever attaining me, O son of Kunti, they go from there to the lowest state."
+        en: "Fallen into a demonic womb, deluded in birth after birth, not attaining me at all, O son of Kunti, they go to a state lower than that."
     words: |
       आसुरीम् | आसुरी | demonic
       योनिम् | योनि को | womb
@@ -456,9 +456,9 @@ verses:
       अप्राप्य | न पाकर | not attaining
       एव | ही | at all
       कौन्तेय | हे कुंतीपुत्र | O son of Kunti
-      ततः | उससे भी | from there
+      ततः | उससे भी | than that
       यान्ति | जाते हैं | they go to
-      अधमाम् | नीची | lowest
+      अधमाम् | नीची | lower
       गतिम् | गति को | state
   - original: |
       त्रिविधं नरकस्येदं द्वारं नाशनमात्मनः।
@@ -514,7 +514,7 @@ verses:
       न स सिद्धिमवाप्नोति न सुखं न परां गतिम्॥
     translations:
       simple:
-        hi: "जो शास्त्र की सीख छोड़कर मनमानी करता है, उसे न सफलता मिलती है, न सुख और न मुक्ति।"
+        hi: "जो शास्त्र की सीख छोड़कर मनमानी करता है, उसे न सफलता मिलती है, न सुख और न सबसे ऊँची गति।"
         en: "Those who throw aside the guidance of scripture and do as they please find neither fulfilment nor happiness, nor do they reach the highest goal."
       literal:
         hi: "जो शास्त्रविधि को त्यागकर कामना की प्रेरणा से बरतता है, वह न सिद्धि को प्राप्त करता है, न सुख को, न परम गति को।"

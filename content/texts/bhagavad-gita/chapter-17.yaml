@@ -88,7 +88,7 @@ verses:
     translations:
       simple:
         hi: "सात्त्विक लोग देवताओं की पूजा करते हैं और राजसी लोग यक्षों तथा राक्षसों की। तामसी लोग भूत-प्रेतों को पूजते हैं।"
-        en: "People of sattva worship the gods. People of rajas worship spirits of wealth and power. People of tamas worship ghosts and the spirits of the dead."
+        en: "People of sattva worship the gods. People of rajas worship nature spirits and demons. People of tamas worship ghosts and the spirits of the dead."
       literal:
         hi: "सात्त्विक जन देवों का यजन करते हैं, राजस यक्षों और राक्षसों का; अन्य तामस जन प्रेतों और भूतगणों का यजन करते हैं।"
         en: "The sattvic sacrifice to the devas, the rajasic to yakshas and rakshasas; the others, tamasic people, sacrifice to the departed and to hosts of ghosts."
@@ -181,10 +181,10 @@ verses:
         en: "People of sattva like food that adds to life, clarity, strength, health, happiness and contentment: food that is juicy, smooth, sustaining and agreeable."
       literal:
         hi: "आयु, सत्त्व, बल, आरोग्य, सुख और प्रीति को बढ़ाने वाले, रसयुक्त, स्निग्ध, स्थिर और हृदय को प्रिय आहार सात्त्विक जन को प्रिय होते हैं।"
-        en: "Foods that increase lifespan, sattva, strength, health, happiness and delight, that are savoury, rich in oil, lasting and pleasing to the heart, are dear to the sattvic."
+        en: "Foods that increase lifespan, sattva, strength, health, happiness and delight, that are full of flavour, rich in oil, lasting and pleasing to the heart, are dear to the sattvic."
     words: |
       आयुःसत्त्वबलारोग्य | आयु, सत्त्व, बल, आरोग्य | life, clarity, strength, health
-      सुखप्रीतिविवर्धनाः | सुख और प्रीति बढ़ाने वाले | increasing these, joy and delight
+      सुखप्रीतिविवर्धनाः | सुख और प्रीति बढ़ाने वाले | increasing also joy and delight
       रस्याः | रसीले | juicy
       स्निग्धाः | चिकनाई वाले | smooth
       स्थिराः | देर तक टिकने वाले | sustaining
@@ -354,7 +354,7 @@ verses:
         hi: "मन को प्रसन्न और कोमल रखना, भीतर से मौन रहना, अपने पर काबू रखना और भावनाओं को शुद्ध रखना मन का तप है।"
         en: "The discipline of the mind is to be serene, gentle, quiet and self-controlled, and to keep your motives pure."
       literal:
-        hi: "मन का प्रसाद, सौम्यता, मौन, आत्मनिग्रह और भाव की शुद्धि, इस प्रकार यह मानस तप कहा जाता है।"
+        hi: "मन की प्रसन्नता, सौम्यता, मौन, आत्मनिग्रह और भाव की शुद्धि, इस प्रकार यह मानस तप कहा जाता है।"
         en: "Serenity of mind, gentleness, silence, self-restraint, purity of disposition: this is called tapas of the mind."
     words: |
       मनःप्रसादः | मन की प्रसन्नता | serenity of mind
@@ -444,7 +444,7 @@ verses:
         hi: "जो दान कर्तव्य समझकर, सही जगह और सही समय पर ऐसे योग्य व्यक्ति को दिया जाए जिससे बदले में कुछ पाना न हो, वह सात्त्विक माना गया है।"
         en: "A gift belongs to sattva when you give because it is right to give, at the right place and time, to a deserving person from whom you expect nothing back."
       literal:
-        hi: "‘देना चाहिए’ इस भाव से जो दान उपकार न करने वाले को, उचित देश, काल और पात्र में दिया जाता है, वह दान सात्त्विक माना गया है।"
+        hi: "‘देना चाहिए’ इस भाव से जो दान प्रत्युपकार न करने वाले को, उचित देश और काल में तथा योग्य पात्र को दिया जाता है, वह दान सात्त्विक माना गया है।"
         en: "The gift that is given with the thought ‘it is to be given’, to one who does no favour in return, in a fit place and time and to a fit recipient: that gift is held to be sattvic."
     words: |
       दातव्यम् | देना चाहिए | it is to be given
@@ -555,13 +555,13 @@ verses:
       प्रवर्तन्ते | आरंभ होती हैं | commence
       विधानोक्ताः | विधान में कही गई | stated in the rule
       सततम् | सदा | always
-      ब्रह्मवादिनाम् | वेद के वक्ताओं की | of expounders of Brahman
+      ब्रह्मवादिनाम् | ब्रह्म (वेद) के वक्ताओं की | of expounders of Brahman
   - original: |
       तदित्यनभिसन्धाय फलं यज्ञतपःक्रियाः।
       दानक्रियाश्च विविधाः क्रियन्ते मोक्षकाङ्क्षिभिः॥
     translations:
       simple:
-        hi: "मुक्ति चाहने वाले ‘तत्’ कहकर, यानी सब कुछ उस परमात्मा का मानकर, फल की चाह के बिना तरह-तरह के यज्ञ, तप और दान करते हैं।"
+        hi: "मुक्ति चाहने वाले परमात्मा का नाम ‘तत्’, यानी ‘वह’, कहकर फल की चाह के बिना तरह-तरह के यज्ञ, तप और दान करते हैं।"
         en: "Those who long for freedom say ‘Tat’, meaning ‘That’, the Supreme, and carry out their various acts of worship, discipline and giving with no thought of reward."
       literal:
         hi: "‘तत्’ ऐसा कहकर, फल को लक्ष्य न करके, मोक्ष की आकांक्षा वालों द्वारा विविध यज्ञ और तप की क्रियाएँ तथा दान की क्रियाएँ की जाती हैं।"
@@ -585,7 +585,7 @@ verses:
         hi: "अर्जुन, जो सत्य है और जो भला है, उसे ‘सत्’ कहते हैं। किसी अच्छे काम के लिए भी यही शब्द बोला जाता है।"
         en: "The word ‘Sat’ means what is real and what is good. It is also used, Arjuna, for any deed that deserves praise."
       literal:
-        hi: "सद्भाव में और साधुभाव में ‘सत्’ यह प्रयुक्त होता है; तथा हे पार्थ, प्रशस्त कर्म में भी ‘सत्’ शब्द जोड़ा जाता है।"
+        hi: "सत्ता के अर्थ में और साधुता के अर्थ में ‘सत्’ यह शब्द प्रयुक्त होता है; तथा हे पार्थ, प्रशस्त कर्म में भी ‘सत्’ शब्द जोड़ा जाता है।"
         en: "In the sense of reality and in the sense of goodness this word ‘Sat’ is employed; likewise, O Partha, the word ‘Sat’ is applied to a praiseworthy action."
     words: |
       सद्भावे | सत्य के अर्थ में | for reality
@@ -637,7 +637,7 @@ verses:
         hi: "अर्जुन, हवन हो, दान हो, तप हो या कोई और काम, बिना श्रद्धा के किया जाए तो ‘असत्’ कहलाता है। वह न इस जीवन में काम आता है, न इसके बाद।"
         en: "Any offering, gift, discipline or other deed that lacks faith is called ‘asat’, unreal. It counts for nothing, Arjuna, in this life or the next."
       literal:
-        hi: "हे पार्थ, अश्रद्धा से जो होमा गया, दिया गया, तप तपा गया और किया गया, वह ‘असत्’ कहा जाता है; वह न मरने के बाद है, न यहाँ।"
+        hi: "हे पार्थ, अश्रद्धा से जो होमा गया, दिया गया, तप तपा गया और किया गया, वह ‘असत्’ कहा जाता है; वह न मरने के बाद कुछ है, न यहाँ।"
         en: "Whatever is offered or given, whatever tapas is practised and whatever is done without faith is called ‘asat’, O Partha; it is nothing after death, nor here."
     words: |
       अश्रद्धया | बिना श्रद्धा के | without faith

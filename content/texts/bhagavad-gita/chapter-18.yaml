@@ -53,8 +53,8 @@ verses:
       यज्ञदानतपःकर्म न त्याज्यमिति चापरे॥
     translations:
       simple:
-        hi: "कुछ विचारक कहते हैं कि हर कर्म में दोष है, इसलिए कर्म छोड़ देना चाहिए। दूसरे कहते हैं कि यज्ञ, दान और तप कभी नहीं छोड़ने चाहिए।"
-        en: "Some thinkers say that all action is flawed and should be given up. Others say that worship, giving and self-discipline should never be given up."
+        hi: "कुछ विचारक कहते हैं कि हर कर्म में दोष है, इसलिए कर्म छोड़ देना चाहिए। दूसरे कहते हैं कि यज्ञ, दान और तप नहीं छोड़ने चाहिए।"
+        en: "Some thinkers say that all action is flawed and should be given up. Others say that worship, giving and self-discipline should not be given up."
       literal:
         hi: "कुछ मनीषी कहते हैं कि कर्म दोषयुक्त होने से त्याज्य है; और दूसरे कि यज्ञ, दान और तपरूप कर्म त्याज्य नहीं है।"
         en: "‘Action, being faulty, is to be abandoned’, say some of the wise; and others, ‘The action of yajna (sacrifice), giving and tapas (austerity) is not to be abandoned.’"
@@ -66,7 +66,7 @@ verses:
       कर्म | कर्म | action
       प्राहुः | कहते हैं | say
       मनीषिणः | विचारक | thinkers
-      यज्ञदानतपःकर्म | यज्ञ, दान, तप का कर्म | sacrifice, giving, austerity
+      यज्ञदानतपःकर्म | यज्ञ, दान, तप का कर्म | act of sacrifice, giving, austerity
       न | नहीं | not
       त्याज्यम् | छोड़ने योग्य | to be abandoned
       इति | ऐसा | thus
@@ -81,12 +81,12 @@ verses:
         en: "Now hear my own conclusion about letting go, brave Arjuna. It is said to be of three kinds."
       literal:
         hi: "हे भरतश्रेष्ठ, उस त्याग के विषय में मेरा निश्चय सुनो; क्योंकि हे पुरुषव्याघ्र, त्याग तीन प्रकार का कहा गया है।"
-        en: "Hear my decision there concerning tyaga, O best of the Bharatas; for tyaga, O tiger among men, is declared to be threefold."
+        en: "Hear my decision concerning that tyaga, O best of the Bharatas; for tyaga, O tiger among men, is declared to be threefold."
     words: |
       निश्चयम् | निर्णय | decision
       शृणु | सुनो | hear
       मे | मेरा | my
-      तत्र | उस | there
+      तत्र | उस | that
       त्यागे | त्याग के विषय में | about relinquishment
       भरतसत्तम | हे भरतश्रेष्ठ | O best of the Bharatas
       त्यागः | त्याग | relinquishment
@@ -105,7 +105,7 @@ verses:
         hi: "यज्ञ, दान और तपरूप कर्म त्याज्य नहीं है, वह करने योग्य ही है; यज्ञ, दान और तप मनीषियों को पावन करने वाले हैं।"
         en: "The action of yajna, giving and tapas is not to be abandoned; it is indeed to be done. Yajna, giving and also tapas are purifiers of the wise."
     words: |
-      यज्ञदानतपःकर्म | यज्ञ, दान, तप का कर्म | sacrifice, giving, austerity
+      यज्ञदानतपःकर्म | यज्ञ, दान, तप का कर्म | act of sacrifice, giving, austerity
       न | नहीं | not
       त्याज्यम् | छोड़ने योग्य | to be abandoned
       कार्यम् | करने योग्य | to be done
@@ -369,10 +369,10 @@ verses:
       पश्यत्यकृतबुद्धित्वान्न स पश्यति दुर्मतिः॥
     translations:
       simple:
-        hi: "फिर भी जो कच्ची समझ के कारण अकेले आत्मा को ही करने वाला मान बैठता है, उसकी सोच उलटी है। वह सच्चाई नहीं देखता।"
+        hi: "फिर भी जो कच्ची समझ के कारण केवल आत्मा को ही करने वाला मान बैठता है, उसकी सोच उलटी है। वह सच्चाई नहीं देखता।"
         en: "So anyone whose untrained mind takes the Self alone to be the doer is mistaken, and does not see things as they are."
       literal:
-        hi: "परंतु वहाँ ऐसा होने पर भी जो असंस्कृत बुद्धि के कारण केवल आत्मा को कर्ता देखता है, वह दुर्मति नहीं देखता।"
+        hi: "परंतु ऐसा होने पर भी जो अपरिष्कृत बुद्धि के कारण उस विषय में केवल आत्मा को कर्ता देखता है, वह दुर्मति नहीं देखता।"
         en: "But, this being so, he who from an unrefined intellect sees the Self alone as the doer there, he, of perverse mind, does not see."
     words: |
       तत्र | उस विषय में | there
@@ -394,10 +394,10 @@ verses:
       हत्वापि स इमाँल्लोकान्न हन्ति न निबध्यते॥
     translations:
       simple:
-        hi: "जिसके मन में ‘मैं करता हूँ’ का अहंकार नहीं और जिसकी बुद्धि किसी स्वार्थ में नहीं सनती, वह इन सब लोगों को मारकर भी न मारने वाला बनता है, न उस कर्म से बँधता है।"
-        en: "Someone who has no sense of ‘I am doing this’, and whose understanding is untouched by self-interest, is not a killer even in killing these people, and is not bound by the act."
+        hi: "जिसके मन में ‘मैं करता हूँ’ का अहंकार नहीं और जिसकी बुद्धि पर कोई मैल नहीं चढ़ता, वह इन सब लोगों को मारकर भी न मारने वाला बनता है, न उस कर्म से बँधता है।"
+        en: "Someone who has no sense of ‘I am doing this’, and whose understanding stays untainted, is not a killer even in killing these people, and is not bound by the act."
       literal:
-        hi: "जिसका भाव अहंकारयुक्त नहीं है, जिसकी बुद्धि लिप्त नहीं होती, वह इन लोकों को मारकर भी न मारता है, न बँधता है।"
+        hi: "जिसका भाव अहंकारयुक्त नहीं है, जिसकी बुद्धि लिप्त नहीं होती, वह इन लोगों को मारकर भी न मारता है, न बँधता है।"
         en: "He whose disposition is not egoistic, whose intellect is not stained, even having slain these people, does not slay and is not bound."
     words: |
       यस्य | जिसका | whose
@@ -469,8 +469,8 @@ verses:
       अविभक्तं विभक्तेषु तज्ज्ञानं विद्धि सात्त्विकम्॥
     translations:
       simple:
-        hi: "जिस ज्ञान से मनुष्य अलग-अलग दिखने वाले सब प्राणियों में एक ही अविनाशी, अखंड सत्ता को देखता है, उसे सात्त्विक समझो।"
-        en: "Knowledge belongs to sattva when it lets you see one undying reality in all beings, whole and unbroken however separate they appear."
+        hi: "जिस ज्ञान से मनुष्य अलग-अलग सब प्राणियों में एक ही अविनाशी, अखंड सत्ता को देखता है, उसे सात्त्विक समझो।"
+        en: "Knowledge belongs to sattva when it lets you see one undying reality in all beings, whole and unbroken though they are many."
       literal:
         hi: "जिससे मनुष्य सब भूतों में एक अव्यय भाव को, विभक्तों में अविभक्त देखता है, उस ज्ञान को सात्त्विक जानो।"
         en: "That by which one sees in all beings one imperishable being, undivided among the divided: know that knowledge to be sattvic."
@@ -609,7 +609,7 @@ verses:
     translations:
       simple:
         hi: "जो लगाव के बिना काम करता है, ‘मैं-मैं’ नहीं करता, धीरज और उत्साह से भरा है और सफलता-असफलता में एक-सा रहता है, वह सात्त्विक कर्ता है।"
-        en: "A doer belongs to sattva who is unattached, never boastful, full of patience and enthusiasm, and unchanged by success or failure."
+        en: "The doer who belongs to sattva is unattached, never boastful, full of patience and enthusiasm, and unchanged by success or failure."
       literal:
         hi: "संग से मुक्त, अहंकार के वचन न बोलने वाला, धृति और उत्साह से युक्त तथा सिद्धि-असिद्धि में निर्विकार कर्ता सात्त्विक कहा जाता है।"
         en: "A doer freed from attachment, not speaking of ‘I’, endowed with fortitude and zeal, unaltered in success and failure, is called sattvic."
@@ -628,7 +628,7 @@ verses:
     translations:
       simple:
         hi: "जो आसक्त है, फल के पीछे भागता है, लालची है, दूसरों को कष्ट देता है, जिसका आचरण शुद्ध नहीं और जो कभी खुशी तो कभी शोक में बह जाता है, वह राजसी कर्ता है।"
-        en: "A doer belongs to rajas who is driven by passion, hungry for results, greedy, hurtful and impure, and who swings between delight and sorrow."
+        en: "The doer who belongs to rajas is driven by passion, hungry for results, greedy, hurtful and impure, and swings between delight and sorrow."
       literal:
         hi: "रागी, कर्मफल का इच्छुक, लोभी, हिंसक स्वभाव वाला, अशुद्ध और हर्ष-शोक से युक्त कर्ता राजस कहा गया है।"
         en: "A doer who is passionate, seeking the fruit of action, greedy, injurious by nature, impure, attended by joy and grief, is declared rajasic."
@@ -648,7 +648,7 @@ verses:
     translations:
       simple:
         hi: "जिसका मन काम में नहीं, जो असभ्य, अड़ियल, धोखेबाज़, दूसरों का काम बिगाड़ने वाला और आलसी है, जो निराश रहता है और काम टालता जाता है, वह तामसी कर्ता है।"
-        en: "A doer belongs to tamas who is undisciplined, crude, stubborn, deceitful, spiteful, lazy and gloomy, and who keeps putting things off."
+        en: "The doer who belongs to tamas is undisciplined, crude, stubborn, deceitful, spiteful, lazy and gloomy, and keeps putting things off."
       literal:
         hi: "अयुक्त, संस्कारहीन, अकड़ा हुआ, शठ, अपकार करने वाला, आलसी, विषादी और दीर्घसूत्री कर्ता तामस कहा जाता है।"
         en: "A doer who is unsteady, unrefined, obstinate, dishonest, malicious, indolent, despondent and procrastinating is called tamasic."
@@ -867,7 +867,7 @@ verses:
         hi: "वह शुरू में ज़हर जैसा कड़वा लगता है, पर अंत में अमृत जैसा होता है। आत्मा में लगी बुद्धि की निर्मलता से उपजा यह सुख सात्त्विक कहलाता है।"
         en: "At first it tastes like poison, but in the end it is like nectar. This happiness belongs to sattva, and it comes from a calm, clear understanding of the Self."
       literal:
-        hi: "जो आरंभ में विष के समान और परिणाम में अमृत के तुल्य है, आत्मबुद्धि के प्रसाद से उत्पन्न वह सुख सात्त्विक कहा गया है।"
+        hi: "जो आरंभ में विष के समान और परिणाम में अमृत के तुल्य है, आत्मबुद्धि की निर्मलता से उत्पन्न वह सुख सात्त्विक कहा गया है।"
         en: "That which at the start is like poison and in its outcome comparable to nectar: that happiness is declared sattvic, born of the serenity of the understanding of the Self."
     words: |
       यत् | जो | which
@@ -962,7 +962,7 @@ verses:
     translations:
       simple:
         hi: "अर्जुन, ब्राह्मण, क्षत्रिय, वैश्य और शूद्र के काम उन गुणों के अनुसार बाँटे गए हैं जो उनके स्वभाव से उपजते हैं।"
-        en: "Arjuna, the duties of Brahmins (teachers), Kshatriyas (protectors), Vaishyas (farmers and traders) and Shudras (workers) are shared out according to the qualities that spring from their own nature."
+        en: "Arjuna, the duties of Brahmins (priests and teachers), Kshatriyas (protectors), Vaishyas (farmers and traders) and Shudras (workers) are shared out according to the qualities that spring from their own nature."
       literal:
         hi: "हे परंतप, ब्राह्मणों, क्षत्रियों, वैश्यों और शूद्रों के कर्म स्वभाव से उत्पन्न गुणों द्वारा विभक्त किए गए हैं।"
         en: "Of Brahmins, Kshatriyas and Vaishyas, and of Shudras, O scorcher of foes, the actions are apportioned by the gunas that arise from their own nature."
@@ -980,10 +980,10 @@ verses:
       ज्ञानं विज्ञानमास्तिक्यं ब्रह्मकर्म स्वभावजम्॥
     translations:
       simple:
-        hi: "मन को शांत और इंद्रियों को वश में रखना, तप, पवित्रता, क्षमा और सरलता, शास्त्र का ज्ञान, उसका अनुभव और ईश्वर में आस्था, ये ब्राह्मण के स्वाभाविक कर्म हैं।"
+        hi: "मन को शांत और इंद्रियों को वश में रखना, तप, पवित्रता, क्षमा और सरलता, शास्त्र का ज्ञान, उसका अनुभव और आस्था, ये ब्राह्मण के स्वाभाविक कर्म हैं।"
         en: "The natural work of a Brahmin is to be calm, self-controlled, disciplined, pure, forgiving and honest, and to have learning, insight and faith."
       literal:
-        hi: "शम, दम, तप, शौच, क्षमा और सरलता भी, ज्ञान, विज्ञान और आस्तिकता, यह स्वभाव से उत्पन्न ब्राह्मण का कर्म है।"
+        hi: "शम, दम, तप, शौच, क्षमा और सरलता भी, ज्ञान, विज्ञान और आस्तिकता, यह ब्राह्मण का स्वभाव से उत्पन्न कर्म है।"
         en: "Tranquillity, self-restraint, tapas, purity, forbearance and also uprightness, knowledge, realisation and belief are the Brahmin’s karma, born of his own nature."
     words: |
       शमः | मन की शांति | tranquillity
@@ -1007,7 +1007,7 @@ verses:
         hi: "वीरता, तेज, धीरज, कुशलता, युद्ध में पीठ न दिखाना, दान देना और नेतृत्व करना, ये क्षत्रिय के स्वाभाविक कर्म हैं।"
         en: "The natural work of a Kshatriya is to be brave, spirited, firm and resourceful, never to run from battle, to give generously and to lead."
       literal:
-        hi: "शौर्य, तेज, धृति, दक्षता और युद्ध में भी पलायन न करना, दान और स्वामिभाव, यह स्वभाव से उत्पन्न क्षत्रिय का कर्म है।"
+        hi: "शौर्य, तेज, धृति, दक्षता और युद्ध में भी पलायन न करना, दान और स्वामिभाव, यह क्षत्रिय का स्वभाव से उत्पन्न कर्म है।"
         en: "Valour, vigour, fortitude, skill, and also not fleeing in battle, giving and lordliness are the Kshatriya’s karma, born of his own nature."
     words: |
       शौर्यम् | वीरता | valour
@@ -1032,7 +1032,7 @@ verses:
         hi: "खेती, गायों की देखभाल और व्यापार वैश्य के स्वाभाविक कर्म हैं। इसी तरह सेवा के काम शूद्र के स्वाभाविक कर्म हैं।"
         en: "The natural work of a Vaishya is farming, caring for cattle and trade. In the same way, the natural work of a Shudra is service."
       literal:
-        hi: "कृषि, गोरक्षा और वाणिज्य स्वभाव से उत्पन्न वैश्य का कर्म है; परिचर्यारूप कर्म शूद्र का भी स्वभाव से उत्पन्न है।"
+        hi: "कृषि, गोरक्षा और वाणिज्य वैश्य का स्वभाव से उत्पन्न कर्म है; शूद्र का भी स्वभाव से उत्पन्न कर्म परिचर्यारूप है।"
         en: "Agriculture, cow protection and commerce are the Vaishya’s karma, born of his own nature; karma consisting of service is likewise the Shudra’s, born of his own nature."
     words: |
       कृषिगौरक्ष्यवाणिज्यम् | खेती, गोपालन और व्यापार | farming, cattle care, trade
@@ -1054,8 +1054,7 @@ verses:
         hi: "अपने-अपने कर्म में अभिरत मनुष्य संसिद्धि को प्राप्त करता है; स्वकर्म में निरत वह जिस प्रकार सिद्धि पाता है, उसे सुनो।"
         en: "Delighting each in his own karma, a man attains full perfection; hear how one engaged in his own karma finds perfection."
     words: |
-      स्वे | अपने | each in his
-      स्वे | अपने | own
+      स्वे स्वे | अपने-अपने | each in his own
       कर्मणि | कर्म में | work
       अभिरतः | लगा हुआ | delighting
       संसिद्धिम् | परम सिद्धि | full perfection
@@ -1119,7 +1118,7 @@ verses:
     translations:
       simple:
         hi: "अर्जुन, अपने स्वाभाविक काम में कोई कमी हो, तब भी उसे छोड़ना नहीं चाहिए। जैसे आग के साथ धुआँ रहता है, वैसे हर काम के साथ कोई न कोई दोष रहता ही है।"
-        en: "Do not give up the work you were born for, Arjuna, even if it has its faults. Every undertaking comes with some fault, just as fire comes with smoke."
+        en: "Do not give up the work that is natural to you, Arjuna, even if it has its faults. Every undertaking comes with some fault, just as fire comes with smoke."
       literal:
         hi: "हे कौंतेय, सहज कर्म को दोषयुक्त होने पर भी न त्यागे; क्योंकि सब आरंभ दोष से आवृत हैं, जैसे अग्नि धुएँ से।"
         en: "One should not abandon innate action, O son of Kunti, even though faulty; for all undertakings are enveloped by fault, as fire by smoke."
@@ -1179,7 +1178,7 @@ verses:
       समासेन | संक्षेप में | in brief
       एव | ही | just
       कौन्तेय | हे कुंतीपुत्र | O son of Kunti
-      निष्ठा | अवस्था | culmination
+      निष्ठा | अंतिम अवस्था | culmination
       ज्ञानस्य | ज्ञान की | of knowledge
       या | जो | which
       परा | सबसे ऊँची | supreme
@@ -1303,7 +1302,7 @@ verses:
         hi: "जिसने मेरा सहारा ले लिया है, वह सदा सब तरह के काम करते हुए भी मेरी कृपा से उस धाम को पा लेता है जो सनातन है और कभी नहीं मिटता।"
         en: "Those who rely on me may be busy all the time with every kind of work, and still, by my grace, they reach the eternal home that never passes away."
       literal:
-        hi: "मेरे आश्रित पुरुष सदा सब कर्मों को करता हुआ भी मेरे प्रसाद से शाश्वत अव्यय पद को प्राप्त करता है।"
+        hi: "मेरा आश्रय लेने वाला सदा सब कर्मों को करता हुआ भी मेरे अनुग्रह से शाश्वत अव्यय पद को प्राप्त करता है।"
         en: "Even while always performing all actions, one who has me for refuge attains by my grace the everlasting, imperishable state."
     words: |
       सर्वकर्माणि | सब कर्मों को | all actions
@@ -1345,7 +1344,7 @@ verses:
         hi: "मुझमें मन लगाओगे तो मेरी कृपा से हर कठिनाई पार कर लोगे। पर यदि अहंकार में मेरी बात नहीं सुनोगे, तो बरबाद हो जाओगे।"
         en: "Keep your mind on me, and my grace will carry you through every difficulty. But if you are too proud to listen, you will be lost."
       literal:
-        hi: "मुझमें चित्त वाले होकर तुम मेरे प्रसाद से सब संकटों को तर जाओगे; और यदि तुम अहंकार से नहीं सुनोगे, तो विनष्ट हो जाओगे।"
+        hi: "मुझमें चित्त वाले होकर तुम मेरे अनुग्रह से सब संकटों को तर जाओगे; और यदि तुम अहंकार से नहीं सुनोगे, तो विनष्ट हो जाओगे।"
         en: "With thought on me, you will cross all hard passages by my grace; but if from ego you will not listen, you will perish."
     words: |
       मच्चित्तः | मुझमें चित्त लगाकर | with thought on me
@@ -1367,7 +1366,7 @@ verses:
         hi: "तुम अहंकार में आकर सोच रहे हो कि ‘मैं नहीं लड़ूँगा’, पर तुम्हारा यह निश्चय टिकेगा नहीं। तुम्हारा स्वभाव ही तुम्हें युद्ध में लगा देगा।"
         en: "If your ego tells you, ‘I will not fight’, that decision is an empty one. Your own nature will drive you to it."
       literal:
-        hi: "जो तुम अहंकार का आश्रय लेकर ‘युद्ध नहीं करूँगा’ ऐसा मानते हो, तुम्हारा यह निश्चय मिथ्या है; प्रकृति तुम्हें नियुक्त करेगी।"
+        hi: "जो तुम अहंकार का आश्रय लेकर ‘युद्ध नहीं करूँगा’ ऐसा मानते हो, तुम्हारा यह निश्चय मिथ्या है; प्रकृति तुम्हें उसमें लगा देगी।"
         en: "If, resorting to ego, you think ‘I shall not fight’, false is this resolve of yours; prakriti will compel you."
     words: |
       यत् | जो | if
@@ -1415,7 +1414,7 @@ verses:
     translations:
       simple:
         hi: "अर्जुन, ईश्वर हर प्राणी के हृदय में रहते हैं। वे अपनी माया से सबको ऐसे घुमाते हैं, मानो सब किसी यंत्र पर बैठे हों।"
-        en: "The Lord lives in the heart of every being, Arjuna. By his mysterious power he moves them all, as though they were riding on a turning wheel."
+        en: "The Lord lives in the heart of every being, Arjuna. By his mysterious power he whirls them all round, as though they were riding on a machine."
       literal:
         hi: "हे अर्जुन, ईश्वर यंत्र पर आरूढ़ सब भूतों को माया से घुमाता हुआ सब भूतों के हृदयदेश में स्थित है।"
         en: "The Lord abides in the region of the heart of all beings, O Arjuna, causing all beings, mounted on a machine, to revolve by maya."
@@ -1437,7 +1436,7 @@ verses:
         hi: "अर्जुन, पूरे हृदय से उन्हीं की शरण में जाओ। उनकी कृपा से तुम्हें परम शांति और सदा रहने वाला धाम मिलेगा।"
         en: "Turn to him alone for shelter, Arjuna, with all your heart. His grace will bring you the deepest peace and a home that lasts for ever."
       literal:
-        hi: "हे भारत, सर्वभाव से उसी की शरण में जाओ; उसके प्रसाद से परम शांति और शाश्वत स्थान को प्राप्त करोगे।"
+        hi: "हे भारत, सर्वभाव से उसी की शरण में जाओ; उसके अनुग्रह से परम शांति और शाश्वत स्थान को प्राप्त करोगे।"
         en: "Go to him alone as refuge with your whole being, O Bharata; by his grace you will attain supreme peace and the everlasting abode."
     words: |
       तम् | उसकी | to him
@@ -1485,7 +1484,7 @@ verses:
         hi: "एक बार फिर मेरी सबसे ऊँची और सबसे गहरी बात सुन लो। तुम मुझे बहुत प्यारे हो, इसलिए तुम्हारे भले की बात कहता हूँ।"
         en: "Listen once more to my highest teaching, the deepest secret of all. I love you dearly, and so I will tell you what is good for you."
       literal:
-        hi: "सबसे अधिक गुह्य मेरे परम वचन को फिर सुनो; तुम मुझे दृढ़ रूप से प्रिय हो, इसलिए तुम्हारा हित कहूँगा।"
+        hi: "सबसे अधिक गुह्य मेरे परम वचन को फिर सुनो; तुम मुझे दृढ़ रूप से प्रिय हो, इसलिए तुम्हारे हित की बात कहूँगा।"
         en: "Hear again my supreme word, the most secret of all; because you are firmly beloved of me, therefore I shall speak what is for your good."
     words: |
       सर्वगुह्यतमम् | सबसे गोपनीय | most secret of all
@@ -1534,8 +1533,8 @@ verses:
       अहं त्वा सर्वपापेभ्यो मोक्षयिष्यामि मा शुचः॥
     translations:
       simple:
-        hi: "सब धर्म-कर्मों का आसरा छोड़कर केवल मेरी शरण में आ जाओ। मैं तुम्हें सारे पापों से छुड़ा दूँगा। तुम शोक मत करो।"
-        en: "Let go of all the duties you lean on, and come to me alone for shelter. I will free you from every sin. Do not grieve."
+        hi: "सारे धर्म, यानी कर्तव्य, छोड़कर केवल मेरी शरण में आ जाओ। मैं तुम्हें सारे पापों से छुड़ा दूँगा। तुम शोक मत करो।"
+        en: "Let go of all dharmas (duties), and come to me alone for shelter. I will free you from every sin. Do not grieve."
       literal:
         hi: "सब धर्मों का परित्याग करके मुझ एक की शरण में आओ; मैं तुम्हें सब पापों से मुक्त कर दूँगा, शोक मत करो।"
         en: "Having relinquished all dharmas, come to me, the one, as refuge; I shall liberate you from all sins; do not sorrow."
@@ -1661,7 +1660,7 @@ verses:
       सोऽपि मुक्तः शुभाँल्लोकान्प्राप्नुयात्पुण्यकर्मणाम्॥
     translations:
       simple:
-        hi: "जो मनुष्य श्रद्धा से, दोष ढूँढ़े बिना इसे केवल सुन भी लेगा, वह भी पापों से छूटकर उन शुभ लोकों में जाएगा जहाँ पुण्य करने वाले जाते हैं।"
+        hi: "जो मनुष्य श्रद्धा से, दोष ढूँढ़े बिना इसे केवल सुन भी लेगा, वह भी मुक्त होकर उन शुभ लोकों में जाएगा जहाँ पुण्य करने वाले जाते हैं।"
         en: "Even someone who only listens to it, with faith and without finding fault, will be set free and reach the happy worlds of those who have done good."
       literal:
         hi: "जो मनुष्य श्रद्धावान और दोषदृष्टि से रहित होकर इसे सुने भी, वह भी मुक्त होकर पुण्य कर्म करने वालों के शुभ लोकों को प्राप्त होगा।"
@@ -1710,10 +1709,10 @@ verses:
       स्थितोऽस्मि गतसन्देहः करिष्ये वचनं तव॥
     translations:
       simple:
-        hi: "हे कृष्ण, आपकी कृपा से मेरा मोह मिट गया और मुझे अपनी सुध लौट आई है। अब मैं स्थिर हूँ, कोई संदेह नहीं रहा। आप जो कहते हैं, मैं वही करूँगा।"
-        en: "Krishna, by your grace my confusion is gone and I remember who I am. I stand firm, with no doubts left. I will do as you say."
+        hi: "हे कृष्ण, आपकी कृपा से मेरा मोह मिट गया और मेरी सुध लौट आई है। अब मैं स्थिर हूँ, कोई संदेह नहीं रहा। आप जो कहते हैं, मैं वही करूँगा।"
+        en: "Krishna, by your grace my confusion is gone and my memory has come back. I stand firm, with no doubts left. I will do as you say."
       literal:
-        hi: "हे अच्युत, आपके प्रसाद से मोह नष्ट हुआ, मेरे द्वारा स्मृति प्राप्त की गई; संदेहरहित होकर स्थित हूँ, आपके वचन का पालन करूँगा।"
+        hi: "हे अच्युत, आपके अनुग्रह से मोह नष्ट हुआ, मेरे द्वारा स्मृति प्राप्त की गई; संदेहरहित होकर स्थित हूँ, आपके वचन का पालन करूँगा।"
         en: "Delusion is destroyed and memory gained by me through your grace, O Achyuta; I stand with doubt gone; I shall carry out your word."
     words: |
       नष्टः | नष्ट हुआ | destroyed
@@ -1760,7 +1759,7 @@ verses:
         hi: "व्यास जी की कृपा से मैंने योग का यह परम रहस्य सीधे योगेश्वर श्रीकृष्ण के मुख से सुना, जब वे स्वयं इसे कह रहे थे।"
         en: "By the grace of the sage Vyasa, I heard this highest secret of yoga directly from Krishna, the Lord of yoga, as he himself spoke it."
       literal:
-        hi: "व्यास के प्रसाद से मैंने इस परम गुह्य योग को स्वयं कहते हुए योगेश्वर कृष्ण से साक्षात सुना।"
+        hi: "व्यास के अनुग्रह से मैंने इस परम गुह्य योग को स्वयं कहते हुए योगेश्वर कृष्ण से साक्षात सुना।"
         en: "By the grace of Vyasa I have heard this supreme secret, the yoga, from Krishna, the Lord of yoga, himself telling it directly."
     words: |
       व्यासप्रसादात् | व्यास जी की कृपा से | by Vyasa’s grace
@@ -1783,8 +1782,8 @@ verses:
         hi: "महाराज, श्रीकृष्ण और अर्जुन की यह अद्भुत और पवित्र बातचीत मुझे रह-रहकर याद आती है, और हर बार मैं आनंद से भर जाता हूँ।"
         en: "My king, this wonderful and holy conversation between Krishna and Arjuna keeps coming back to me, and each time it fills me with joy."
       literal:
-        hi: "हे राजन, केशव और अर्जुन के इस अद्भुत, पुण्य संवाद को स्मरण कर-करके मैं बारंबार हर्षित होता हूँ।"
-        en: "O king, remembering and remembering this wondrous, sacred dialogue of Keshava and Arjuna, I rejoice moment after moment."
+        hi: "हे राजन्, केशव और अर्जुन के इस अद्भुत, पुण्य संवाद को स्मरण कर-करके मैं बारंबार हर्षित होता हूँ।"
+        en: "O king, remembering and remembering this wondrous, sacred dialogue of Keshava and Arjuna, I rejoice time and again."
     words: |
       राजन् | हे राजा | O king
       संस्मृत्य | याद करके | remembering
@@ -1796,8 +1795,7 @@ verses:
       पुण्यम् | पवित्र | sacred
       हृष्यामि | हर्षित होता हूँ | I rejoice
       च | और | and
-      मुहुः | बार | again
-      मुहुः | बार | and again
+      मुहुः मुहुः | बार-बार | again and again
   - original: |
       तच्च संस्मृत्य संस्मृत्य रूपमत्यद्भुतं हरेः।
       विस्मयो मे महान्राजन्हृष्यामि च पुनः पुनः॥
@@ -1806,7 +1804,7 @@ verses:
         hi: "और महाराज, जब-जब मुझे श्रीहरि का वह अत्यंत अद्भुत रूप याद आता है, मैं अचरज में डूब जाता हूँ और फिर-फिर आनंदित हो उठता हूँ।"
         en: "And whenever I recall that astonishing form of the Lord, my king, I am lost in wonder, and joy rises in me over and over."
       literal:
-        hi: "और हे राजन, हरि के उस अति अद्भुत रूप को स्मरण कर-करके मुझे महान विस्मय होता है और मैं पुनः पुनः हर्षित होता हूँ।"
+        hi: "और हे राजन्, हरि के उस अति अद्भुत रूप को स्मरण कर-करके मुझे महान विस्मय होता है और मैं पुनः पुनः हर्षित होता हूँ।"
         en: "And remembering and remembering that most wondrous form of Hari, great is my amazement, O king, and I rejoice again and again."
     words: |
       तत् | उस | that
