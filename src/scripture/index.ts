@@ -1,0 +1,14 @@
+export { convertToEasySpelling, getTransliteration } from './easy-spelling';
+export * from './line-timing';
+export * from './mantra-card';
+export * from './meaning-text';
+export * from './original-lines';
+export * from './passage';
+export * from './provenance';
+export * from './repeat-cues';
+export * from './syllables';
+export * from './translations';
+export * from './transliteration-lines';
+export * from './use-recited-line-index';
+export * from './verse-references';
+export * from './word-tiles';
