@@ -23,6 +23,7 @@ export * from './molecules/screen';
 export * from './molecules/section-header';
 export * from './molecules/segmented-control';
 export * from './molecules/status-banner';
+export * from './molecules/summary-tile';
 export * from './molecules/text-fields';
 export * from './molecules/toast';
 export * from './molecules/verse-card';
