@@ -1,0 +1,147 @@
+// Writes assets/cities.gen.json, whose format is declared in src/features/location/city-list.ts.
+import { writeFileSync } from 'node:fs';
+
+import { find as findTimeZones } from 'geo-tz/all';
+
+import { isSameCity, readGeonamesCities } from './geonames.mjs';
+import {
+  CITY_CORRECTIONS,
+  CITY_NAMES,
+  findListedRegion,
+  getCountryNames,
+  REGION_NAMES,
+} from './name-lists.mjs';
+
+const OUTPUT_URL = new URL('../../assets/cities.gen.json', import.meta.url);
+
+/** Zones that an old phone's time zone database lacks, and older zones with the same rules. */
+const COMPATIBLE_TIME_ZONES = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'America/Argentina/Ushuaia',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Europe/Samara',
+};
+
+function sortByPopulation(cities) {
+  return cities.toSorted((left, right) => right.population - left.population);
+}
+
+/** `areaCode` is a country code, or a region code such as IN-UP. */
+function findMostPopulousCity(cities, areaCode, names) {
+  const [city] = sortByPopulation(
+    cities
+      .filter(({ name, aliases }) => [name, ...aliases].some((text) => names.includes(text)))
+      .filter((match) => [match.countryCode, findListedRegion(match)?.code].includes(areaCode)),
+  );
+  if (!city) throw new Error(`no city in ${areaCode} is named ${names.join(' or ')}`);
+  return city;
+}
+
+function applyCorrections(cities) {
+  for (const { areaCode, name, population, position } of CITY_CORRECTIONS) {
+    if (!position) {
+      findMostPopulousCity(cities, areaCode, [name]).population = population;
+      continue;
+    }
+    const regionName = REGION_NAMES.find(({ code }) => code === areaCode)?.name;
+    const countryCode = areaCode.slice(0, 2);
+    const addedCity = { name, aliases: [], countryCode, regionName, population, ...position };
+    const existingCity = cities.find((city) => isSameCity(city, addedCity));
+    if (existingCity) Object.assign(existingCity, addedCity);
+    else cities.push(addedCity);
+  }
+}
+
+function applyNames(cities) {
+  for (const { areaCode, name, hindiName, aliases } of CITY_NAMES) {
+    const city = findMostPopulousCity(cities, areaCode, [name, ...aliases]);
+    if (city.hindiName) throw new Error(`${name} and ${city.name} name one city in ${areaCode}`);
+    Object.assign(city, { name, hindiName, aliases: [...aliases, city.name, ...city.aliases] });
+  }
+}
+
+function appendDistrict(city) {
+  const districtName = city.districtName.replace(/^District | (District|Division)$/gi, '');
+  return { ...city, name: `${city.name} (${districtName})` };
+}
+
+/** A city that shares its name and region with a larger one gets its district, or is dropped. */
+function disambiguateNames(sortedCities) {
+  const getLabel = ({ name, regionName, countryCode }) => [name, regionName, countryCode].join();
+  const citiesByLabel = new Map();
+  for (const city of sortedCities) {
+    const largerCity = citiesByLabel.get(getLabel(city));
+    const needsDistrict =
+      largerCity &&
+      ![undefined, largerCity.districtName].includes(city.districtName) &&
+      !isSameCity(city, largerCity);
+    const labeledCity = needsDistrict ? appendDistrict(city) : city;
+    const label = getLabel(labeledCity);
+    if (!citiesByLabel.has(label)) citiesByLabel.set(label, labeledCity);
+  }
+  return [...citiesByLabel.values()];
+}
+
+/** A region outside region-names.txt is named only if the country has two cities of that name. */
+function describeArea(city, sameNameCities) {
+  const country = getCountryNames(city.countryCode);
+  const region = findListedRegion(city);
+  const aliases = [...(region ? [region.abbreviation] : []), ...country.aliases];
+  if (city.countryCode === 'IN') {
+    return [region.name, region.hindiName, country.en, country.hi, ...aliases];
+  }
+  const isAmbiguous = sameNameCities.some(
+    (otherCity) => otherCity !== city && otherCity.countryCode === city.countryCode,
+  );
+  const regionName = region || isAmbiguous ? city.regionName : undefined;
+  if (!regionName) return [country.en, country.hi, ...aliases];
+  const hindiRegionName = region?.hindiName ?? regionName;
+  return [`${regionName}, ${country.en}`, `${hindiRegionName}, ${country.hi}`, ...aliases];
+}
+
+function findTimeZone({ countryCode, lat, lon }) {
+  // Zone boundaries put some Indian border towns in a neighbouring country.
+  if (countryCode === 'IN') return 'Asia/Kolkata';
+  const [timeZone] = findTimeZones(lat, lon);
+  return COMPATIBLE_TIME_ZONES[timeZone] ?? timeZone;
+}
+
+/** Returns the index of `value` in `table`, appending it first if it is absent. */
+function internValue(table, value) {
+  if (!table.includes(value)) table.push(value);
+  return table.indexOf(value);
+}
+
+function encodeCities(cities) {
+  const citiesByName = {};
+  for (const city of cities) (citiesByName[city.name] ??= []).push(city);
+
+  const [timeZones, areas, otherNames] = [[], [], {}];
+  const positions = cities.map((city, cityId) => {
+    const aliases = [...new Set(city.aliases)].filter((alias) => alias !== city.name);
+    if (city.hindiName || aliases.length > 0) {
+      otherNames[cityId] = [city.hindiName, ...aliases].join('|');
+    }
+    return [
+      Math.round(city.lat * 100),
+      Math.round(city.lon * 100),
+      internValue(areas, describeArea(city, citiesByName[city.name]).join('|')),
+      internValue(timeZones, findTimeZone(city)),
+    ].join('|');
+  });
+  const names = cities.map((city) => city.name);
+  return { timeZones, areas, otherNames, names: names.join('\n'), positions: positions.join('\n') };
+}
+
+const cities = readGeonamesCities();
+applyCorrections(cities);
+applyNames(cities);
+const cityFile = {
+  attribution: 'GeoNames (CC BY 4.0); time zones from OpenStreetMap contributors (ODbL)',
+  ...encodeCities(disambiguateNames(sortByPopulation(cities))),
+};
+writeFileSync(OUTPUT_URL, `${JSON.stringify(cityFile, null, 1)}\n`);
