@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppPressable, AppText, Icon, TextSpan } from '@/components';
+import { useLanguage } from '@/locales/use-language';
+import { spacing } from '@/styles/theme';
+
+import { getCityName, type City } from './city-list';
+import { hasDevanagari } from './name-folding';
+
+interface CityRowProps {
+  city: City;
+  query: string;
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+/** Zero for Devanagari, where a span boundary would detach a vowel sign from its consonant. */
+function getHighlightLength(name: string, query: string): number {
+  const prefix = query.trim().toLowerCase();
+  return !hasDevanagari(name) && name.toLowerCase().startsWith(prefix) ? prefix.length : 0;
+}
+
+export function CityRow({ city, query, isSelected, onSelect }: CityRowProps) {
+  const language = useLanguage();
+  const names = getCityName(city);
+  const name = names[language];
+  const otherName = Object.values(names).find((candidate) => candidate !== name);
+  const areaName = city.area.name[language];
+  const highlightLength = getHighlightLength(name, query);
+  return (
+    <AppPressable
+      role="radio"
+      aria-label={`${name}, ${areaName}`}
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={styles.row}
+    >
+      <Icon name="location-outline" color="textSecondary" />
+      <View style={styles.text}>
+        <AppText variant="subtitle">
+          <TextSpan color="textAccent">{name.slice(0, highlightLength)}</TextSpan>
+          {name.slice(highlightLength)}
+        </AppText>
+        <AppText variant="bodySmall" color="textSecondary">
+          {otherName ? `${otherName} · ${areaName}` : areaName}
+        </AppText>
+      </View>
+      {isSelected && <Icon name="checkmark-circle" size={26} color="accent" />}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import type { Area, City, CityList } from './city-list';
+import { foldPronunciation, foldSpelling, hasDevanagari, listPronunciations } from './name-folding';
+
+const MAX_RESULT_COUNT = 12;
+
+/** Keys are indexed by city id. Each holds the folded names of a city: `|varanasi|banaras|`. */
+export interface CityIndex {
+  getCity(id: number): City;
+  spellingKeys: string[];
+  /** Computed at the first call, since most searches do not need them. */
+  getPronunciationKeys(): string[];
+  /** Each word of an area's key is preceded by a space. */
+  areaKeys: { area: Area; key: string }[];
+}
+
+/** Returns city ids, best match first. An id can repeat. */
+type NameMatcher = (index: CityIndex, name: string) => number[];
+
+export function createCityIndex({ areas, names, getCity }: CityList): CityIndex {
+  const spellings = foldSpelling(`|${names.join('|\n|')}|`);
+  let pronunciationKeys: string[] | undefined;
+  return {
+    getCity,
+    spellingKeys: spellings.split('\n'),
+    getPronunciationKeys: () => (pronunciationKeys ??= foldPronunciation(spellings).split('\n')),
+    areaKeys: areas.map((area) => ({
+      area,
+      key: foldSpelling(` ${area.name.en} ${area.name.hi} ${area.aliases.join(' ')}`),
+    })),
+  };
+}
+
+function findCityIds(keys: string[], fragment: string): number[] {
+  const ids: number[] = [];
+  keys.forEach((key, id) => {
+    if (key.includes(fragment)) ids.push(id);
+  });
+  return ids;
+}
+
+/** Exact matches, then prefix matches, then matches on a later word. */
+const matchSpelling: NameMatcher = ({ spellingKeys }, name) => {
+  const candidateIds = findCityIds(spellingKeys, name);
+  return [`|${name}|`, `|${name}`, ` ${name}`].flatMap((fragment) =>
+    candidateIds.filter((id) => spellingKeys[id]?.includes(fragment)),
+  );
+};
+
+/** Exact matches in India, then exact matches elsewhere, then prefix matches. */
+const matchPronunciation: NameMatcher = ({ getCity, getPronunciationKeys }, name) => {
+  const keys = getPronunciationKeys();
+  const sounds = listPronunciations(name).filter(Boolean);
+  const prefixIds = sounds.flatMap((sound) => findCityIds(keys, `|${sound}`));
+  const exactIds = prefixIds.filter((id) =>
+    sounds.some((sound) => keys[id]?.includes(`|${sound}|`)),
+  );
+  return [...exactIds.filter((id) => getCity(id).tz === 'Asia/Kolkata'), ...exactIds, ...prefixIds];
+};
+
+/** The areas that have a word starting with each of `prefixes`. */
+function findAreas({ areaKeys }: CityIndex, prefixes: string[]): Area[] {
+  return areaKeys
+    .filter(({ key }) => prefixes.every((prefix) => key.includes(` ${prefix}`)))
+    .map(({ area }) => area);
+}
+
+/** Reads as many of `words` as possible as the city's name, and the rest as its area. */
+function matchWords(index: CityIndex, words: string[], matchName: NameMatcher): number[] {
+  let ids = matchName(index, words.join(' '));
+  for (let splitIndex = words.length - 1; splitIndex > 0 && ids.length === 0; splitIndex--) {
+    const areas = findAreas(index, words.slice(splitIndex));
+    if (areas.length === 0) continue;
+    const name = words.slice(0, splitIndex).join(' ');
+    ids = matchName(index, name).filter((id) => areas.includes(index.getCity(id).area));
+  }
+  return [...new Set(ids)];
+}
+
+/**
+ * `query` is a name in either script, optionally followed by a state or country: "Edison, NJ".
+ * Equally good matches are ordered by population.
+ */
+export function searchCities(index: CityIndex, query: string): City[] {
+  const words = foldSpelling(query).match(/[^\s|]+/g);
+  if (!words) return [];
+  const spellingIds = matchWords(index, words, matchSpelling);
+  // Small towns have no Hindi name, so a Devanagari query finds them only by pronunciation.
+  const sufficientCount = hasDevanagari(query) ? MAX_RESULT_COUNT : 1;
+  const pronunciationIds =
+    spellingIds.length < sufficientCount ? matchWords(index, words, matchPronunciation) : [];
+  return [...new Set([...spellingIds, ...pronunciationIds])]
+    .slice(0, MAX_RESULT_COUNT)
+    .map(index.getCity);
+}

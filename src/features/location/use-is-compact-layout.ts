@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useIsLargeText } from '@/styles/theme-context';
+
+const MIN_REGULAR_HEIGHT = 720;
+
+/** Whether introductions and artwork must give up their height to the search results. */
+export function useIsCompactLayout(): boolean {
+  const { height } = useWindowDimensions();
+  return useIsLargeText() || height < MIN_REGULAR_HEIGHT;
+}
