@@ -7,15 +7,15 @@ dateRule: { type: tithi, amantaMonth: 7, tithi: 8, window: sunrise, tieBreak: fi
 poojaWindow: purvahna
 significance:
   hi: "शारदीय नवरात्रि की अष्टमी को माँ दुर्गा के महागौरी रूप की पूजा होती है। बहुत से परिवार छोटी कन्याओं को देवी का स्वरूप मानकर घर बुलाते हैं, उनके पैर धोते हैं और हलवा, पूरी व काले चने खिलाकर उपहार देते हैं। कई घरों में इसी दिन कुलदेवी का पूजन और हवन होता है। अष्टमी और नवमी के मिलन की घड़ी में संधि पूजा की जाती है।"
-  en: "The eighth day of Sharad Navratri honours Durga as Mahagauri. Many families invite young girls home as forms of the Goddess, wash their feet, serve them halwa, puri and black gram, and give them presents. Many also worship the family goddess and hold a havan, a fire offering. Sandhi Pooja is performed at the moment when the eighth tithi meets the ninth."
+  en: "The eighth day of Sharad Navratri honours Durga as Mahagauri. Many families invite young girls home as forms of the Goddess, wash their feet, serve them halwa, puri and black chickpeas, and give them presents. Many also worship the family goddess and hold a havan, a fire offering. Sandhi Pooja is performed at the moment when the eighth tithi (lunar day) meets the ninth."
 prepGuide:
   hi: "कन्याओं को न्योता दे दें, हलवा-पूरी की सामग्री और उपहार ले आएँ, और एक रात पहले काले चने भिगो दें।"
-  en: "Invite the girls, buy small gifts and what you need for halwa and puri, and soak black gram the night before."
+  en: "Invite the girls, buy small gifts and what you need for halwa and puri, and soak black chickpeas the night before."
 preparationChecklist:
   - id: invite-girls
     text: { hi: "माता-पिता से पूछकर कन्याओं को बुलाएँ और खाने का परहेज़ जान लें", en: "Invite the girls through their parents, and ask about food allergies" }
   - id: soak-gram
-    text: { hi: "रात को काले चने भिगो दें", en: "Soak the black gram overnight" }
+    text: { hi: "रात को काले चने भिगो दें", en: "Soak the black chickpeas overnight" }
   - id: buy-ingredients
     text: { hi: "हलवा-पूरी के लिए सूजी, आटा, घी और चीनी रखें", en: "Keep semolina, flour, ghee and sugar for the halwa and puri" }
   - id: buy-gifts

@@ -6,7 +6,7 @@ dateRule: { type: tithi, amantaMonth: 6, tithi: 3, window: sunrise, tieBreak: se
 poojaWindow: pradosha
 significance:
   hi: "भाद्रपद शुक्ल तृतीया का यह व्रत माँ पार्वती की तपस्या की याद दिलाता है। पिता उनका विवाह कहीं और करना चाहते थे, तब सखी उन्हें वन में ले गई, जहाँ उन्होंने बालू का शिवलिंग पूजकर शिव जी को पति रूप में पाने का वर पाया। स्त्रियाँ मिट्टी से शिव, पार्वती और गणेश बनाकर पूजती हैं, कथा सुनती हैं और रात में जागरण करती हैं। व्रत अगली सुबह खोला जाता है।"
-  en: "This fast on the third day of Bhadrapada’s bright fortnight recalls Parvati’s penance. When her father planned another match, a friend took her away to the forest, where she worshipped a Shivling of sand and won Shiva as her husband. Women shape Shiva, Parvati and Ganesha from clay, hear the story and keep vigil through the night. The fast ends the next morning."
+  en: "This fast on the third day of Bhadrapada’s bright fortnight recalls Parvati’s penance. When her father planned another match, a friend took her away to the forest, where she worshipped a Shivling of sand and won Shiva as her husband. Women shape Shiva, Parvati and Ganesha from clay, worship them, hear the story and keep vigil through the night. The fast ends the next morning."
 prepGuide:
   hi: "मूर्तियों के लिए साफ़ मिट्टी या बालू, बेलपत्र, फल और सुहाग की सामग्री ले आएँ।"
   en: "Get clean clay or sand for the images, bel leaves, fruit and the adornments to offer to Parvati."

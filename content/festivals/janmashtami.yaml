@@ -23,7 +23,7 @@ preparationChecklist:
   - id: decorate-cradle
     text: { hi: "झूला और झाँकी सजाएँ", en: "Decorate the cradle and the birth scene" }
   - id: prepare-panchamrit
-    text: { hi: "दूध, दही, घी, शहद, शक्कर, तुलसी और डंठल वाला खीरा लाएँ", en: "Buy milk, curd, ghee, honey, sugar, tulsi and a cucumber with its stalk" }
+    text: { hi: "दूध, दही, घी, शहद, शक्कर, तुलसी और डंठल वाला खीरा लाएँ; एक वर्ष से छोटे शिशु को शहद वाला प्रसाद न दें", en: "Buy milk, curd, ghee, honey, sugar, tulsi and a cucumber with its stalk; give nothing with honey to a baby under one" }
   - id: prepare-offering
     text: { hi: "माखन-मिश्री और धनिये की पंजीरी बनाएँ", en: "Prepare butter with sugar crystals, and sweet coriander panjiri" }
   - id: plan-fast

@@ -16,7 +16,7 @@ preparationChecklist:
   - id: buy-khichdi-grains
     text: { hi: "खिचड़ी के लिए चावल, उड़द की दाल और घी रख लें", en: "Keep rice, urad dal and ghee for the khichdi" }
   - id: prepare-arghya
-    text: { hi: "अर्घ्य के लिए ताँबे का लोटा, रोली और लाल फूल रखें", en: "Set out a copper pot, roli (red powder) and red flowers for the water offering" }
+    text: { hi: "अर्घ्य के लिए ताँबे का लोटा, रोली और लाल फूल रखें; सूर्य की ओर सीधे न देखें", en: "Set out a copper pot, roli (red powder) and red flowers for the water offering; do not look directly at the sun" }
   - id: set-aside-charity
     text: { hi: "दान के लिए अन्न और कंबल या गरम कपड़े निकालें", en: "Set aside grain and a blanket or warm clothes to give away" }
 provenance:

@@ -12,7 +12,7 @@ dateRule:
 poojaWindow: purvahna
 significance:
   hi: "श्रावण शुक्ल पंचमी को अनंत, वासुकि और तक्षक आदि नाग देवताओं की पूजा होती है। कथा है कि इसी तिथि को आस्तीक मुनि ने राजा जनमेजय का सर्प-यज्ञ रुकवाकर नागों की रक्षा की थी। घर के द्वार पर नाग की आकृति बनाकर दूध, खील और दूब चढ़ाई जाती है और परिवार की कुशलता माँगी जाती है। बिलों में रहने वाले जीवों को कष्ट न हो, इसलिए इस दिन भूमि नहीं खोदी जाती।"
-  en: "The fifth day of Shravana’s bright fortnight honours the serpent deities, Ananta, Vasuki and Takshaka among them. On this day, the story goes, the sage Astika stopped King Janamejaya’s sacrifice of the snakes. Families draw serpents by the door, offer milk, puffed rice and grass, and pray for the household’s safety. No one digs the earth, so that the creatures living in it come to no harm."
+  en: "The fifth day of Shravana’s bright fortnight honours the serpent deities, Ananta, Vasuki and Takshaka among them. On this day, the story goes, the sage Astika stopped King Janamejaya’s sacrifice of the snakes. Families draw serpents by the door, offer milk, puffed rice and durva grass, and pray for the household’s safety. No one digs the earth, so that the creatures living in it come to no harm."
 prepGuide:
   hi: "नाग देवता का चित्र या मूर्ति, दूध, खील और दूब रख लें। पूजा चित्र या मूर्ति की ही करें, जीवित साँप की नहीं।"
   en: "Keep a picture or image of the serpent deity, milk, puffed rice and durva grass. Worship the image, never a live snake."

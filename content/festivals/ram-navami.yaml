@@ -15,7 +15,7 @@ preparationChecklist:
   - id: decorate-shrine
     text: { hi: "राम दरबार का चित्र या मूर्ति साफ़ करके फूलों से सजाएँ", en: "Clean the picture or image of Rama and decorate it with flowers" }
   - id: prepare-panchamrit
-    text: { hi: "पंचामृत के लिए दूध, दही, घी, शहद, शक्कर और तुलसी रखें", en: "Keep milk, curd, ghee, honey, sugar and tulsi for the panchamrit bath" }
+    text: { hi: "पंचामृत के लिए दूध, दही, घी, शहद, शक्कर और तुलसी रखें; एक वर्ष से छोटे शिशु को शहद वाला प्रसाद न दें", en: "Keep milk, curd, ghee, honey, sugar and tulsi for the panchamrit bath; give nothing with honey to a baby under one" }
   - id: prepare-offering
     text: { hi: "पंजीरी या खीर के भोग की तैयारी करें", en: "Plan panjiri (sweet roasted flour) or kheer as the offering" }
   - id: choose-reading

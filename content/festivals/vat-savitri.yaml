@@ -10,12 +10,12 @@ significance:
   en: "Married women keep this fast on the new moon of Jyeshtha in memory of Savitri. When her husband Satyavan died beneath a banyan tree, she followed Yama, lord of death, and won back his life by her wisdom and resolve. Women water a banyan, circle it with cotton thread, hear her story and pray for their husbands’ long life."
 prepGuide:
   hi: "कच्चा सूत, बाँस का पंखा और फल ले आएँ, और एक रात पहले काले चने भिगो दें।"
-  en: "Get cotton thread, a bamboo fan and fruit, and soak black gram the night before."
+  en: "Get cotton thread, a bamboo fan and fruit, and soak black chickpeas the night before."
 preparationChecklist:
   - id: find-banyan
     text: { hi: "पास में बरगद का पेड़ देख लें; न मिले तो उसका चित्र रखें", en: "Find a banyan tree nearby, or keep a picture of one" }
   - id: soak-gram
-    text: { hi: "एक रात पहले काले चने भिगोएँ", en: "Soak black gram the night before" }
+    text: { hi: "एक रात पहले काले चने भिगोएँ", en: "Soak black chickpeas the night before" }
   - id: gather-pooja-items
     text: { hi: "कच्चा सूत, बाँस का पंखा, सिंदूर और मौसमी फल रखें", en: "Gather cotton thread, a bamboo fan, sindoor and seasonal fruit" }
   - id: plan-fast

@@ -4,7 +4,7 @@ original: |
   हरिद्रारञ्जिते देवि सुखसौभाग्यदायिनि।
   तस्मात् त्वां पूजयाम्यत्र सुखं शान्तिं प्रयच्छ मे॥
 meaning:
-  hi: "हे हल्दी से रँगी देवी, आप सुख और सौभाग्य देती हैं, इसीलिए यहाँ आपकी पूजा है। मुझे सुख और शांति दीजिए।"
+  hi: "हे हल्दी से रँगी देवी, आप सुख और सौभाग्य देती हैं, इसीलिए यहाँ मेरी यह पूजा आपको अर्पित है। मुझे सुख और शांति दीजिए।"
   en: "Goddess, golden with turmeric, you give happiness and good fortune, and so I worship you here. Grant me happiness and peace."
 wordBreakdown: |
   हरिद्रारञ्जिते | हल्दी से रँगी | coloured with turmeric
@@ -12,7 +12,7 @@ wordBreakdown: |
   सुखसौभाग्यदायिनि | सुख-सौभाग्य देने वाली | giver of joy and fortune
   तस्मात् | इसलिए | therefore
   त्वाम् | आपको | you
-  पूजयामि | पूजती हूँ | I worship
+  पूजयामि | पूजता या पूजती हूँ | I worship
   अत्र | यहाँ | here
   सुखम् | सुख | happiness
   शान्तिम् | शांति | peace

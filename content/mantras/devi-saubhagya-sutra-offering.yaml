@@ -11,7 +11,7 @@ wordBreakdown: |
   वरदे | हे वर देने वाली | O giver of boons
   सुवर्णमणिसंयुतम् | सोने और मणियों वाला | with gold and beads
   कण्ठे | कंठ में | at the throat
-  बध्नामि | बाँधती हूँ | I tie
+  बध्नामि | बाँधता या बाँधती हूँ | I tie
   देवेशि | हे देवेश्वरी | O queen of the gods
   सौभाग्यम् | सौभाग्य | good fortune
   देहि | दीजिए | give

@@ -5,7 +5,7 @@ original: |
   परिधेहि कृपां कृत्वा मातर्दुर्गार्तिनाशिनि॥
 meaning:
   hi: "हे कठिन पीड़ा मिटाने वाली माँ, मैंने चोली सहित रेशमी वस्त्रों का यह जोड़ा अर्पित किया है। कृपा करके इसे धारण कीजिए।"
-  en: "Mother who end the hardest sorrows, I have given you a pair of silk garments with a bodice. Be kind and wear them."
+  en: "Mother, you end the hardest sorrows. I have given you a pair of silk garments with a bodice. Be kind and wear them."
 wordBreakdown: |
   पट्टयुग्मम् | रेशमी वस्त्रों का जोड़ा | a pair of silks
   मया | मैंने | by me

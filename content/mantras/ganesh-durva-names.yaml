@@ -36,8 +36,8 @@ wordBreakdown: |
   ॐ | प्रणव | Om
   कुमारगुरवे नमः | कार्तिकेय के आदरणीय को प्रणाम | I bow to him Kartikeya reveres
 provenance:
-  editions: [stotrasamhita-puja-vidhanam, gitapress-ganesha-stotra-ratnakar]
-  match: none
+  editions: [stotrasamhita-puja-vidhanam]
+  match: some
   note:
-    hi: "ये उत्तर भारत में प्रचलित दस नाम हैं। पूजाविधानम् की इक्कीस नामों की सूची में इनमें से नौ नाम थोड़े पाठभेद से मिलते हैं, पर यह सूची इसी रूप में नहीं मिली।"
-    en: "These are the ten names current in North India. Nine appear, with small differences, in a list of twenty-one in Puja Vidhanam, but this list itself was not found."
+    hi: "ये दसों नाम इस संस्करण की सिद्धिविनायक पूजा के दो श्लोकों में थोड़े अलग क्रम से मिलते हैं। हर नाम के साथ ‘ॐ’ और ‘नमः’ वाला यह रूप प्रचलित रीति के अनुसार है।"
+    en: "All ten names appear, in a slightly different order, in two verses of this edition's Siddhivinayaka pooja. Saying each with ‘Om’ and ‘namah’ follows common custom."

@@ -26,7 +26,7 @@ wordBreakdown: |
   अरविन्दयुगलम् | दो कमल | two lotuses
   हस्तैः | हाथों से | in her hands
   वहन्तीम् | धारण करती हुई | bearing
-  भजे | भजता हूँ | I worship
+  भजे | भजता या भजती हूँ | I worship
 provenance:
   editions: [sanskritdocuments-stotra-mantra]
   match: all

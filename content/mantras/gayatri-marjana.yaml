@@ -11,7 +11,7 @@ original: |
   ॐ यस्य क्षयाय जिन्वथ।
   ॐ आपो जनयथा च नः॥
 meaning:
-  hi: "हे जल, आप सुख देने वाले हैं; हमें बल दीजिए और महान, रमणीय दर्शन के योग्य बनाइए। स्नेह भरी माताओं की तरह अपना परम कल्याणकारी रस हमें यहीं पिलाइए। जिसके धाम के लिए आप हमें तृप्त करते हैं, उसी के लिए हम आपके पास आएँ। हे जल, हमें नया जीवन दीजिए।"
+  hi: "हे जल, आप सुख देने वाले हैं; हमें बल दीजिए और महान, रमणीय दर्शन के योग्य बनाइए। स्नेह भरी माताओं की तरह अपना परम कल्याणकारी रस हमें यहीं पिलाइए। जिसके धाम की ओर आप हमें प्रेरित करते हैं, उसी के लिए हम आपके पास आएँ। हे जल, हमें नया जीवन दीजिए।"
   en: "Waters, you are the source of joy; give us strength, and the sight of great delight. Like loving mothers, share with us here your kindest essence. May we come readily to you for him to whose dwelling you speed us. Waters, give us new life."
 wordBreakdown: |
   ॐ | प्रणव | Om
@@ -50,7 +50,7 @@ wordBreakdown: |
   ॐ | प्रणव | Om
   यस्य | जिसके | whose
   क्षयाय | धाम के लिए | to the dwelling
-  जिन्वथ | तृप्त करते हैं | you speed us
+  जिन्वथ | प्रेरित करते हैं | you speed us
   ॐ | प्रणव | Om
   आपः | हे जल | O waters
   जनयथ | नया जीवन दीजिए | give new life

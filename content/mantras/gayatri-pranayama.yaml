@@ -7,7 +7,7 @@ original: |
   ॐ आपो ज्योती रसोऽमृतं ब्रह्म भूर्भुवः स्वरोम्॥
 meaning:
   hi: "भूः, भुवः, स्वः, महः, जनः, तपः और सत्य, सातों लोक ॐ ही हैं। हम सविता देव के वरण करने योग्य तेज का ध्यान करते हैं; वे हमारी बुद्धि को प्रेरित करें। वही जल, ज्योति, रस, अमृत और ब्रह्म है, वही तीनों लोक है।"
-  en: "All seven worlds, from the earth to the realm of truth, are Om. We meditate on the adorable light of the divine Savitr; may he inspire our minds. Om is water, light, essence, immortality and Brahman; it is earth, sky and heaven."
+  en: "All seven worlds, from the earth to the realm of truth, are Om. We meditate on the most excellent light of the divine Savita; may he inspire our minds. Om is water, light, essence, immortality and Brahman; it is earth, sky and heaven."
 wordBreakdown: |
   ॐ | प्रणव | Om
   भूः | भूलोक | earth
@@ -25,8 +25,8 @@ wordBreakdown: |
   सत्यम् | सत्यलोक | realm of truth
   ॐ | प्रणव | Om
   तत् | उस | that
-  सवितुः | सविता के | of Savitr
-  वरेण्यम् | वरण करने योग्य | adorable
+  सवितुः | सविता के | of Savita
+  वरेण्यम् | वरण करने योग्य | most excellent
   भर्गः | तेज का | light
   देवस्य | देव के | of the god
   धीमहि | हम ध्यान करें | we meditate on

@@ -4,7 +4,7 @@ original: |
   उत्तमे शिखरे देवी भूम्यां पर्वतमूर्धनि।
   ब्राह्मणेभ्योऽभ्यनुज्ञाता गच्छ देवि यथासुखम्॥
 meaning:
-  hi: "हे देवी, पृथ्वी पर पर्वत की चोटी के उत्तम शिखर पर आपका धाम है। अपने उपासक ब्रह्मज्ञानियों से विदा लेकर आप सुखपूर्वक वहाँ पधारिए।"
+  hi: "हे देवी, पृथ्वी पर पर्वत की चोटी के उत्तम शिखर पर आपका धाम है। अपने उपासक ब्राह्मणों से विदा लेकर आप सुखपूर्वक वहाँ पधारिए।"
   en: "Goddess, your home is the highest peak on the mountain's crown upon this earth. Taking leave of the Brahmins who worship you, go there at your ease."
 wordBreakdown: |
   उत्तमे | उत्तम | on the highest

@@ -1,4 +1,4 @@
-title: { hi: "गुरु चरण वंदना", en: "Salutation at the Guru's Feet" }
+title: { hi: "गुरु वंदना (अखण्डमण्डलाकारम्)", en: "The Guru Who Shows the Divine" }
 deity: guru
 original: |
   अखण्डमण्डलाकारं व्याप्तं येन चराचरम्।

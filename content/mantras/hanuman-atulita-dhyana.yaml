@@ -7,7 +7,7 @@ original: |
   रघुपतिप्रियभक्तं वातजातं नमामि॥
 meaning:
   hi: "जो अतुल बल के धाम हैं, जिनका शरीर सोने के पर्वत-सा दमकता है, जो दैत्यरूपी वन के लिए अग्नि और ज्ञानियों में प्रथम हैं, उन सब गुणों के भंडार, वानरों के स्वामी, श्रीराम के प्रिय भक्त पवनपुत्र को मेरा प्रणाम।"
-  en: "I bow to the son of the Wind: home of matchless strength, bright as a mountain of gold, a fire to the forest of demons, first among the wise, treasury of every virtue, chief of the vanaras and Rama's dear devotee."
+  en: "I bow to the son of the Wind: home of matchless strength, bright as a mountain of gold, a fire to the forest of demons, first among the wise, treasury of every virtue, chief of the vanaras (the monkey people) and Rama's dear devotee."
 wordBreakdown: |
   अतुलितबलधामम् | अतुल बल के धाम | home of matchless strength
   हेमशैलाभदेहम् | स्वर्ण पर्वत-से शरीर वाले | bodied like a golden hill

@@ -25,7 +25,7 @@ wordBreakdown: |
   प्रचोदयात् | प्रेरित करें | may he guide
   स्वाहा | आहुति अर्पित है | it is offered
 provenance:
-  editions: [gitapress-nitya-karma-puja-prakash]
+  editions: [gitapress-samskara-prakash]
   match: all
   note:
     hi: "आहुति के लिए गायत्री मंत्र के अंत में ‘स्वाहा’ जोड़ा गया है।"

@@ -15,7 +15,7 @@ wordBreakdown: |
   बालिशैः | भोले लोगों द्वारा | by simple folk
   अतः | इसलिए | therefore
   त्वाम् | तुम्हें | you
-  पूजयिष्यामि | पूजूँगा | I shall worship
+  पूजयिष्यामि | पूजूँगा या पूजूँगी | I shall worship
   भूते | हे भस्म-रूपा | O sacred ash
   भूतिप्रदा | कल्याण देने वाली | giver of well-being
   भव | बनो | be

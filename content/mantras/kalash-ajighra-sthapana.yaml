@@ -6,7 +6,7 @@ original: |
   पुनर्मा विशताद्रयिः॥
 meaning:
   hi: "हे महिमामयी गौ, इस कलश को सूँघो; सोम की बूँदें तुममें समाएँ। बल के साथ फिर लौटो और दूध की भरपूर धाराओं से हमें हज़ार गुना दो। समृद्धि फिर मेरे पास आए।"
-  en: "Great mother cow, breathe in the scent of this pot, and may its drops of nectar enter you. Come back with strength and, rich in broad streams of milk, yield us a thousandfold. May plenty come to me again."
+  en: "Great mother cow, breathe in the scent of this pot, and may the drops of soma, the sacred juice, enter you. Come back with strength and, rich in broad streams of milk, yield us a thousandfold. May plenty come to me again."
 wordBreakdown: |
   ॐ | प्रणव | Om
   आ जिघ्र | सूँघो | breathe in

@@ -7,8 +7,8 @@ original: |
   देवो वः सविता हिरण्यपाणिः प्रति गृभ्णात्वच्छिद्रेण पाणिना
   चक्षुषे त्वा महीनां पयोऽसि॥
 meaning:
-  hi: "तुम अन्न हो, देवताओं को तृप्त करो। प्राण, उदान और व्यान, इन तीनों श्वासों के लिए और लंबी आयु के लिए मैं तुम्हें स्थापित करूँ। सुनहरे हाथों वाले सविता देव तुम्हें ऐसे थामें कि एक दाना भी न गिरे। दृष्टि के लिए तुम्हारा ग्रहण है; तुम गौओं का दूध हो।"
-  en: "You are grain: satisfy the gods. I take you for the outward breath, the upward breath and the breath that fills the body, and lay you down for a long span of life. May golden-handed Savitar, the sun, receive you in a hand that lets nothing fall. I take you for sight. You are the milk of the great cows."
+  hi: "तुम अन्न हो, देवताओं को तृप्त करो। प्राण, उदान और व्यान, इन तीनों श्वासों के लिए और लंबी आयु के लिए मैं तुम्हें स्थापित करूँ। सुनहरे हाथों वाले सविता देव तुम्हें ऐसे थामें कि एक दाना भी न गिरे। दृष्टि के लिए मैं तुम्हें ग्रहण करूँ; तुम गौओं का दूध हो।"
+  en: "You are grain: satisfy the gods. I take you for the outward breath, the upward breath and the breath that fills the body, and lay you down for a long span of life. May golden-handed Savita, the sun, receive you in a hand that lets nothing fall. I take you for sight. You are the milk of the great cows."
 wordBreakdown: |
   ॐ | प्रणव | Om
   धान्यम् | अन्न | grain
@@ -28,7 +28,7 @@ wordBreakdown: |
   धाम् | स्थापित करूँ | may I lay
   देवः | देव | the god
   वः | तुम्हें | you
-  सविता | सविता | Savitar
+  सविता | सविता | Savita
   हिरण्यपाणिः | सुनहरे हाथों वाले | golden-handed
   प्रति गृभ्णातु | ग्रहण करें | may he receive
   अच्छिद्रेण | छिद्ररहित | without a gap

@@ -5,7 +5,7 @@ original: |
   बृहस्पतिप्रसूतास्ता नो मुञ्चन्त्वंहसः॥
 meaning:
   hi: "जो वनस्पतियाँ फलती हैं और जो नहीं फलतीं, जो बिना फूल की हैं और जो फूलती हैं, वे सब बृहस्पति की प्रेरणा से हमें पाप और संकट से छुड़ाएँ।"
-  en: "May the plants that bear fruit and those that do not, those without flowers and those that blossom, sent forth by Brihaspati, free us from distress."
+  en: "May the plants that bear fruit and those that do not, those without flowers and those that blossom, sent forth by Brihaspati, free us from sin and distress."
 wordBreakdown: |
   ॐ | प्रणव | Om
   याः | जो | those which
@@ -20,7 +20,7 @@ wordBreakdown: |
   ताः | वे | they
   नः | हमें | us
   मुञ्चन्तु | छुड़ाएँ | may they free
-  अंहसः | पाप और संकट से | from distress
+  अंहसः | पाप और संकट से | from sin and distress
 provenance:
   editions: [gitapress-nitya-karma-puja-prakash]
   match: all

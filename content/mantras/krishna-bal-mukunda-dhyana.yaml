@@ -6,7 +6,7 @@ original: |
   वटस्य पत्रस्य पुटे शयानं
   बालं मुकुन्दं मनसा स्मरामि॥
 meaning:
-  hi: "जो अपने कमल जैसे हाथ से कमल जैसा चरण पकड़कर कमल जैसे मुख में डाल रहे हैं और बरगद के पत्ते के दोने में लेटे हैं, उन बाल मुकुंद का मेरे मन में स्मरण है।"
+  hi: "जो अपने कमल जैसे हाथ से कमल जैसा चरण पकड़कर कमल जैसे मुख में डाल रहे हैं और बरगद के पत्ते के दोने में लेटे हैं, उन बाल मुकुंद का मेरा मन स्मरण करता है।"
   en: "With his lotus hand he draws his lotus foot into his lotus mouth, as he lies in the hollow of a banyan leaf. That baby Mukunda I hold in my mind."
 wordBreakdown: |
   करारविन्देन | कमल जैसे हाथ से | with his lotus hand

@@ -22,8 +22,8 @@ wordBreakdown: |
   ॐ | प्रणव | Om
   स्थानदेवताभ्यः नमः | स्थानदेवताओं को प्रणाम | I bow to this place's deities
   ॐ | प्रणव | Om
-  सर्वेभ्यः | सभी | to all
-  देवेभ्यः नमः | देवों को प्रणाम | the gods I bow
+  सर्वेभ्यः | सभी | all
+  देवेभ्यः नमः | देवों को प्रणाम | I bow to the gods
 provenance:
   editions: [gitapress-nitya-karma-puja-prakash]
   match: all

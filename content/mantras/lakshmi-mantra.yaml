@@ -14,7 +14,7 @@ wordBreakdown: |
   नमः | प्रणाम | salutation
 provenance:
   editions: [gitapress-nitya-karma-puja-prakash, stotrasamhita-puja-vidhanam]
-  match: some
+  match: none
   note:
-    hi: "संस्करणों में यह नाम-मंत्र बीज अक्षर ‘श्रीं’ के बिना मिलता है। यहाँ जप में प्रचलित रूप है।"
-    en: "The editions have this salutation without the seed syllable ‘shreem’. This is the form commonly used for jaap."
+    hi: "यह मंत्र जप में प्रचलित है, पर मिलान में इस रूप में नहीं मिला। बीज अक्षर ‘श्रीं’ के बिना केवल नाम-मंत्र मिला है।"
+    en: "This mantra is commonly used for jaap, but was not found in this form. Only the plain salutation, without the seed syllable ‘shreem’, was found."

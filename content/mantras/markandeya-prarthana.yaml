@@ -5,7 +5,7 @@ original: |
   आयुरारोग्यसिद्ध्यर्थमस्माकं वरदो भव॥
 meaning:
   hi: "सात कल्पों के अंत तक जीने वाले महाभाग मार्कंडेय, आयु और आरोग्य के लिए हमें वर दीजिए।"
-  en: "Blessed Markandeya, who live to the end of seven ages of the world, grant us your blessing for long life and health."
+  en: "Blessed Markandeya, you live to the end of seven ages of the world. Grant us your blessing for long life and health."
 wordBreakdown: |
   मार्कण्डेय | हे मार्कंडेय | O Markandeya
   महाभाग | हे महाभाग | greatly blessed

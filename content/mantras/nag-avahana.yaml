@@ -10,7 +10,7 @@ wordBreakdown: |
   अनन्ताद्यान् | अनंत आदि | led by Ananta
   महाकायान् | विशाल देह वाले | vast in body
   नानामणिविराजितान् | अनेक मणियों से शोभित | gleaming with many gems
-  आवाहयामि | बुलाता हूँ | invite
+  आवाहयामि | बुलाता या बुलाती हूँ | invite
   अहम् | मैं | I
   सर्पान् | नागों को | the serpents
   फणासप्तकमण्डितान् | सात फनों से सजे | adorned with seven hoods

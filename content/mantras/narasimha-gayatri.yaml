@@ -12,7 +12,7 @@ wordBreakdown: |
   विद्महे | हम जानें | may we know
   तीक्ष्णदंष्ट्राय | तीखी दाढ़ों वाले का | the sharp-fanged
   धीमहि | ध्यान करें | may we meditate on
-  तत् | वे | that
+  तत् | उस ओर | towards that
   नः | हमें | us
   नारसिंहः | नृसिंह | Narasimha
   प्रचोदयात् | प्रेरणा दें | may he inspire

@@ -9,7 +9,7 @@ original: |
   ॐ शिवायै नमः।
   ॐ ब्रह्मरूपिण्यै नमः॥
 meaning:
-  hi: "उमा को, पार्वती को, जगत को धारण करने वाली को, जगत की आधार को, शांतिस्वरूपा को, कल्याणी शिवा को और ब्रह्मस्वरूपा को प्रणाम।"
+  hi: "उमा को, पार्वती को, जगत को धारण करने वाली को, जगत की आधारशक्ति को, शांतिस्वरूपा को, कल्याणी शिवा को और ब्रह्मस्वरूपा को प्रणाम।"
   en: "I bow to Uma, to Parvati, to her who sustains the world, to her on whom it rests, to her who is peace, to the gracious one, and to her who is Brahman, the absolute."
 wordBreakdown: |
   ॐ | प्रणव | Om
@@ -22,7 +22,7 @@ wordBreakdown: |
   जगद्धात्र्यै | जगत को धारण करने वाली को | to the world's sustainer
   नमः | प्रणाम | salutation
   ॐ | प्रणव | Om
-  जगत्प्रतिष्ठायै | जगत की आधार को | to the world's foundation
+  जगत्प्रतिष्ठायै | जगत की आधारशक्ति को | to the world's foundation
   नमः | प्रणाम | salutation
   ॐ | प्रणव | Om
   शान्तिरूपिण्यै | शांतिस्वरूपा को | to her who is peace

@@ -5,7 +5,7 @@ original: |
   अग्रतः शिवरूपाय वृक्षराजाय ते नमः॥
 meaning:
   hi: "जड़ में ब्रह्मा, तने में विष्णु और शिखर में शिव के रूप वाले हे वृक्षराज, आपको प्रणाम।"
-  en: "I bow to you, king of trees, who are Brahma at the root, Vishnu in the trunk and Shiva at the crown."
+  en: "I bow to you, king of trees. You are Brahma at the root, Vishnu in the trunk and Shiva at the crown."
 wordBreakdown: |
   मूलतः | जड़ में | at the root
   ब्रह्मरूपाय | ब्रह्मा रूप | in Brahma's form

@@ -26,7 +26,7 @@ wordBreakdown: |
   पुण्यान् | पवित्र | holy
   इमान् | इन | these
   परमभागवतान् | परम भक्तों को | greatest devotees
-  नमामि | प्रणाम करता हूँ | I bow to
+  नमामि | मेरा प्रणाम है | I bow to
 provenance:
   editions: [gitapress-nitya-karma-puja-prakash]
   match: all

@@ -5,7 +5,7 @@ original: |
   तेन त्वामनुबध्नामि रक्षे मा चल मा चल॥
 meaning:
   hi: "जिस रक्षासूत्र से दानवों के महाबली राजा बलि बाँधे गए थे, वही तुम्हें बाँधा जा रहा है। हे रक्षासूत्र, अडिग रहना, अडिग रहना।"
-  en: "I tie on you the thread that bound Bali, the mighty king of the danavas. O thread of protection, hold firm, hold firm."
+  en: "I tie on you the thread that bound Bali, the mighty king of the danavas (demons). O thread of protection, hold firm, hold firm."
 wordBreakdown: |
   येन | जिससे | by which
   बद्धः | बाँधे गए | was bound

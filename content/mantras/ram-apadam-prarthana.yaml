@@ -13,9 +13,8 @@ wordBreakdown: |
   सर्वसम्पदाम् | सब संपदाओं के | of every blessing
   लोकाभिरामम् | संसार को प्रिय | delight of the world
   श्रीरामम् | श्रीराम को | Shri Rama
-  भूयः | बार | again
-  भूयः | बार | and again
-  नमामि | प्रणाम करता हूँ | bow to
+  भूयः भूयः | बार-बार | again and again
+  नमामि | प्रणाम करता या करती हूँ | bow to
   अहम् | मैं | I
 provenance:
   editions: [gitapress-hanuman-chalisa]

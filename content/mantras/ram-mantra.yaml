@@ -15,7 +15,7 @@ wordBreakdown: |
   राम | हे राम | O Rama
 provenance:
   editions: [sanskritdocuments-stotra-mantra]
-  match: some
+  match: none
   note:
-    hi: "तेरह अक्षरों का यह मंत्र जप में बहुत प्रचलित है। मिलाए गए संस्करण में यह अंतिम ‘राम’ के बिना एक लंबे पद के भीतर मिलता है।"
-    en: "This thirteen-syllable mantra is widely chanted. The edition has it, without the last ‘Rama’, inside a longer verse."
+    hi: "तेरह अक्षरों का यह मंत्र जप में बहुत प्रचलित है, पर संस्करण में नहीं मिला। वहाँ इससे मिलते शब्द केवल एक दूसरे पद के भीतर आते हैं।"
+    en: "This thirteen-syllable mantra is widely chanted, but was not found in the edition. Similar words occur there only inside a different verse."

@@ -22,7 +22,7 @@ wordBreakdown: |
   महार्हे | हे परम पूज्या | O most worthy one
   विद्याप्रदायिनि | विद्या देने वाली | giver of learning
   सरस्वति | हे सरस्वती | O Saraswati
-  नौमि | स्तुति करता हूँ | I praise
+  नौमि | स्तुति करता या करती हूँ | I praise
   नित्यम् | नित्य | always
 provenance:
   editions: [gitapress-devi-stotra-ratnakar]

@@ -5,7 +5,7 @@ original: |
   विद्यारम्भं करिष्यामि सिद्धिर्भवतु मे सदा॥
 meaning:
   hi: "वर देने वाली और इच्छा के अनुसार रूप धरने वाली माँ सरस्वती, आपको प्रणाम। मेरी पढ़ाई आरंभ हो रही है, मुझे इसमें सदा सफलता मिले।"
-  en: "Saraswati, giver of boons, who take any form you wish, I bow to you. I am about to begin learning; may I always succeed in it."
+  en: "Saraswati, giver of boons, you take any form you wish. I bow to you. I am about to begin learning; may I always succeed in it."
 wordBreakdown: |
   सरस्वति | हे सरस्वती | O Saraswati
   नमः | प्रणाम | salutation

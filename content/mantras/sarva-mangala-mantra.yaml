@@ -9,7 +9,7 @@ meaning:
   hi: "हे सब मंगलों में मंगलरूप, कल्याणी, सब प्रयोजन सिद्ध करने वाली, शरण देने वाली, तीन नेत्रों वाली गौरी, हे नारायणी, आपको प्रणाम है।"
   en: "You are the blessing in all that is blessed, the gracious one who fulfils every aim. O refuge of all, three-eyed Gauri, Narayani, I bow to you."
 wordBreakdown: |
-  सर्वमङ्गलमाङ्गल्ये | हे सब मंगलों की मंगल | O blessing in all blessings
+  सर्वमङ्गलमाङ्गल्ये | हे सब मंगलों में मंगलरूप | O blessing in all blessings
   शिवे | हे कल्याणी | O gracious one
   सर्वार्थसाधिके | सब प्रयोजन साधने वाली | fulfiller of every aim
   शरण्ये | शरण देने वाली | giver of refuge

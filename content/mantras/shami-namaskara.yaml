@@ -14,7 +14,7 @@ wordBreakdown: |
   नाशिनीम् | नाश करने वाली | who undoes
   दुःस्वप्नहारिणीम् | बुरे सपने हरने वाली | who removes bad dreams
   धन्याम् | धन्य | blessed
-  प्रपद्ये | शरण लेता हूँ | take refuge in
+  प्रपद्ये | शरण लेता या लेती हूँ | take refuge in
   अहम् | मैं | I
   शमीम् | शमी की | the shami
   शुभाम् | शुभ | auspicious

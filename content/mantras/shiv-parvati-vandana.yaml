@@ -14,7 +14,7 @@ wordBreakdown: |
   प्रतिपत्तये | समझ के लिए | to understand
   जगतः | जगत के | of the world
   पितरौ | माता-पिता | the parents
-  वन्दे | प्रणाम करती हूँ | I bow to
+  वन्दे | मेरा प्रणाम है | I bow to
   पार्वतीपरमेश्वरौ | पार्वती और शिव को | Parvati and Shiva
 provenance:
   editions: [sanskritdocuments-stotra-mantra]

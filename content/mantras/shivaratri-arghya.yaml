@@ -10,7 +10,7 @@ wordBreakdown: |
   शिवरात्रिव्रतम् | शिवरात्रि का व्रत | the Shivaratri vow
   देव | हे देव | O Lord
   पूजाजपपरायणः | पूजा और जप में लीन | intent on worship and chanting
-  करोमि | करता हूँ | I keep
+  करोमि | करता या करती हूँ | I keep
   विधिवत् | विधि से | duly
   दत्तम् | दिया गया | given
   गृहाण | ग्रहण कीजिए | receive

@@ -14,7 +14,7 @@ wordBreakdown: |
   भानुम् | सूर्य को | the sun
   समस्तजगताम् | सारे लोकों के | of all worlds
   अधिपम् | स्वामी | ruler
-  भजामि | भजता हूँ | I worship
+  भजामि | भजता या भजती हूँ | I worship
   पद्मद्वयाभयवरान् | दो कमल, अभय और वर | two lotuses, protection and boons
   दधतम् | धारण किए | bearing
   कराब्जैः | कर-कमलों से | in lotus hands

@@ -12,7 +12,7 @@ wordBreakdown: |
   विद्महे | हम जानें | may we know
   सहस्रकिरणाय | हज़ार किरणों वाले का | the thousand-rayed
   धीमहि | ध्यान करें | we meditate on
-  तत् | वे | that
+  तत् | उस ओर | towards that
   नः | हमें | us
   सूर्यः | सूर्यदेव | Surya
   प्रचोदयात् | प्रेरणा दें | may he inspire

@@ -14,7 +14,7 @@ wordBreakdown: |
   नमः | प्रणाम | salutation
 provenance:
   editions: [gitapress-nitya-karma-puja-prakash]
-  match: some
+  match: none
   note:
-    hi: "संस्करण में ‘ॐ सूर्याय नमः’ मिलता है। ‘घृणिः’ वाला रूप जप में प्रचलित है; कई लोग इसे ‘घृणि’ बोलते हैं।"
-    en: "The edition has ‘Om Suryaya namah’. The form with ‘ghrinih’, often said as ‘ghrini’, is the one commonly used for jaap."
+    hi: "यह मंत्र जप में प्रचलित है, पर संस्करण में केवल ‘ॐ सूर्याय नमः’ मिला, जो सूर्य के बारह नाम-मंत्रों में से एक है। कई लोग ‘घृणिः’ को ‘घृणि’ बोलते हैं।"
+    en: "This mantra is commonly used for jaap, but the edition has only ‘Om Suryaya namah’, one of the twelve salutations to the sun. Many people say ‘ghrini’ for ‘ghrinih’."

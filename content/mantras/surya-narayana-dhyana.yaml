@@ -7,7 +7,7 @@ original: |
   हारी हिरण्मयवपुर्धृतशङ्खचक्रः॥
 meaning:
   hi: "सूर्यमंडल के बीच कमल के आसन पर विराजे नारायण का सदा ध्यान करना चाहिए। वे बाजूबंद, मकर के आकार के कुंडल, मुकुट और हार पहने हैं, उनकी देह स्वर्णमयी है और हाथों में शंख और चक्र हैं।"
-  en: "Meditate always on Narayana, seated on a lotus at the heart of the sun's orb. He wears armlets, makara-shaped earrings, a crown and a necklace; his body is golden, and he holds the conch and discus."
+  en: "Meditate always on Narayana, seated on a lotus at the heart of the sun's orb. He wears armlets, earrings shaped like the makara (a sea creature), a crown and a necklace; his body is golden, and he holds the conch and discus."
 wordBreakdown: |
   ध्येयः | ध्यान के योग्य | to be meditated on
   सदा | सदा | always

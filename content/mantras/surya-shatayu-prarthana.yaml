@@ -6,13 +6,13 @@ original: |
   शृणुयाम शरदः शतं प्र ब्रवाम शरदः शतम्
   अदीनाः स्याम शरदः शतं भूयश्च शरदः शतात्॥
 meaning:
-  hi: "देवताओं का हितकारी, जगत का वह उज्ज्वल नेत्र पूर्व में उदय हो रहा है। हम सौ शरद देखें, सौ शरद जिएँ, सौ शरद सुनें, सौ शरद बोलें, सौ शरद किसी के आगे दीन न हों, और सौ शरद के बाद भी ऐसे ही रहें।"
+  hi: "देवताओं द्वारा स्थापित, जगत का वह उज्ज्वल नेत्र पूर्व में उदय हो रहा है। हम सौ शरद देखें, सौ शरद जिएँ, सौ शरद सुनें, सौ शरद बोलें, सौ शरद किसी के आगे दीन न हों, और सौ शरद के बाद भी ऐसे ही रहें।"
   en: "That bright eye, set in place by the gods, rises in the east. May we see for a hundred autumns, live for a hundred autumns, hear for a hundred autumns, speak for a hundred autumns, and be free from want for a hundred autumns, and for longer still."
 wordBreakdown: |
   ॐ | प्रणव | Om
   तत् | वह | that
   चक्षुः | नेत्र | eye
-  देवहितम् | देवताओं का हितकारी | set by the gods
+  देवहितम् | देवताओं द्वारा स्थापित | set by the gods
   पुरस्तात् | पूर्व में | in the east
   शुक्रम् | उज्ज्वल | bright
   उच्चरत् | उदय होता है | rises

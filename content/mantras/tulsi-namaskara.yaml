@@ -5,7 +5,7 @@ original: |
   नमो मोक्षप्रदे देवि नमः सम्पत्प्रदायिके॥
 meaning:
   hi: "हे कल्याणी तुलसी, आपको प्रणाम। हे विष्णु की मंगलमयी प्रिया, आपको प्रणाम। हे मोक्ष देने वाली और संपदा देने वाली देवी, आपको प्रणाम।"
-  en: "I bow to you, kindly Tulsi. I bow to you, Vishnu's blessed beloved. I bow to you, goddess who gives liberation, and to you who give plenty."
+  en: "I bow to you, kindly Tulsi. I bow to you, Vishnu's blessed beloved. I bow to you, goddess, giver of liberation and giver of plenty."
 wordBreakdown: |
   नमः | प्रणाम | salutation
   तुलसि | हे तुलसी | O Tulsi

@@ -47,7 +47,7 @@ chapters:
       - original: "स्याहू माता अब सात समुद्र पार रहती थी, सो गऊ माता बहू को लेकर उसी ओर चल पड़ी। राह लंबी थी और धूप कड़ी, इसलिए थककर दोनों एक पेड़ की छाया में बैठ गईं। उस पेड़ पर गरुड़ पंखनी का घोंसला था और उसका बच्चा उसमें अकेला था। तभी बहू ने देखा कि एक साँप बच्चे को डसने के लिए बढ़ रहा है। उसने अपनी जान की परवाह किए बिना साँप को मार गिराया और बच्चे को बचा लिया।"
         translations:
           simple:
-            en: "Syahu now lived beyond the seven seas, and Mother Cow set off to lead her there. The road was long and the sun fierce, and the two sat down to rest under a tree. In that tree a she-eagle of Garuda’s line, the king of birds, had her nest, and her chick was in it alone. Suddenly the young woman saw a snake gliding up to strike it. With no thought for her own life, she killed the snake and saved the chick."
+            en: "Syahu now lived beyond the seven seas, and Mother Cow set off to lead her there. The road was long and the sun fierce, and the two sat down to rest under a tree. In that tree a she-eagle, descended from Garuda the king of birds, had her nest, and her chick was in it alone. Suddenly the young woman saw a snake gliding up to strike it. With no thought for her own life, she killed the snake and saved the chick."
       - original: "थोड़ी देर में गरुड़ पंखनी लौटी। पेड़ के नीचे लहू देखकर उसने समझा कि इसी स्त्री ने मेरे बच्चे को मारा है, और वह बहू को चोंच मारने लगी। बहू ने कहा, “ठहरो बहन, मैंने तुम्हारे बच्चे को मारा नहीं, बचाया है। देखो, साँप यह मरा पड़ा है और तुम्हारा बच्चा घोंसले में कुशल से है।”"
         translations:
           simple:

@@ -8,8 +8,8 @@ introduction:
   en: "This katha (sacred story) of King Priyavrata and the goddess Shashthi is traditionally traced to the Brahmavaivarta Purana, and is heard at Chhath after the evening offering. It tells of a stillborn child whom the goddess restores to life. It may be heard without fasting."
 provenance:
   note:
-    hi: "यह प्रचलित कथा का एआई का लिखा पुनर्कथन है। इसका पुराण के मूल पाठ या किसी छपी व्रत-पुस्तक से मिलान नहीं हुआ है। सीता, कर्ण और द्रौपदी के प्रसंग लोक-मान्यता के हैं।"
-    en: "An AI-written retelling of the commonly told story. It was not compared with the text of the Purana or with any printed book. The mentions of Sita, Karna and Draupadi are folk tradition."
+    hi: "यह प्रचलित कथा का एआई का लिखा पुनर्कथन है। यज्ञ, मृत शिशु का जन्म, देवी का आना, बालक का जी उठना और पूजा का वचन इंटरनेट पर प्रकाशित सारांशों तथा ब्रह्मवैवर्त और देवीभागवत पुराण के अंग्रेज़ी अनुवादों के अंशों से मिलाए गए हैं; संस्कृत मूल से मिलान नहीं हुआ। उन कथाओं में राजा शोक में प्राण त्यागने की ठान लेते हैं; यहाँ केवल उनका विलाप है, और बारह वर्ष के गर्भ की बात छोड़ दी गई है। सीता, कर्ण और द्रौपदी के प्रसंग लोक-मान्यता के हैं और उनका मिलान नहीं हुआ। संवाद हमारे शब्दों में हैं।"
+    en: "This is an AI-written retelling of the commonly told story. The sacrifice, the stillbirth, the coming of the goddess, the child’s revival and the promise of worship were checked against online summaries and excerpts from English translations of the Brahmavaivarta and Devi Bhagavata Puranas, not against the Sanskrit. In those tellings the grieving king resolves to die; here he only weeps, and the twelve-year pregnancy is left out. The mentions of Sita, Karna and Draupadi are folk tradition and were not checked. The dialogue is in our own words."
 chapters:
   - verses:
       - original: "स्वायंभुव मनु के पुत्र राजा प्रियव्रत का मन तपस्या में लगता था। ब्रह्मा जी के कहने पर उन्होंने विवाह किया और धर्म से राज करने लगे। उनकी रानी का नाम मालिनी था। राज्य में सब सुख थे, पर बरसों बीत जाने पर भी उनके कोई संतान नहीं हुई।"
@@ -40,7 +40,7 @@ chapters:
         translations:
           simple:
             en: "The goddess was pleased. “King, worship me yourself, and teach your people to do so. This boy will be called Suvrata, and he will be good and learned.” The king gave his word. She placed the child in his arms, blessed them and returned to her own world."
-      - original: "राजा पुत्र को लेकर लौटे तो रानी के प्राण लौट आए और नगर में मंगल गीत गूँज उठे। राजा ने देवी का पूजन किया और खुले हाथ से दान दिया। तब से शुक्ल पक्ष की षष्ठी को उनकी पूजा होने लगी। वही षष्ठी देवी हमारी छठी मैया हैं, जो कार्तिक में सूर्यदेव के साथ पूजी जाती हैं।"
+      - original: "राजा पुत्र को लेकर लौटे तो रानी की जान में जान आई और नगर में मंगल गीत गूँज उठे। राजा ने देवी का पूजन किया और खुले हाथ से दान दिया। तब से शुक्ल पक्ष की षष्ठी को उनकी पूजा होने लगी। वही षष्ठी देवी हमारी छठी मैया हैं, जो कार्तिक में सूर्यदेव के साथ पूजी जाती हैं।"
         translations:
           simple:
             en: "When the king came home with their son, the queen revived and the city rang with songs. He worshipped the goddess and gave freely to all. From then on she was honoured on the sixth day of the waxing moon. That same Shashthi is our Chhathi Maiya, who is worshipped together with Surya in the month of Kartika."

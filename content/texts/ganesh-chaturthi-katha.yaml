@@ -8,14 +8,14 @@ introduction:
   en: "Three stories are heard at the Ganesh Chaturthi pooja: Ganesha’s birth, his curse on the moon, and how Krishna was falsely blamed for the loss of the Syamantaka jewel. By tradition, anyone who sees the moon by accident on this night listens to them."
 provenance:
   note:
-    hi: "यह उन कथाओं का एआई का लिखा पुनर्कथन है जो परंपरा में शिवपुराण, श्रीमद्भागवत और चतुर्थी की व्रत-कथा से आती हैं। इन ग्रंथों के पाठ से मिलान नहीं हुआ। संवाद हमारे शब्दों में हैं। गणेश जी के जन्म की कथा अलग-अलग पुराणों में अलग है।"
-    en: "This is an AI-written retelling of stories that tradition draws from the Shiva Purana, the Bhagavata Purana and the katha of the Chaturthi fast. It was not compared with those texts. The dialogue is in our own words. The Puranas differ over how Ganesha was born."
+    hi: "यह उन कथाओं का एआई का लिखा पुनर्कथन है जो परंपरा में शिवपुराण, श्रीमद्भागवत और चतुर्थी की व्रत-कथा से आती हैं। गणेश जी का जन्म, चंद्रमा को शाप और स्यमंतक मणि की मुख्य घटनाएँ इंटरनेट पर प्रकाशित पुनर्कथनों से मिलाई गई हैं, इन ग्रंथों के पाठ से नहीं। गणों से युद्ध और धाय के प्रसंग का मिलान नहीं हो सका। गिरने पर गणेश जी का पेट फटने और आगे सत्राजित की हत्या के प्रसंग यहाँ छोड़ दिए गए हैं। जन्म की कथा अलग-अलग पुराणों में अलग है, और जांबवान से युद्ध कहीं इक्कीस दिन का बताया गया है। संवाद हमारे शब्दों में हैं।"
+    en: "This is an AI-written retelling of stories that tradition draws from the Shiva Purana, the Bhagavata Purana and the katha of the Chaturthi fast. The main events of Ganesha’s birth, the curse on the Moon and the Syamantaka jewel were checked against retellings published online, not against those texts. The battle with the ganas and the scene with the nurse were not checked. The bursting of Ganesha’s belly when he falls and the later murder of Satrajit are left out. The Puranas differ over Ganesha’s birth, and in some tellings the fight with Jambavan lasts twenty-one days. The dialogue is in our own words."
 chapters:
   - verses:
-      - original: "एक बार कैलास पर माता पार्वती स्नान करने जा रही थीं। उन्होंने सोचा, “यहाँ सब गण शिव जी के हैं। कोई तो ऐसा हो जो केवल मेरी आज्ञा माने।” उन्होंने अपने उबटन से एक सुंदर बालक बनाया और उसमें प्राण डाल दिए। उसे गले लगाकर वे बोलीं, “तुम मेरे पुत्र हो। द्वार पर खड़े रहो, और जब तक मैं न कहूँ, किसी को भीतर मत आने देना।”"
+      - original: "एक बार कैलाश पर माता पार्वती स्नान करने जा रही थीं। उन्होंने सोचा, “यहाँ सब गण शिव जी के हैं। कोई तो ऐसा हो जो केवल मेरी आज्ञा माने।” उन्होंने अपने उबटन से एक सुंदर बालक बनाया और उसमें प्राण डाल दिए। उसे गले लगाकर वे बोलीं, “तुम मेरे पुत्र हो। द्वार पर खड़े रहो, और जब तक मैं न कहूँ, किसी को भीतर मत आने देना।”"
         translations:
           simple:
-            en: "Once, on Mount Kailasa, Mother Parvati was going to bathe. She thought, “All the attendants here are Shiva’s. There should be one who answers only to me.” From the scented paste on her body she shaped a beautiful boy and breathed life into him. Embracing him, she said, “You are my son. Stand at the door, and let no one in until I say so.”"
+            en: "Once, on Mount Kailash, Mother Parvati was going to bathe. She thought, “All the attendants here are Shiva’s. There should be one who answers only to me.” From the scented paste on her body she shaped a beautiful boy and breathed life into him. Embracing him, she said, “You are my son. Stand at the door, and let no one in until I say so.”"
       - original: "थोड़ी देर में भगवान शिव आए। बालक उन्हें पहचानता न था, सो उसने रास्ता रोक दिया। शिव जी के गणों ने समझाया, धमकाया, फिर युद्ध किया, पर बालक ने अकेले सबको हरा दिया। देवता भी उसे हटा न सके। अंत में शिव जी ने क्रोध में त्रिशूल चलाया और बालक का सिर धड़ से अलग हो गया।"
         translations:
           simple:

@@ -31,7 +31,7 @@ chapters:
       - original: "बहन की यह दशा भाइयों से देखी न गई। वे आपस में कहने लगे, “चाँद तो न जाने कब निकलेगा, हमें ही कुछ करना होगा।” एक भाई दीपक और छलनी लेकर दूर खड़े बरगद पर चढ़ गया। उसने पत्तों की ओट में छलनी के पीछे दीपक ऐसे रखा कि दूर से लगे, मानो चाँद उग रहा हो। बाकी भाइयों ने बहन को उठाकर कहा, “देख बहन, चाँद निकल आया, अब अर्घ्य देकर भोजन कर ले।”"
         translations:
           simple:
-            en: "Her brothers could not bear to see her so. They whispered together, “Who knows when the moon will come, so we must do something ourselves.” One of them took a lamp and a sieve and climbed a distant banyan tree. He held the lamp behind the sieve among the leaves, so that from far away it glowed like the rising moon. The others roused their sister and said, “Look, the moon is up, so make your offering and eat.”"
+            en: "Her brothers could not bear to see her so. They whispered together, “Who knows when the moon will come? We must do something ourselves.” One of them took a lamp and a sieve and climbed a distant banyan tree. He held the lamp behind the sieve among the leaves, so that from far away it glowed like the rising moon. The others roused their sister and said, “Look, the moon is up, so make your offering and eat.”"
       - original: "वीरवती खुश होकर भाभियों से बोली, “चलो भाभी, चाँद निकल आया, तुम भी अर्घ्य दे लो।” भाभियाँ सब जानती थीं, उन्होंने कहा, “ननद रानी, यह तो तुम्हारा चाँद निकला है, हमारा चाँद अभी नहीं निकला।” पर भोली वीरवती उनका संकेत न समझी, क्योंकि भाइयों पर उसे पूरा भरोसा था। उसने उसी उजाले को चाँद मानकर अर्घ्य दे दिया और भोजन करने बैठ गई।"
         translations:
           simple:

@@ -8,8 +8,8 @@ introduction:
   en: "This folk katha (sacred story) of a youngest daughter-in-law and her serpent brother is heard on Nag Panchami, after the milk and popped rice are offered. Some homes tell the story of the farmer's daughter and the mother snake instead. If you meet a real snake, keep well away."
 provenance:
   note:
-    hi: "यह उत्तर भारत की मौखिक परंपरा की कथा का एआई का लिखा पुनर्कथन है। इसका किसी छपी या प्रकाशित कथा से मिलान नहीं हुआ है।"
-    en: "An AI-written retelling of a story from North Indian oral tradition. It was not compared with any published telling."
+    hi: "यह उत्तर भारत की मौखिक परंपरा की कथा का एआई का लिखा पुनर्कथन है। नाग की रक्षा से लेकर बहू के उसके घर पहुँचने तक की घटनाएँ इंटरनेट पर प्रकाशित कथाओं से मिलाई गई हैं, किसी छपी पुस्तक से नहीं। गरम दूध, झाड़ू, हार और पति के संदेह के प्रसंगों का मिलान नहीं हो सका। प्रचलित कथा में नाग बहन के चरित्र पर संदेह करने वाले को मार डालने की धमकी देता है; यहाँ वह केवल चेतावनी देता है। सावन में मायके की याद का वर्णन और संवाद हमारे शब्दों में हैं।"
+    en: "This is an AI-written retelling of a story from North Indian oral tradition. The events from the saving of the snake to her arrival at his home were checked against tellings published online, not against a printed book. The hot milk, the broom, the necklace and the husband’s doubt were not checked. In the customary telling the serpent threatens to kill anyone who doubts his sister’s virtue; here he only warns them. The touches about longing for home in Sawan, and the dialogue, are in our own words."
 chapters:
   - verses:
       - original: "एक सेठ के सात बेटे थे और सातों का विवाह हो चुका था। सबसे छोटी बहू समझदार और दयालु थी, पर उसका कोई भाई नहीं था। सावन आता तो छहों जेठानियों के भाई उन्हें लिवाने आते, और वह चुपचाप देखती रह जाती।"

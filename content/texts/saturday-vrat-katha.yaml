@@ -8,8 +8,8 @@ introduction:
   en: "This folk katha (sacred story) of King Vikramaditya's seven and a half hard years is heard during Shani's pooja on Saturday evening. It includes a cruel punishment that may upset small children. Children and anyone pregnant, nursing, ill or frail should not fast; the story may be heard without fasting."
 provenance:
   note:
-    hi: "यह उत्तर भारत की प्रचलित कथा का एआई का लिखा पुनर्कथन है। इसका किसी छपी या प्रकाशित कथा से मिलान नहीं हुआ है। नाम और छोटे प्रसंग अलग-अलग घरों में बदल जाते हैं।"
-    en: "An AI-written retelling of the story current in North India. It was not compared with any published telling. Names and small details vary from home to home."
+    hi: "यह उत्तर भारत की प्रचलित कथा का एआई का लिखा पुनर्कथन है। ग्रहों के विवाद से घोड़ों के सौदागर तक की घटनाएँ इंटरनेट पर प्रकाशित व्रत-कथाओं से मिलाई गई हैं। चोरी का आरोप, दंड, राजकुमारी से विवाह और हाथ-पैर लौटना इसी कथा के एक लंबे रूप के अंशों से मिलाए गए हैं, जिसमें नाम अलग हैं और हार को चित्र का हंस निगलता है। खूँटी, ग्वाले और तेली के प्रसंग, वीका, मनभावनी और श्रीकँवरी के नाम तथा कथा के अंत का मिलान नहीं हो सका, और कोई छपी पुस्तक नहीं देखी गई। दंड एक ही वाक्य में कहा गया है और मारपीट का वर्णन छोड़ दिया गया है। संवाद हमारे शब्दों में हैं।"
+    en: "This is an AI-written retelling of the story current in North India. The events from the planets’ quarrel to the horse dealer were checked against tellings published online. The charge of theft, the punishment, the marriage to the princess and the restored limbs were checked against excerpts of a longer version, in which the names differ and a painted swan swallows the necklace. The peg, the cowherd, the oil presser, the names Vika, Manbhavani and Shrikanwari, and the ending were not checked, and no printed book was used. The punishment is told in one sentence, and the beating is left out. The dialogue is in our own words."
 chapters:
   - verses:
       - original: "एक बार नौ ग्रहों में विवाद छिड़ गया कि हममें सबसे बड़ा कौन है। वे निर्णय के लिए देवराज इंद्र के पास गए। इंद्र किसी को रुष्ट नहीं करना चाहते थे। उन्होंने कहा, “पृथ्वी पर उज्जैन के राजा विक्रमादित्य जैसा न्याय कोई नहीं करता। आप उन्हीं के पास जाइए।”"
@@ -20,7 +20,7 @@ chapters:
         translations:
           simple:
             en: "The king, too, saw that whoever he called the least would be angry. So he had nine thrones made of nine metals, from gold and silver down to iron, and set them in that order. “Please take your own seats,” he said. “The seats will give the answer.”"
-      - original: "लोहा शनिदेव की धातु है और वह सिंहासन सबसे पीछे था। शनिदेव बोले, “राजा, तुमने मुझे सबसे छोटा ठहराया है। चंद्रमा एक राशि पर सवा दो दिन रहता है, सूर्य एक महीना और बृहस्पति कोई तेरह महीने। पर मैं ढाई बरस रहता हूँ और मेरी साढ़ेसाती साढ़े सात बरस चलती है। उसी में राम को वन जाना पड़ा और रावण की लंका गई। अब तुम सावधान रहना।” राजा ने कहा, “जो भाग्य में होगा, सह लूँगा।”"
+      - original: "लोहा शनिदेव की धातु है और वह सिंहासन सबसे पीछे था। शनिदेव बोले, “राजा, तुमने मुझे सबसे छोटा ठहराया है। चंद्रमा एक राशि पर सवा दो दिन रहता है, सूर्य एक महीना और बृहस्पति कोई तेरह महीने। पर मैं ढाई बरस रहता हूँ और मेरी साढ़ेसाती साढ़े सात बरस चलती है। उसी में श्रीराम को वन जाना पड़ा और रावण की लंका गई। अब तुम सावधान रहना।” राजा ने कहा, “जो भाग्य में होगा, सह लूँगा।”"
         translations:
           simple:
             en: "Iron is Shani's metal, and that throne stood last. “King, you have ranked me lowest,” he said. “The moon stays in a sign for two and a quarter days, the sun for a month and Jupiter for some thirteen months. I stay two and a half years, and my full passage lasts seven and a half. In it Rama went to the forest and Ravana lost Lanka. Now take care.” The king replied, “I shall bear whatever is to come.”"

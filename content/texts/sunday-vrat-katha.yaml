@@ -8,8 +8,8 @@ introduction:
   en: "This folk katha (sacred story) of an old woman and the cow that Surya gave her is heard on Sunday, after the offerings and before the day's meal. Children and anyone pregnant, nursing, ill or frail should not fast; the story may be heard without fasting."
 provenance:
   note:
-    hi: "यह उत्तर भारत की प्रचलित कथा का एआई का लिखा पुनर्कथन है। गाय मिलने तक की घटनाएँ वेब पर प्रकाशित एक कथा से मिलाई गई हैं; आगे का भाग प्रचलित कथा के अनुसार है और किसी छपी व्रत-पुस्तक से नहीं मिलाया गया।"
-    en: "An AI-written retelling of the story current in North India. Events up to the gift of the cow were compared with one telling published online; the rest follows the commonly told story and was not compared with any printed book."
+    hi: "यह उत्तर भारत की प्रचलित कथा का एआई का लिखा पुनर्कथन है। आरंभ से अंत तक इसकी मुख्य घटनाएँ इंटरनेट पर प्रकाशित कथाओं से मिलाई गई हैं, किसी छपी व्रत-पुस्तक से नहीं। संवाद हमारे शब्दों में हैं, और राजा को प्रजा की रक्षा की सीख हमने जोड़ी है।"
+    en: "This is an AI-written retelling of the story current in North India. Its main events, from beginning to end, were checked against tellings published online, not against a printed booklet. The dialogue is in our own words, and Surya’s reminder that a king must protect his people is our addition."
 chapters:
   - verses:
       - original: "किसी नगर में एक बूढ़ी माई रहती थी। हर रविवार वह मुँह-अँधेरे उठकर नहाती, गाय के गोबर से आँगन लीपती और रसोई बनाती। पहले सूर्यदेव को भोग लगाती, तब कहीं दिन में एक बार स्वयं खाती। उसके पास बहुत कुछ न था, फिर भी उसके घर में न कभी अन्न घटता था, न कोई क्लेश होता था।"

@@ -8,8 +8,8 @@ introduction:
   en: "This folk story of Madhusudan and Budha, the planet Mercury, is heard in the Wednesday pooja before the aarti. There is no need to fast in order to hear it."
 provenance:
   note:
-    hi: "यह उत्तर भारत की प्रचलित कथा का एआई का लिखा पुनर्कथन है। किसी छपी व्रत-पुस्तक से इसका मिलान नहीं हुआ। संवाद हमारे शब्दों में हैं; कई कथाओं में पात्रों और नगरों के नाम नहीं आते।"
-    en: "This is an AI-written retelling of a story current in North India. It was not compared with a printed booklet. The dialogue is in our own words; many tellings leave the people and towns unnamed."
+    hi: "यह उत्तर भारत की प्रचलित कथा का एआई का लिखा पुनर्कथन है। नाम, टूटा पहिया, हमशक्ल, आकाशवाणी और क्षमा इंटरनेट पर प्रकाशित कथाओं से मिलाए गए हैं, किसी छपी व्रत-पुस्तक से नहीं। अंत में पहिया जुड़ने की बात का मिलान नहीं हो सका। उन कथाओं में मुख्य दोष बुधवार को यात्रा करना है; यहाँ अधिक बल मधुसूदन के अभिमान पर है। संवाद हमारे शब्दों में हैं; कई कथाओं में पात्रों और नगरों के नाम नहीं आते।"
+    en: "This is an AI-written retelling of a story current in North India. The names, the broken wheel, the double, the voice from the sky and the pardon were checked against tellings published online, not against a printed booklet. The mending of the wheel was not checked. In those tellings the chief fault is travelling on a Wednesday; ours puts more weight on Madhusudan’s pride. The dialogue is in our own words; many tellings leave the people and towns unnamed."
 chapters:
   - verses:
       - original: "समतापुर नगर में मधुसूदन नाम का एक धनी युवक रहता था। उसका विवाह बलरामपुर की संगीता से हुआ था, जो जितनी सुशील थी उतनी ही समझदार भी। एक बार संगीता मायके गई हुई थी। मधुसूदन उसे लिवाने ससुराल पहुँचा और कुछ दिन वहाँ बड़े आदर से रहा।"
