@@ -35,11 +35,11 @@ chapters:
           प्रगट | प्रकट | manifest
           कृपाला | कृपालु | the gracious one
           दीनदयाला | दीनों पर दयालु | kind to the lowly
-          कौसल्या | कौसल्या के | Kausalya's
+          कौसल्या | कौसल्या के | Kausalya’s
           हितकारी | हित करने वाले | benefactor
           हरषित | हर्षित हुईं | was joyful
           महतारी | माता | his mother
-          मुनि मन हारी | मुनियों का मन हरने वाला | stealing sages' hearts
+          मुनि मन हारी | मुनियों का मन हरने वाला | stealing sages’ hearts
           अद्भुत | अद्भुत | wondrous
           रूप | रूप | form
           बिचारी | विचारकर | reflecting on
@@ -104,7 +104,7 @@ chapters:
           जन अनुरागी | भक्तों के प्रेमी | loving his people
           भयउ | हुए | has become
           प्रगट | प्रकट | manifest
-          श्रीकंता | लक्ष्मीपति | Lakshmi's lord
+          श्रीकंता | लक्ष्मीपति | Lakshmi’s lord
       - label: chhand
         original: |
           ब्रह्मांड निकाया निर्मित माया रोम रोम प्रति बेद कहै।
@@ -169,7 +169,7 @@ chapters:
         translations:
           simple:
             hi: "माँ का वह भाव बदल गया और वे फिर बोलीं: बेटा, यह रूप छोड़ो और प्यारी बाल-लीला करो, उस सुख की कोई बराबरी नहीं। यह सुनकर सब जानने वाले देवताओं के स्वामी बालक बनकर रोने लगे। कवि कहते हैं कि जो यह चरित गाते हैं, वे हरि का पद पाते हैं और संसार के कुएँ में नहीं गिरते।"
-            en: "Her mood changed, and she spoke again: Dear child, put this form away and play the sweet part of a baby, for no joy can equal that. Hearing her, the all-knowing king of the gods became an infant and began to cry. Those who sing this story, says the poet, reach Hari's feet and do not fall into the well of worldly life."
+            en: "Her mood changed, and she spoke again: Dear child, put this form away and play the sweet part of a baby, for no joy can equal that. Hearing her, the all-knowing king of the gods became an infant and began to cry. Those who sing this story, says the poet, reach Hari’s feet and do not fall into the well of worldly life."
         words: |
           माता | माता | the mother
           पुनि | फिर | again
@@ -181,7 +181,7 @@ chapters:
           यह | यह | this
           रूपा | रूप | form
           कीजै | कीजिए | perform
-          सिसुलीला | बाल-लीला | a baby's play
+          सिसुलीला | बाल-लीला | a baby’s play
           अति | बहुत | most
           प्रियसीला | प्यारी | endearing
           यह | यह | this
@@ -199,11 +199,11 @@ chapters:
           चरित | चरित्र | story
           जे | जो | those who
           गावहिं | गाते हैं | sing
-          हरिपद | हरि का पद | Hari's feet
+          हरिपद | हरि का पद | Hari’s feet
           पावहिं | पाते हैं | reach
           ते | वे | they
           न परहिं | नहीं गिरते | do not fall
-          भवकूपा | संसार के कुएँ में | into the world's well
+          भवकूपा | संसार के कुएँ में | into the world’s well
       - label: doha
         original: |
           बिप्र धेनु सुर संत हित लीन्ह मनुज अवतार।

@@ -5,13 +5,13 @@ deity: navagraha
 language: hi
 introduction:
   hi: "यह आरती गुरुवार के व्रत में कथा के बाद गाई जाती है। इसमें देवगुरु बृहस्पति को स्वयं जगदीश्वर मानकर केले और मेवे का भोग अर्पित किया गया है।"
-  en: "This aarti (lamp song) follows the story in Thursday's worship. It praises Brihaspati, the teacher of the gods, as the Lord of the world himself, and offers him bananas and dried fruit."
+  en: "This aarti (lamp song) follows the story in Thursday’s worship. It praises Brihaspati, the teacher of the gods, as the Lord of the world himself, and offers him bananas and dried fruit."
 provenance:
   editions: [gitapress-aarti-sangrah, sanskritdocuments-chalisa]
   match: none
   note:
     hi: "यह आरती इन संस्करणों में नहीं मिली; इसका दूसरा पद ‘ॐ जय जगदीश हरे’ से मिलता-जुलता है। पाठ प्रचलित गायन के अनुसार है और इंटरनेट की प्रतियों से मिलाया गया है। अंतिम पद में ‘जेठानंद’ कवि की छाप मानी गई है; रचना का समय ज्ञात नहीं।"
-    en: "This aarti was not found in these editions, though its second stanza echoes ‘Om Jai Jagdish Hare’. It is given as commonly sung, and was compared with copies online. ‘Jethanand’ in the last stanza is taken as the poet's signature; its date is unknown."
+    en: "This aarti was not found in these editions, though its second stanza echoes ‘Om Jai Jagdish Hare’. It is given as commonly sung, and was compared with copies online. ‘Jethanand’ in the last stanza is taken as the poet’s signature; its date is unknown."
 chapters:
   - verses:
       - label: refrain
@@ -46,7 +46,7 @@ chapters:
         translations:
           simple:
             hi: "आप पूर्ण परमात्मा हैं और सबके मन की जानते हैं। आप जगत के पिता, जगत के ईश्वर और सबके स्वामी हैं।"
-            en: "You are the supreme Self, lacking nothing, and you know us from within. You are the world's father and its ruler, and everyone belongs to you."
+            en: "You are the supreme Self, lacking nothing, and you know us from within. You are the world’s father and its ruler, and everyone belongs to you."
         words: |
           तुम | आप | you
           पूरण | पूर्ण | complete
@@ -56,7 +56,7 @@ chapters:
           जगतपिता | जगत के पिता | father of the world
           जगदीश्वर | जगत के ईश्वर | ruler of the world
           तुम | आप | you
-          सबके | सबके | everyone's
+          सबके | सबके | everyone’s
           स्वामी | स्वामी | master
       - original: |
           चरणामृत निज निर्मल, सब पातक हर्ता।
@@ -76,7 +76,7 @@ chapters:
           पातक | पाप | sins
           हर्ता | हरने वाला | removing
           सकल | सारे | every
-          मनोरथ | मनोरथ | heart's wish
+          मनोरथ | मनोरथ | heart’s wish
           दायक | देने वाले | granting
           कृपा करो | कृपा कीजिए | be kind
           भर्ता | हे पालनहार | O provider
@@ -114,7 +114,7 @@ chapters:
         translations:
           simple:
             hi: "आप दीनों पर दयालु, दया के भंडार और भक्तों का भला करने वाले हैं। आप सब पाप और दोष हरते हैं और संसार के बंधन काटते हैं।"
-            en: "You are tender to the poor, a treasury of mercy and your devotees' friend. You remove every sin and fault, and undo the ties of worldly life."
+            en: "You are tender to the poor, a treasury of mercy and your devotees’ friend. You remove every sin and fault, and undo the ties of worldly life."
         words: |
           दीनदयाल | दीनों पर दयालु | tender to the poor
           दयानिधि | दया के भंडार | treasury of mercy

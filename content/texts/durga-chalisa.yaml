@@ -11,8 +11,8 @@ provenance:
   editions: [gitapress-durga-saptashati, sanskritdocuments-chalisa]
   match: all
   note:
-    hi: "दोनों संस्करणों में चालीस चौपाइयाँ और कवि के नाम की एक समापन चौपाई है; दोहा किसी में नहीं है। वर्तनी घरों के उच्चारण के अनुसार है। ‘रिपु मूरख मोहि अति डरपावें’ की जगह कुछ परिवार ‘मोह मदादिक सब बिनशावें’ पढ़ते हैं।"
-    en: "Both editions have forty chaupais and a closing one with the poet’s name, and neither has a doha. The spelling follows household pronunciation. In place of ‘Ripu moorakh mohi ati darpaven’, some families say ‘Moh madadik sab binshaven’."
+    hi: "दोनों संस्करणों में चालीस चौपाइयाँ और कवि के नाम की एक समापन चौपाई है; दोहा किसी में नहीं है। कुछ परिवार अंत में ‘शरणागत रक्षा करे’ वाला दोहा जोड़ते हैं, जो यहाँ नहीं दिया गया। वर्तनी घरों के उच्चारण के अनुसार है। ‘रिपु मूरख मोहि अति डरपावें’ की जगह कुछ परिवार ‘मोह मदादिक सब बिनशावें’ पढ़ते हैं।"
+    en: "Both editions have forty chaupais and a closing one with the poet’s name, and neither has a doha (couplet). Some families add one at the end, beginning ‘Sharanagat raksha kare’, which is not given here. The spelling follows household pronunciation. In place of ‘Ripu moorakh mohi ati darpaven’, some families say ‘Moh madadik sab binshaven’."
 chapters:
   - verses:
       - label: chaupai
@@ -206,7 +206,7 @@ chapters:
           परगट भई फाड़ कर खंबा॥
         transliteration: |
           Dhara roop Narsinh ko Amba
-          Pargat bhai phaad kar khamba
+          Pargat bhayi phaad kar khamba
         translations:
           simple:
             hi: "हे अंबा, आपने ही नरसिंह का रूप धरा और खंभा फाड़कर प्रकट हुईं।"
@@ -481,7 +481,7 @@ chapters:
           भई सहाय मातु तुम तब तब॥
         transliteration: |
           Pari gaadh santan par jab jab
-          Bhai sahay matu tum tab tab
+          Bhayi sahay matu tum tab tab
         translations:
           simple:
             hi: "हे माँ, जब-जब संतों पर विपत्ति पड़ी, तब-तब आपने उनकी सहायता की।"
@@ -564,7 +564,7 @@ chapters:
           ध्यावे तुम्हें जो नर मन लाई।
           जन्म मरण ताको छुटि जाई॥
         transliteration: |
-          Dhyave tumhen jo nar man lai
+          Dhyave tumhen jo nar man laai
           Janma maran tako chhuti jaai
         translations:
           simple:
@@ -686,8 +686,8 @@ chapters:
           भई प्रसन्न आदि जगदंबा।
           दई शक्ति नहिं कीन विलंबा॥
         transliteration: |
-          Bhai prasann aadi Jagdamba
-          Dai shakti nahin keen vilamba
+          Bhayi prasann aadi Jagdamba
+          Dayi shakti nahin keen vilamba
         translations:
           simple:
             hi: "आदि माता जगदंबा प्रसन्न हुईं और बिना देर किए उन्हें शक्ति लौटा दी।"

@@ -11,8 +11,8 @@ provenance:
   editions: [sanskritdocuments-chalisa]
   match: all
   note:
-    hi: "मिलान के लिए केवल एक कम भरोसेमंद पाठ उपलब्ध था; उसकी टंकण की भूलें नहीं ली गई हैं। नाम चालीसा होने पर भी उस पाठ में और प्रचलित पाठ में अड़तीस चौपाइयाँ और तीन दोहे हैं, जो सब यहाँ दिए गए हैं। अंतिम दोहे का अर्थ अनिश्चित है, और कई लोग ‘संवत’ की जगह ‘संबंध’ पढ़ते हैं।"
-    en: "Only one copy was available for comparison, and it is of low reliability; its typing errors have not been followed. Despite the name, that copy and the commonly sung text have thirty-eight chaupais and three dohas, all given here. The sense of the last doha is uncertain, and many say ‘sambandh’ for ‘samvat’."
+    hi: "मिलान के लिए केवल एक कम भरोसेमंद पाठ उपलब्ध था; उसकी टंकण की भूलें नहीं ली गई हैं। नाम चालीसा होने पर भी उसमें अड़तीस चौपाइयाँ और तीन दोहे हैं, जो सब यहाँ दिए गए हैं; इंटरनेट पर देखी गई क्रमांक वाली प्रतियाँ भी अड़तीस पर पूरी होती हैं। पहले दोहे में ‘कविवर’ की जगह ‘करिवर’, यानी श्रेष्ठ हाथी, भी गाया जाता है। अंतिम दोहे का अर्थ अनिश्चित है, और कई लोग ‘संवत’ की जगह ‘संबंध’ पढ़ते हैं।"
+    en: "Only one copy was available for comparison, and it is of low reliability; its typing errors have not been followed. Despite the name, it has thirty-eight chaupais and three dohas, all given here; the numbered copies seen online also end at thirty-eight. In the first doha, some sing ‘karivar’ (noble elephant) for ‘kavivar’. The sense of the last doha is uncertain, and many say ‘sambandh’ for ‘samvat’."
 chapters:
   - verses:
       - label: doha
@@ -89,11 +89,10 @@ chapters:
           Tilak tripund bhaal man bhavan
         translations:
           simple:
-            hi: "आपका मुख घुमावदार है और पवित्र सूँड सुहावनी है। माथे पर त्रिपुंड का तिलक मन को भाता है।"
-            en: "Your curved face and pure trunk are lovely, and the three-lined mark on your brow delights the heart."
+            hi: "हे वक्रतुंड, आपकी पवित्र, घुमावदार सूँड बड़ी सुहावनी है। माथे पर त्रिपुंड का तिलक मन को भाता है।"
+            en: "Your pure, curving trunk is lovely, and the three-lined mark on your brow delights the heart."
         words: |
-          वक्र | घुमावदार | curved
-          तुंड | मुख | face
+          वक्र तुंड | मुड़ी सूँड वाले | with a curving trunk
           शुचि | पवित्र | pure
           शुंड | सूँड | trunk
           सुहावन | सुहावनी | lovely
@@ -510,8 +509,8 @@ chapters:
           कहन लगे शनि मन सकुचाई।
           का करिहौ शिशु मोहि दिखाई॥
         transliteration: |
-          Kahan lage Shani man sakuchai
-          Ka karihau shishu mohi dikhai
+          Kahan lage Shani man sakuchaai
+          Ka karihau shishu mohi dikhaai
         translations:
           simple:
             hi: "शनि देव सकुचाकर कहने लगे, “मुझे बालक दिखाकर आप क्या करेंगी?”"
@@ -699,8 +698,8 @@ chapters:
           चले षडानन भरमि भुलाई।
           रचे बैठि तुम बुद्धि उपाई॥
         transliteration: |
-          Chale Shadanan bharami bhulai
-          Rache baithi tum buddhi upai
+          Chale Shadanan bharami bhulaai
+          Rache baithi tum buddhi upaai
         translations:
           simple:
             hi: "कार्तिकेय जी भ्रम में पड़कर चल दिए, पर आपने बैठे-बैठे बुद्धि से उपाय सोच लिया।"
@@ -763,7 +762,7 @@ chapters:
           तुम्हरी महिमा बुद्धि बड़ाई।
           शेष सहस मुख सके न गाई॥
         transliteration: |
-          Tumhari mahima buddhi badai
+          Tumhari mahima buddhi badaai
           Shesh sahas mukh sake na gaai
         translations:
           simple:
@@ -801,19 +800,19 @@ chapters:
       - label: chaupai
         original: |
           भजत रामसुंदर प्रभुदासा।
-          लग प्रयाग ककरा दुर्वासा॥
+          जग प्रयाग ककरा दुर्वासा॥
         transliteration: |
           Bhajat Ramsundar Prabhudasa
-          Lag Prayag Kakra Durvasa
+          Jag Prayag Kakra Durvasa
         translations:
           simple:
-            hi: "प्रभु का दास रामसुंदर, प्रयाग के पास दुर्वासा ऋषि के स्थान ककरा में, आपका भजन करता है।"
-            en: "Ramsundar, the Lord’s servant, worships you at Kakra, the seat of the sage Durvasa near Prayag."
+            hi: "प्रभु का दास रामसुंदर, जगप्रसिद्ध प्रयाग के ककरा गाँव में, जो दुर्वासा ऋषि का स्थान है, आपका भजन करता है।"
+            en: "Ramsundar, the Lord’s servant, worships you at Kakra, the seat of the sage Durvasa in world-famed Prayag."
         words: |
           भजत | भजता है | worships
           रामसुंदर | कवि रामसुंदर | Ramsundar, the poet
           प्रभुदासा | प्रभु का दास | the Lord’s servant
-          लग | पास | near
+          जग | जग में प्रसिद्ध | world-famed
           प्रयाग | प्रयाग के | Prayag
           ककरा | ककरा गाँव | Kakra village
           दुर्वासा | दुर्वासा का स्थान | Durvasa’s seat

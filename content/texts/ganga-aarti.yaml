@@ -1,5 +1,5 @@
 title: { hi: "श्री गंगा जी की आरती", en: "Ganga Aarti" }
-aliases: ["jai jai bhagirath nandini", "ganga ji ki aarti", "ganga maiya aarti", "gange mata", "जय जय भगीरथनंदिनि"]
+aliases: ["jai jai bhagirath nandini", "ganga ji ki aarti", "tulsidas ganga stuti", "जय जय भगीरथनंदिनि"]
 category: aarti
 deity: devi
 language: hi
@@ -8,7 +8,7 @@ introduction:
   hi: "गोस्वामी तुलसीदास जी की विनय पत्रिका का यह पद गंगा जी की आरती के रूप में गाया जाता है। इसे गंगा दशहरा, गंगा सप्तमी और कार्तिक पूर्णिमा पर तथा गंगा-स्नान या गंगाजल के पूजन के बाद गाते हैं। घाटों पर सुनाई देने वाली ‘ॐ जय गंगे माता’ इससे अलग आरती है।"
   en: "This song from Goswami Tulsidas’s Vinaya Patrika is sung as an aarti (lamp song) of the river goddess Ganga. It suits Ganga Dussehra, Ganga Saptami and Kartik Purnima, and follows a bath in the river or worship of her water. ‘Om Jai Gange Mata’, often heard on her banks, is a different aarti."
 provenance:
-  editions: [gitapress-aarti-sangrah]
+  editions: [gitapress-aarti-sangrah, gitapress-devi-stotra-ratnakar]
   match: all
 chapters:
   - verses:

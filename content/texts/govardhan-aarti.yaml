@@ -63,7 +63,7 @@ chapters:
         translations:
           simple:
             hi: "आपकी परिक्रमा सात कोस की है, और उसमें चकलेश्वर महादेव पर विश्राम होता है।"
-            en: "The path around you is seven kos, about twenty-one kilometres, and pilgrims rest at Shiva's shrine of Chakaleshwar."
+            en: "The path around you is seven kos, about twenty-one kilometres, and pilgrims rest at Shiva’s shrine of Chakaleshwar."
         words: |
           तेरी | आपकी | your
           सात | सात | seven
@@ -118,7 +118,7 @@ chapters:
         translations:
           simple:
             hi: "हे गिरिराज को उठाने वाले प्रभु, हम आपकी शरण में हैं। अपने भक्त की नैया पार लगाइए।"
-            en: "Lord who held up the king of hills, we shelter with you. Bring your devotee's boat safely to the other shore."
+            en: "Lord who held up the king of hills, we shelter with you. Bring your devotee’s boat safely to the other shore."
         words: |
           गिरिराज | पर्वतों के राजा को | the king of hills
           धरण | उठाने वाले | bearer of
@@ -126,6 +126,6 @@ chapters:
           तेरी | आपकी | your
           शरण | शरण | shelter
           करो | कीजिए | bring
-          भक्त का | भक्त का | the devotee's
+          भक्त का | भक्त का | the devotee’s
           बेड़ा | नाव | boat
           पार | पार | across

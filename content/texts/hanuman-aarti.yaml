@@ -64,8 +64,8 @@ chapters:
           अंजनि पुत्र महा बलदाई।
           संतन के प्रभु सदा सहाई॥
         transliteration: |
-          Anjani putra maha baldai
-          Santan ke prabhu sada sahai
+          Anjani putra maha baldaai
+          Santan ke prabhu sada sahaai
         translations:
           simple:
             hi: "माता अंजनी के पुत्र महान बल देने वाले हैं। वे प्रभु संतों की सदा सहायता करते हैं।"
@@ -109,8 +109,8 @@ chapters:
           लंका सो कोट समुद्र सी खाई।
           जात पवनसुत बार न लाई॥
         transliteration: |
-          Lanka so kot samudra si khai
-          Jaat Pavansut baar na lai
+          Lanka so kot samudra si khaai
+          Jaat Pavansut baar na laai
         translations:
           simple:
             hi: "लंका जैसा क़िला था और समुद्र जैसी खाई, फिर भी पवनपुत्र ने वहाँ पहुँचने में देर नहीं लगाई।"
@@ -240,8 +240,8 @@ chapters:
           कंचन थार कपूर लौ छाई।
           आरति करत अंजना माई॥
         transliteration: |
-          Kanchan thar kapoor lau chhai
-          Aarati karat Anjana mai
+          Kanchan thar kapoor lau chhaai
+          Aarati karat Anjana maai
         translations:
           simple:
             hi: "सोने के थाल में कपूर की लौ जगमगा रही है और माता अंजना अपने लाल की आरती कर रही हैं।"

@@ -11,8 +11,8 @@ provenance:
   editions: [gitapress-hanuman-chalisa]
   match: all
   note:
-    hi: "पाठ और वर्तनी गीता प्रेस के अनुसार हैं। वहाँ टेक पहले छंद के बाद संक्षेप में है; यहाँ हर छंद में पूरी दी गई है।"
-    en: "The wording and spelling follow Gita Press. That edition shortens the refrain after the first stanza; here it is given in full each time."
+    hi: "पाठ और वर्तनी गीता प्रेस के अनुसार हैं। वहाँ टेक पहले छंद के बाद संक्षेप में है; यहाँ हर छंद में पूरी दी गई है। दूसरे, चौथे और छठे छंद में कथा संकेत में कही गई है और उनके एक से अधिक अर्थ किए जाते हैं।"
+    en: "The wording and spelling follow Gita Press. That edition shortens the refrain after the first stanza; here it is given in full each time. Stanzas 2, 4 and 6 only hint at their stories, and are explained in more than one way."
 chapters:
   - verses:
       - label: chhand
@@ -87,7 +87,7 @@ chapters:
         translations:
           simple:
             hi: "बालि के डर से सुग्रीव उस पर्वत पर रहते थे, जहाँ महामुनि के शाप के कारण बालि नहीं आ सकता था। मार्ग में जाते श्रीराम को देखकर वे चौंके और सोचने लगे कि क्या उपाय करें। तब आप ब्राह्मण का रूप धरकर प्रभु को लिवा लाए और उनके दास का शोक दूर किया। हे कपि, जगत में कौन नहीं जानता कि आपका नाम संकटमोचन है!"
-            en: "For fear of Bali, Sugriva lived on a mountain that a great sage’s curse kept Bali from. Seeing Lord Rama on the path, he started and wondered what to do. You took a brahmin’s form, brought the Lord to him and ended his servant’s grief. Who in the world does not know, Hanuman, that your name is Remover of Troubles?"
+            en: "For fear of Bali, Sugriva lived on a mountain where, by a great sage’s curse, Bali could not come. Seeing Lord Rama on the path, he took fright and wondered what to do. You took a brahmin’s form, brought the Lord to him and ended his servant’s grief. Who in the world does not know, Hanuman, that your name is Remover of Troubles?"
         words: |
           बालि की त्रास | बालि के डर से | for fear of Bali
           कपीस | सुग्रीव | Sugriva
@@ -186,14 +186,14 @@ chapters:
           Sankatmochan naam tihaaro
         translations:
           simple:
-            hi: "रावण ने सब राक्षसियों से कहकर सीता जी को डराया और वे शोक से छुटकारा माँगने लगीं। हे महाप्रभु हनुमान, उसी समय पहुँचकर आपने बड़े-बड़े राक्षस मारे। सीता जी अशोक वृक्ष से आग माँग रही थीं, तब आपने प्रभु की अँगूठी देकर उनका शोक मिटाया। हे कपि, जगत में कौन नहीं जानता कि आपका नाम संकटमोचन है!"
-            en: "Ravana set all the demon women to terrify Sita, and she begged for her grief to end. Just then, great Hanuman, you came and slew mighty demons. As Sita asked the ashoka tree for fire, you gave her the Lord’s ring and ended her sorrow. Who in the world does not know, Hanuman, that your name is Remover of Troubles?"
+            hi: "रावण ने सीता जी को इतना सताया कि वे सब राक्षसियों से कहने लगीं, ‘मेरा शोक दूर करो।’ हे महाप्रभु हनुमान, उसी समय पहुँचकर आपने बड़े-बड़े राक्षस मारे। सीता जी अशोक वृक्ष से आग माँग रही थीं, तब आपने प्रभु की अँगूठी देकर उनका शोक मिटाया। हे कपि, जगत में कौन नहीं जानता कि आपका नाम संकटमोचन है!"
+            en: "Ravana so tormented Sita that she begged all the demon women to end her grief. Just then, great Hanuman, you came and slew mighty demons. As Sita asked the ashoka tree for fire, you gave her the Lord’s ring and ended her sorrow. Who in the world does not know, Hanuman, that your name is Remover of Troubles?"
         words: |
           रावन | रावण ने | Ravana
-          त्रास दई | डराया | terrified
+          त्रास दई | सताया | tormented
           सिय को | सीता जी को | Sita
           सब राक्षसि सों | सब राक्षसियों से | to all the demon women
-          कहि | कहकर | speaking
+          कहि | कहा | she said
           सोक निवारो | शोक दूर करो | end my grief
           ताहि समय | उसी समय | just then
           हनुमान महाप्रभु | महाप्रभु हनुमान | great lord Hanuman
@@ -286,12 +286,12 @@ chapters:
           Sankatmochan naam tihaaro
         translations:
           simple:
-            hi: "रावण ने छल भरा अनजाना युद्ध किया और सब पर नागपाश डाल दिया। श्री रघुनाथ जी सहित सारी सेना अचेत हो गई; यह भारी संकट था। तब हे हनुमान जी, आपने गरुड़ को लाकर बंधन कटवाए और वह बड़ा भय दूर किया। हे कपि, जगत में कौन नहीं जानता कि आपका नाम संकटमोचन है!"
+            hi: "रावण ने छिपकर मायावी युद्ध किया और सब पर नागपाश डाल दिया। श्री रघुनाथ जी सहित सारी सेना अचेत हो गई; यह भारी संकट था। तब हे हनुमान जी, आपने गरुड़ को लाकर बंधन कटवाए और वह बड़ा भय दूर किया। हे कपि, जगत में कौन नहीं जानता कि आपका नाम संकटमोचन है!"
             en: "Ravana fought by unseen means and cast a noose of serpents over everyone. The whole army, even Lord Rama, fell senseless: a grave trouble. Then you, Hanuman, brought Garuda, king of birds, had the bonds cut and ended the terror. Who in the world does not know, Hanuman, that your name is Remover of Troubles?"
         words: |
           रावन | रावण ने | Ravana
           जुद्ध | युद्ध | battle
-          अजान | अनजाना | by unseen means
+          अजान | छिपा हुआ, मायावी | by unseen means
           कियो | किया | waged
           तब | तब | then
           नाग कि फाँस | नागपाश | a noose of serpents

@@ -299,8 +299,8 @@ chapters:
           रघुपति कीन्ही बहुत बड़ाई।
           तुम मम प्रिय भरतहि सम भाई॥
         transliteration: |
-          Raghupati keenhi bahut badai
-          Tum mam priya Bharatahi sam bhai
+          Raghupati keenhi bahut badaai
+          Tum mam priya Bharatahi sam bhaai
         translations:
           simple:
             hi: "श्री राम ने आपकी बहुत प्रशंसा की और कहा, “तुम मुझे भाई भरत के समान प्रिय हो।”"
@@ -755,7 +755,7 @@ chapters:
           जहाँ जन्म हरि-भक्त कहाई॥
         transliteration: |
           Ant kaal Raghubar pur jaai
-          Jahan janma Hari-bhakt kahai
+          Jahan janma Hari-bhakt kahaai
         translations:
           simple:
             hi: "अंत समय में वह श्री राम के धाम जाता है, और जहाँ भी जन्म लेता है, हरिभक्त कहलाता है।"
@@ -817,8 +817,8 @@ chapters:
           जै जै जै हनुमान गोसाईं।
           कृपा करहु गुरु देव की नाईं॥
         transliteration: |
-          Jai jai jai Hanuman gosain
-          Kripa karahu guru dev ki nain
+          Jai jai jai Hanuman gosaain
+          Kripa karahu guru dev ki naain
         translations:
           simple:
             hi: "हे स्वामी हनुमान जी, आपकी जय हो, जय हो, जय हो। गुरुदेव की तरह मुझ पर कृपा कीजिए।"

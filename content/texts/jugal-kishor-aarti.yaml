@@ -11,8 +11,8 @@ provenance:
   editions: [gitapress-aarti-sangrah]
   match: some
   note:
-    hi: "यहाँ घरों में गाया जाने वाला पाठ है। ‘फूलन सेज’ और ‘कंचन थार’ वाले पद मिलाए गए संस्करण में नहीं हैं। ‘ओढ़े नील पीत’ की दूसरी पंक्ति वहाँ अलग है, और कुछ अन्य शब्दों में भी अंतर है।"
-    en: "This is the wording sung in homes. The stanzas ‘Phoolan sej’ and ‘Kanchan thar’ are not in the edition compared. It has a different second line in ‘Odhe neel peet’, and differs in a few other words."
+    hi: "यहाँ घरों में गाया जाने वाला पाठ है। ‘फूलन सेज’ और ‘कंचन थार’ वाले पद मिलाए गए संस्करण में नहीं हैं। ‘ओढ़े नील पीत’ की दूसरी पंक्ति वहाँ अलग है, ‘मोर मुकुट’ वाला पद उससे पहले आता है, और कुछ अन्य शब्दों में भी अंतर है।"
+    en: "This is the wording sung in homes. The stanzas ‘Phoolan sej’ and ‘Kanchan thar’ are not in the edition compared. It has a different second line in ‘Odhe neel peet’, puts ‘Mor mukut’ before that stanza, and differs in a few other words."
 chapters:
   - verses:
       - label: refrain
@@ -136,7 +136,7 @@ chapters:
           हरि आए निर्मल भई छाती॥
         transliteration: |
           Kanchan thar kapoor ki bati
-          Hari aaye nirmal bhai chhati
+          Hari aaye nirmal bhayi chhati
         translations:
           simple:
             hi: "सोने के थाल में कपूर की बाती जल रही है। हरि पधारे और हृदय निर्मल हो गया।"
@@ -176,8 +176,8 @@ chapters:
           Parmanand swami avichal jori
         translations:
           simple:
-            hi: "परमानंद के स्वामी नंदलाल और वृषभानु की किशोरी राधा की यह जोड़ी सदा अटल रहे।"
-            en: "Nanda’s son and Vrishabhanu’s young daughter: may this pair, whom Parmanand serves, be together for ever."
+            hi: "परमानंद के स्वामी नंदलाल और वृषभानु की किशोरी राधा की यह जोड़ी सदा अटल है।"
+            en: "Nanda’s son and Vrishabhanu’s young daughter: this pair, whom Parmanand serves, is never parted."
         words: |
           नंदनंदन | नंद के पुत्र | Nanda’s son
           वृषभानु | वृषभानु की | Vrishabhanu’s

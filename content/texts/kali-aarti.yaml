@@ -10,8 +10,8 @@ provenance:
   editions: [gitapress-aarti-sangrah]
   match: all
   note:
-    hi: "इस लोक-आरती के शब्द जगह-जगह बदलते हैं। यहाँ गीता प्रेस के अनुसार सातों वारों के नाम रखे गए हैं; कई परिवार ‘गुरु के बार’, ‘शुक्र’ और ‘सोम’ की जगह ‘बार बार’, ‘संतन’ और ‘सौम्य’ गाते हैं।"
-    en: "The words of this folk aarti vary from place to place. The names of all seven days are kept here, as in Gita Press; many families sing ‘baar baar’, ‘santan’ and ‘saumya’ for ‘Guru ke baar’, ‘Shukra’ and ‘Som’."
+    hi: "इस लोक-आरती के शब्द जगह-जगह बदलते हैं। यहाँ गीता प्रेस के अनुसार सातों वारों के नाम रखे गए हैं; कई परिवार ‘बुद्ध’, ‘गुरु के बार’, ‘शुक्र’ और ‘सोम’ की जगह ‘बुद्धि’, ‘बार बार’, ‘संतन’ और ‘सौम्य’ गाते हैं।"
+    en: "The words of this folk aarti vary from place to place. The names of all seven days are kept here, as in Gita Press; many families sing ‘buddhi’, ‘baar baar’, ‘santan’ and ‘saumya’ for ‘Buddh’, ‘Guru ke baar’, ‘Shukra’ and ‘Som’."
 chapters:
   - verses:
       - label: refrain
@@ -59,19 +59,19 @@ chapters:
           काली | माँ काली | Kali
           कल्याण करे | कल्याण करती हैं | brings welfare
       - original: |
-          बुद्धि विधाता तू जग माता, मेरा कारज सिद्ध करे।
+          बुद्ध विधाता तू जग माता, मेरा कारज सिद्ध करे।
           चरण कमल का लिया आसरा, शरण तुम्हारी आन परे।
           जब जब भीर पड़े भक्तन पर, तब तब आय सहाय करे॥
         transliteration: |
-          Buddhi vidhata tu jag mata, mera karaj siddh kare
+          Buddh vidhata tu jag mata, mera karaj siddh kare
           Charan kamal ka liya aasra, sharan tumhari aan pare
           Jab jab bheer pade bhaktan par, tab tab aay sahay kare
         translations:
           simple:
-            hi: "आप बुद्धि देने वाली जगत की माता हैं और मेरे काम सिद्ध करती हैं। हमने आपके चरणकमलों का आसरा लिया है और आपकी शरण में आ पड़े हैं। भक्तों पर जब-जब संकट पड़ता है, आप आकर सहायता करती हैं।"
-            en: "Giver of wisdom and Mother of the world, you bring my work to success. We rely on your lotus feet and have come into your shelter. Whenever trouble falls on your devotees, you come and help."
+            hi: "हे जगत की माता, बुधवार को आप बुद्धि देती हैं और मेरे काम सिद्ध करती हैं। हमने आपके चरणकमलों का आसरा लिया है और आपकी शरण में आ पड़े हैं। भक्तों पर जब-जब संकट पड़ता है, आप आकर सहायता करती हैं।"
+            en: "Mother of the world, on Wednesday you give wisdom and bring my work to success. We rely on your lotus feet and have come into your shelter. Whenever trouble falls on your devotees, you come and help."
         words: |
-          बुद्धि | बुद्धि | wisdom
+          बुद्ध | बुद्धि, बुधवार | wisdom, Wednesday
           विधाता | देने वाली | giver
           तू | आप | you
           जग माता | जगत की माँ | Mother of the world

@@ -119,7 +119,7 @@ chapters:
           बसी शिव सीस, जटा के बीच, हरै अघ कीच।
           चरन छवि श्री बनवारी की॥
         transliteration: |
-          Jahan te prakat bhai Ganga, sakal mal harini Shri Ganga
+          Jahan te prakat bhayi Ganga, sakal mal harini Shri Ganga
           Smaran te hot moh bhanga
           Basi Shiv sees, jata ke beech, harai agh keech
           Charan chhavi Shri Banwari ki

@@ -10,8 +10,8 @@ provenance:
   editions: [gitapress-aarti-sangrah, gitapress-nitya-karma-puja-prakash, sanskritdocuments-chalisa]
   match: all
   note:
-    hi: "यहाँ घरों में गाया जाने वाला पाठ है। गीता प्रेस के पाठ में ‘विधाता’ की जगह ‘धाता’, ‘वस्त्र न कोई पाता’ की जगह ‘वस्त्र न हो पाता’ और ‘जन’ की जगह ‘नर’ है।"
-    en: "This is the wording sung in homes. Gita Press reads ‘Dhata’ for ‘Vidhata’, ‘vastra na ho pata’ for ‘vastra na koi pata’, and ‘nar’ for ‘jan’."
+    hi: "यहाँ घरों में गाया जाने वाला पाठ है। गीता प्रेस के पाठ में ‘विधाता’ की जगह ‘धाता’, ‘जिस घर में तुम रहतीं’ की जगह ‘जिस घर तुम रहती, तहँ’, ‘वस्त्र न कोई पाता’ की जगह ‘वस्त्र न हो पाता’ और ‘जन’ की जगह ‘नर’ है।"
+    en: "This is the wording sung in homes. Gita Press reads ‘Dhata’ for ‘Vidhata’, ‘jis ghar tum rahti, tahan’ for ‘jis ghar mein tum rahtin’, ‘vastra na ho pata’ for ‘vastra na koi pata’, and ‘nar’ for ‘jan’."
 chapters:
   - verses:
       - label: refrain
@@ -44,7 +44,7 @@ chapters:
           उमा रमा ब्रह्माणी, तुम ही जग माता।
           सूर्य चंद्रमा ध्यावत, नारद ऋषि गाता॥
         transliteration: |
-          Uma Rama Brahmani, tum hi jag mata
+          Uma Ramaa Brahmani, tum hi jag mata
           Surya chandrama dhyavat, Narad rishi gata
         translations:
           simple:
@@ -109,10 +109,10 @@ chapters:
           भवनिधि की | संसार-सागर से | from life’s ocean
           त्राता | बचाने वाली | rescuer
       - original: |
-          जिस घर तुम रहतीं, तहँ सब सद्गुण आता।
+          जिस घर में तुम रहतीं, सब सद्गुण आता।
           सब संभव हो जाता, मन नहिं घबराता॥
         transliteration: |
-          Jis ghar tum rahtin, tahan sab sadgun aata
+          Jis ghar mein tum rahtin, sab sadgun aata
           Sab sambhav ho jata, man nahin ghabrata
         translations:
           simple:
@@ -120,10 +120,9 @@ chapters:
             en: "Every virtue comes to the home in which you live. All things become possible, and the mind is not anxious."
         words: |
           जिस | जिस | whichever
-          घर | घर में | home
+          घर में | घर में | home
           तुम | आप | you
           रहतीं | रहती हैं | live in
-          तहँ | वहाँ | there
           सब | सारे | every
           सद्गुण | अच्छे गुण | virtue
           आता | आते हैं | comes

@@ -11,8 +11,8 @@ provenance:
   editions: [sanskritdocuments-chalisa]
   match: some
   note:
-    hi: "मिलान के लिए केवल एक कम भरोसेमंद पाठ उपलब्ध था, जिसमें टंकण और छंद की भूलें हैं। जहाँ वह भिन्न है, जैसे ‘जो चालीसा पढ़ै पढ़ावै’ में, वहाँ प्रचलित पाठ रखा गया है। सोरठा ‘यही मोर अरदास’ उसमें नहीं मिला। चालीसवीं चौपाई उसमें है, पर कई परिवार उसे नहीं पढ़ते।"
-    en: "Only one copy was available for comparison, and it is of low reliability, with errors of typing and metre. Where it differs, as in ‘Jo chalisa padhai padhavai’, the commonly sung wording is kept. The couplet ‘Yahi mor ardas’ was not found in it. It does have the fortieth chaupai, which many families leave out."
+    hi: "मिलान के लिए केवल एक कम भरोसेमंद पाठ उपलब्ध था, जिसमें टंकण और छंद की भूलें हैं। जहाँ वह भिन्न है, जैसे ‘जो चालीसा पढ़ै पढ़ावै’ में, वहाँ प्रचलित पाठ रखा गया है। सोरठा ‘यही मोर अरदास’ उसमें नहीं मिला; उसकी जगह वहाँ ‘सिंधु सुता विष्णुप्रिये’ वाला दोहा है। चालीसवीं चौपाई उसमें है, पर कई परिवार उसे नहीं पढ़ते।"
+    en: "Only one copy was available for comparison, and it is of low reliability, with errors of typing and metre. Where it differs, as in ‘Jo chalisa padhai padhavai’, the commonly sung wording is kept. The couplet ‘Yahi mor ardas’ was not found in it; it has ‘Sindhu suta Vishnupriye’ there instead. It does have the fortieth chaupai, which many families leave out."
 chapters:
   - verses:
       - label: doha
@@ -388,7 +388,7 @@ chapters:
           मन क्रम वचन करै सेवकाई।
           मन इच्छित वांछित फल पाई॥
         transliteration: |
-          Man kram vachan karai sevkai
+          Man kram vachan karai sevkaai
           Man ichchhit vanchhit phal paai
         translations:
           simple:
@@ -409,8 +409,8 @@ chapters:
           तजि छल कपट और चतुराई।
           पूजहिं विविध भाँति मन लाई॥
         transliteration: |
-          Taji chhal kapat aur chaturai
-          Poojahin vividh bhanti man lai
+          Taji chhal kapat aur chaturaai
+          Poojahin vividh bhanti man laai
         translations:
           simple:
             hi: "भक्त छल, कपट और चालाकी छोड़कर, मन लगाकर अनेक प्रकार से आपकी पूजा करें।"
@@ -429,8 +429,8 @@ chapters:
           और हाल मैं कहौं बुझाई।
           जो यह पाठ करै मन लाई॥
         transliteration: |
-          Aur haal main kahaun bujhai
-          Jo yah path karai man lai
+          Aur haal main kahaun bujhaai
+          Jo yah path karai man laai
         translations:
           simple:
             hi: "अब मैं समझाकर उसका हाल कहता हूँ, जो मन लगाकर यह पाठ करता है।"
@@ -648,8 +648,8 @@ chapters:
           बहुविधि क्या मैं करौं बड़ाई।
           लेय परीक्षा ध्यान लगाई॥
         transliteration: |
-          Bahuvidhi kya main karaun badai
-          Ley pareeksha dhyan lagai
+          Bahuvidhi kya main karaun badaai
+          Ley pareeksha dhyan lagaai
         translations:
           simple:
             hi: "मैं तरह-तरह से और क्या बड़ाई करूँ? ध्यान लगाकर स्वयं परख लीजिए।"
@@ -828,8 +828,8 @@ chapters:
           केहि प्रकार मैं करौं बड़ाई।
           ज्ञान बुद्धि मोहिं नहिं अधिकाई॥
         transliteration: |
-          Kehi prakar main karaun badai
-          Gyan buddhi mohin nahin adhikai
+          Kehi prakar main karaun badaai
+          Gyan buddhi mohin nahin adhikaai
         translations:
           simple:
             hi: "मैं किस प्रकार आपकी बड़ाई करूँ? मुझमें अधिक ज्ञान और बुद्धि नहीं है।"

@@ -22,11 +22,11 @@ chapters:
         words: |
           ब्रह्म-मुरारि | ब्रह्मा और विष्णु | Brahma and Vishnu
           सुर-अर्चित | और देवों से पूजित | and gods worship it
-          लिङ्गम् | लिंग | the linga
+          लिङ्गम् | शिवलिंग | the linga
           निर्मल-भासित | निर्मल प्रकाश से | with spotless light
-          शोभित-लिङ्गम् | शोभित लिंग | the linga that shines
+          शोभित-लिङ्गम् | शोभित शिवलिंग | the linga that shines
           जन्मज-दुःख | जन्म के दुःखों का | sorrows born of birth
-          विनाशक-लिङ्गम् | नाशक लिंग | the linga that ends
+          विनाशक-लिङ्गम् | नाशक शिवलिंग | the linga that ends
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga
@@ -41,11 +41,11 @@ chapters:
             en: "The greatest gods and sages worship it. It burnt up the god of desire, is a mine of compassion, and broke Ravana’s pride. I bow to that linga of the eternal Shiva."
         words: |
           देव-मुनि-प्रवर | श्रेष्ठ देवों और मुनियों से | by great gods and sages
-          अर्चित-लिङ्गम् | पूजित लिंग | the linga worshipped
+          अर्चित-लिङ्गम् | पूजित शिवलिंग | the linga worshipped
           काम-दहम् | काम को जलाने वाला | burner of desire
-          करुणा-आकर-लिङ्गम् | करुणा की खान लिंग | the linga, mine of mercy
+          करुणा-आकर-लिङ्गम् | करुणा की खान शिवलिंग | the linga, mine of mercy
           रावण-दर्प | रावण के घमंड का | Ravana’s pride
-          विनाशन-लिङ्गम् | नाशक लिंग | the linga that broke
+          विनाशन-लिङ्गम् | नाशक शिवलिंग | the linga that broke
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga
@@ -60,11 +60,11 @@ chapters:
             en: "It is anointed with every fragrance and makes understanding grow. Perfected sages, gods and demons all honour it. I bow to that linga of the eternal Shiva."
         words: |
           सर्व-सुगन्धि | सब सुगंधों से | with every fragrance
-          सुलेपित-लिङ्गम् | लेप किया लिंग | the linga anointed
+          सुलेपित-लिङ्गम् | लेप किया शिवलिंग | the linga anointed
           बुद्धि-विवर्धन | बुद्धि बढ़ने का | growth of understanding
-          कारण-लिङ्गम् | कारण लिंग | the linga that causes
+          कारण-लिङ्गम् | कारण शिवलिंग | the linga that causes
           सिद्ध-सुर-असुर | सिद्ध, देव और असुरों से | by sages, gods and demons
-          वन्दित-लिङ्गम् | वंदित लिंग | the linga honoured
+          वन्दित-लिङ्गम् | वंदित शिवलिंग | the linga honoured
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga
@@ -79,11 +79,11 @@ chapters:
             en: "It is adorned with gold and great gems, and beautiful in the coils of the serpent king. It brought down Daksha’s grand sacrifice. I bow to that linga of the eternal Shiva."
         words: |
           कनक-महामणि | सोने और महामणियों से | with gold and great gems
-          भूषित-लिङ्गम् | सजा लिंग | the linga adorned
+          भूषित-लिङ्गम् | सजा शिवलिंग | the linga adorned
           फणिपति-वेष्टित | नागराज से लिपटा | circled by the serpent king
-          शोभित-लिङ्गम् | शोभित लिंग | the beautiful linga
+          शोभित-लिङ्गम् | शोभित शिवलिंग | the beautiful linga
           दक्ष-सुयज्ञ | दक्ष के महायज्ञ का | Daksha’s grand sacrifice
-          विनाशन-लिङ्गम् | नाशक लिंग | the linga that destroyed
+          विनाशन-लिङ्गम् | नाशक शिवलिंग | the linga that destroyed
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga
@@ -98,11 +98,11 @@ chapters:
             en: "It is smeared with saffron and sandal paste and graced with a garland of lotuses. It wipes out the wrongs heaped up over lifetimes. I bow to that linga of the eternal Shiva."
         words: |
           कुङ्कुम-चन्दन | केसर और चंदन से | with saffron and sandal
-          लेपित-लिङ्गम् | लेप किया लिंग | the linga smeared
+          लेपित-लिङ्गम् | लेप किया शिवलिंग | the linga smeared
           पङ्कज-हार | कमलों के हार से | with a lotus garland
-          सुशोभित-लिङ्गम् | सुशोभित लिंग | the linga graced
+          सुशोभित-लिङ्गम् | सुशोभित शिवलिंग | the linga graced
           सञ्चित-पाप | संचित पापों का | heaped-up wrongs
-          विनाशन-लिङ्गम् | नाशक लिंग | the linga that wipes out
+          विनाशन-लिङ्गम् | नाशक शिवलिंग | the linga that wipes out
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga
@@ -118,13 +118,13 @@ chapters:
         words: |
           देव-गण | देवगणों से | by hosts of gods
           अर्चित | पूजित | worshipped
-          सेवित-लिङ्गम् | सेवित लिंग | the linga served
+          सेवित-लिङ्गम् | सेवित शिवलिंग | the linga served
           भावैः | भाव से | with feeling
           भक्तिभिः | भक्ति से | with devotion
           एव च | ही, और | and indeed
-          लिङ्गम् | लिंग | the linga
+          लिङ्गम् | शिवलिंग | the linga
           दिनकर-कोटि | करोड़ सूर्यों का | ten million suns
-          प्रभाकर-लिङ्गम् | प्रकाश देने वाला लिंग | the linga giving light
+          प्रभाकर-लिङ्गम् | प्रकाश देने वाला शिवलिंग | the linga giving light
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga
@@ -139,11 +139,11 @@ chapters:
             en: "It rests encircled on a lotus of eight petals. It is the cause of all that comes to be, and ends the eight kinds of poverty. I bow to that linga of the eternal Shiva."
         words: |
           अष्ट-दल-उपरि | आठ पंखुड़ियों पर | upon eight petals
-          वेष्टित-लिङ्गम् | घिरा हुआ लिंग | the linga encircled
+          वेष्टित-लिङ्गम् | घिरा हुआ शिवलिंग | the linga encircled
           सर्व-समुद्भव | सबकी उत्पत्ति का | the arising of all
-          कारण-लिङ्गम् | कारण लिंग | the linga that causes
+          कारण-लिङ्गम् | कारण शिवलिंग | the linga that causes
           अष्ट-दरिद्र | आठ दरिद्रताओं का | eight kinds of poverty
-          विनाशित-लिङ्गम् | नाशक लिंग | the linga that ends
+          विनाशित-लिङ्गम् | नाशक शिवलिंग | the linga that ends
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga
@@ -159,11 +159,11 @@ chapters:
         words: |
           सुर-गुरु | देवगुरु बृहस्पति | the gods’ teacher
           सुर-वर | और श्रेष्ठ देवों से | and the best of gods
-          पूजित-लिङ्गम् | पूजित लिंग | the linga they worship
+          पूजित-लिङ्गम् | पूजित शिवलिंग | the linga they worship
           सुर-वन-पुष्प | नंदनवन के फूलों से | with heaven’s flowers
-          सदा-अर्चित-लिङ्गम् | सदा पूजित लिंग | the linga ever honoured
+          सदा-अर्चित-लिङ्गम् | सदा पूजित शिवलिंग | the linga ever honoured
           परात् परम् | परम से भी परे | higher than the highest
-          परमात्मक-लिङ्गम् | परमात्मा रूप लिंग | the linga, supreme Self
+          परमात्मक-लिङ्गम् | परमात्मा रूप शिवलिंग | the linga, supreme Self
           तत् | उस | that
           प्रणमामि | मेरा प्रणाम है | I bow to
           सदाशिव-लिङ्गम् | सदाशिव लिंग को | eternal Shiva’s linga

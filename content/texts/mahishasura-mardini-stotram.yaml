@@ -9,8 +9,8 @@ provenance:
   editions: [stotrasamhita-stotra, sanskritdocuments-stotra-mantra, gitapress-devi-stotra-ratnakar]
   match: all
   note:
-    hi: "यहाँ प्रायः गाया जाने वाला इक्कीस श्लोकों का पाठ है। गीता प्रेस में यह ‘श्रीसंकटास्तुति’ नाम से, भिन्न क्रम और अनेक भिन्न शब्दों के साथ है। नौवें श्लोक के ताल के बोल किसी संस्करण से अक्षरशः नहीं मिलते। श्लोक 8, 11, 12, 13, 17 और 20 में शब्दों का ऐसा खेल है जिसके कई अर्थ हो सकते हैं; यहाँ उनमें से एक दिया गया है।"
-    en: "This is the commonly sung text of twenty-one verses. Gita Press has it as the Sankata Stuti, in a different order and with many different words. The rhythm syllables of verse 9 match no edition letter for letter. The wordplay of verses 8, 11, 12, 13, 17 and 20 can be read in several ways; one is given here."
+    hi: "यहाँ प्रायः गाया जाने वाला इक्कीस श्लोकों का पाठ है। गीता प्रेस में यह ‘श्रीसंकटास्तुति’ नाम से, भिन्न क्रम और अनेक भिन्न शब्दों के साथ है। नौवें श्लोक के ताल के बोल किसी संस्करण से अक्षरशः नहीं मिलते; श्लोक 10, 12, 14 और 19 भी निकटतम संस्करण से एक-एक जगह भिन्न हैं। श्लोक 8, 11, 12, 13, 17 और 20 में शब्दों का ऐसा खेल है जिसके कई अर्थ हो सकते हैं; यहाँ उनमें से एक दिया गया है।"
+    en: "This is the commonly sung text of twenty-one verses. Gita Press has it as the Sankata Stuti, in a different order and with many different words. The rhythm syllables of verse 9 match no edition letter for letter, and verses 10, 12, 14 and 19 each differ from the closest edition at one point. The wordplay of verses 8, 11, 12, 13, 17 and 20 can be read in several ways; one is given here."
 chapters:
   - verses:
       - original: |
@@ -101,7 +101,7 @@ chapters:
         translations:
           simple:
             hi: "आपने शत्रु के गजराजों की सूँड़ें काटकर उनके धड़ों के सौ टुकड़े कर दिए। आपका सिंह शत्रु के हाथियों के मस्तक चीरने में प्रचंड पराक्रमी है। आपने अपनी भुजाओं से सेनापतियों के सिर खंड-खंड करके गिरा दिए। सुंदर केशों वाली शैलपुत्री, हे महिषासुरमर्दिनी, आपकी जय हो, जय हो!"
-            en: "You cut the trunks from the great war elephants and broke their bodies into a hundred pieces. Your lion is fierce and skilled at tearing their temples. With your own strong arms you felled the enemy captains and struck off their heads. Victory, victory to you, slayer of Mahisha, mountain’s daughter with the lovely braids!"
+            en: "You cut the trunks from the great war elephants and broke their bodies into a hundred pieces. Your lion is fierce and skilled at tearing open the brows of the enemy’s elephants. With your own strong arms you felled the enemy captains and struck off their heads. Victory, victory to you, slayer of Mahisha, mountain’s daughter with the lovely braids!"
         words: |
           अयि | हे | O
           शत-खण्ड | सौ टुकड़ों में | into a hundred pieces
@@ -162,13 +162,13 @@ chapters:
           वैरि-वधू-वर | शत्रु-पत्नियों के पति | husbands of foes’ wives
           वीर-वर | श्रेष्ठ वीरों को | great warriors
           अभय-दाय-करे | अभय देते हाथ वाली | whose hand grants safety
-          त्रिभुवन-मस्तक-शूल | तीनों लोकों के सिरदर्द | the three worlds’ torment
+          त्रिभुवन-मस्तक-शूल | तीनों लोकों को सताने वाले | the three worlds’ torment
           विरोधि-शिरः | विरोधियों के सिर पर | over enemies’ heads
           अधिकृत | ताने हुए | holding
           अमल-शूल-करे | निर्मल त्रिशूल वाली | a spotless trident in hand
           दुमिदुमित | दुमि-दुमि बजती | sounding dumi-dumi
           अमर-दुन्दुभि-नाद | देव-दुंदुभियों के नाद के | the gods’ drumbeat
-          महः | उत्सव से | by its splendour
+          महः | तेज से | by its splendour
           मुखरीकृत | गुँजाने वाली | making resound
           तिग्म-करे | सूर्य को | the sun
           जय जय हे | जय हो, जय हो | victory, victory
@@ -302,11 +302,11 @@ chapters:
           सुमनोहर | अति मनोहर | most charming
           कान्ति-युते | कांति वाली | with radiance
           श्रित-रजनी | रात के आश्रय | on which night depends
-          रज-नीरज | पराग भरे कमल | pollen-filled lilies
+          रज-नीरज | पराग भरे कमल | pollen-filled lotuses
           नीरजनी | और कुमुदिनी के | and the lily pond
           रजनीकर | चंद्रमा जैसे | like the moon
           वक्त्र-वृते | मुख वाली | with a face
-          सुनयन-विभ्रम | सुंदर नेत्रों की चंचलता | the darting of lovely eyes
+          सुनयन-विभ्रमर | चंचल, सुंदर नेत्रों वाली | with lovely, darting eyes
           भ्रमर भ्रमर भ्रमर | मँडराते भौंरों जैसी | like circling bees
           भ्रमर-अधिपते | भौंरों की स्वामिनी | queen of bees
           जय जय हे | जय हो, जय हो | victory, victory

@@ -17,7 +17,7 @@ chapters:
           श्रीरामदूतं शरणं प्रपद्ये॥
         translations:
           simple:
-            hi: "जिनकी गति मन जैसी और वेग वायु जैसा है, जिन्होंने इंद्रियों को जीत लिया है और जो बुद्धिमानों में श्रेष्ठ हैं, उन पवनपुत्र, वानर सेना के नायक, श्रीराम के दूत की मैं शरण में हूँ।"
+            hi: "जिनकी गति मन जैसी और वेग वायु जैसा है, जिन्होंने इंद्रियों को जीत लिया है और जो बुद्धिमानों में श्रेष्ठ हैं, मैं उन पवनपुत्र, वानर सेना के नायक, श्रीराम के दूत की शरण में हूँ।"
             en: "Quick as thought and swift as the wind, master of his senses and first among the wise, son of the Wind and chief of the monkey host: I take refuge in Shri Rama’s messenger."
         words: |
           मनः-जवम् | मन जैसी गति वाले | quick as thought
@@ -29,4 +29,4 @@ chapters:
           वानर-यूथ-मुख्यम् | वानर दल के नायक | chief of the monkey host
           श्रीराम-दूतम् | श्रीराम के दूत की | Shri Rama’s messenger
           शरणम् | शरण में | for refuge
-          प्रपद्ये | मैं हूँ | I come to
+          प्रपद्ये | आता हूँ | I come to

@@ -6,8 +6,8 @@ language: hi
 author: { hi: "पंडित श्रद्धाराम फिल्लौरी", en: "Pandit Shraddha Ram Phillauri" }
 isKids: true
 introduction:
-  hi: "जगत के स्वामी भगवान विष्णु की यह आरती पंजाब के पंडित श्रद्धाराम फिल्लौरी ने सन् 1870 के आसपास रची थी। इसे संध्या के समय, गुरुवार और एकादशी को तथा लगभग हर पूजा, कथा और हवन के अंत में गाया जाता है।"
-  en: "Pandit Shraddha Ram Phillauri of Punjab composed this aarti (lamp song) to Vishnu, Lord of the world, around 1870. It is sung in the evening, on Thursdays and Ekadashi, and at the end of almost any household ceremony."
+  hi: "जगत के स्वामी भगवान विष्णु की यह आरती पंजाब के पंडित श्रद्धाराम फिल्लौरी ने सन् 1870 के आसपास रची थी। इसे संध्या के समय, गुरुवार और एकादशी को तथा लगभग हर पूजा, कथा और हवन के अंत में गाया जाता है। गाते समय आधी पंक्तियाँ दोहराई जाती हैं, और दोहराव में ‘दास जनों के संकट’ तथा ‘मैं सेवक तुम स्वामी’ भी गाते हैं।"
+  en: "Pandit Shraddha Ram Phillauri of Punjab composed this aarti (lamp song) to Vishnu, Lord of the world, around 1870. It is sung in the evening, on Thursdays and Ekadashi, and at the end of almost any household ceremony. Singers repeat the half-lines, often varying them with ‘Daas janon ke sankat’ and ‘Main sevak tum swami’."
 provenance:
   editions: [gitapress-aarti-sangrah]
   match: some

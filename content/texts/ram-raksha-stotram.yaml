@@ -528,7 +528,7 @@ chapters:
         translations:
           simple:
             hi: "लक्ष्मण के बड़े भाई, रघुवर, सीतापति, सुंदर, ककुत्स्थवंशी, करुणा के सागर, गुणों के भंडार, ब्राह्मणों के प्रिय, धर्मात्मा, राजाओं के राजा, सत्यप्रतिज्ञ, दशरथनंदन, साँवले, शांतमूर्ति, सबके मन को भाने वाले, रघुकुल के तिलक और रावण के शत्रु राघव श्रीराम को मेरा प्रणाम है।"
-            en: "I bow to Rama: Lakshmana’s elder brother, best of the Raghus, Sita’s handsome husband, heir of Kakutstha, ocean of compassion, treasury of virtues, dear to the learned, righteous; king of kings, true to his word, Dasharatha’s son, dark and serene; the world’s delight, the ornament of Raghu’s line, Raghava, the foe of Ravana."
+            en: "I bow to Rama: Lakshmana’s elder brother, best of the Raghus, Sita’s handsome husband, heir of Kakutstha, ocean of compassion, treasury of virtues, dear to brahmins, righteous; king of kings, true to his word, Dasharatha’s son, dark and serene; the world’s delight, the ornament of Raghu’s line, Raghava, the foe of Ravana."
         words: |
           रामम् | श्रीराम को | Rama
           लक्ष्मण-पूर्वजम् | लक्ष्मण के बड़े भाई | Lakshmana’s elder

@@ -207,7 +207,7 @@ chapters:
           जानि गौरि अनुकूल, सिय हिय हरषु न जाइ कहि।
           मंजुल मंगल मूल, बाम अंग फरकन लगे॥
         transliteration: |
-          Jani Gauri anukool, Siya hiya harashu na jai kahi
+          Jani Gauri anukool, Siya hiya harashu na jaai kahi
           Manjul mangal mool, baam ang pharkan lage
         translations:
           simple:

@@ -59,7 +59,7 @@ chapters:
           प्रकट भए कलि कारण, द्विज को दरस दियो।
           बूढ़ो ब्राह्मण बनकर, कंचन महल कियो॥
         transliteration: |
-          Prakat bhaye Kali karan, dwij ko daras diyo
+          Prakat bhaye Kali kaaran, dwij ko daras diyo
           Boodho brahman bankar, kanchan mahal kiyo
         translations:
           simple:
@@ -126,7 +126,7 @@ chapters:
           भाव भक्ति के कारण, छिन छिन रूप धर्यो।
           श्रद्धा धारण कीनी, तिनको काज सर्यो॥
         transliteration: |
-          Bhav bhakti ke karan, chhin chhin roop dharyo
+          Bhav bhakti ke kaaran, chhin chhin roop dharyo
           Shraddha dharan keeni, tinko kaj saryo
         translations:
           simple:

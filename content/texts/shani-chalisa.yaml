@@ -175,8 +175,8 @@ chapters:
           Yam Konasth Raudra dukh bhanjan
         translations:
           simple:
-            hi: "हे दुख मिटाने वाले, आप पिंगल, कृष्ण, छायानंदन, यम, कोणस्थ और रौद्र कहलाते हैं।"
-            en: "Breaker of sorrow, you are called Pingala, Krishna, Chhaya’s son, Yama, Konastha and Raudra."
+            hi: "आप पिंगल, कृष्ण, छायानंदन, यम, कोणस्थ, रौद्र और दुखभंजन कहलाते हैं।"
+            en: "You are called Pingala, Krishna, Chhaya’s son, Yama, Konastha, Raudra and Breaker of Sorrow."
         words: |
           पिंगल | भूरे रंग वाले | the tawny one
           कृष्णो | काले रंग वाले | the dark one
@@ -194,8 +194,8 @@ chapters:
           Bhanu putra poojahin sab kama
         translations:
           simple:
-            hi: "सौरि, मंद और शनि मिलाकर आपके दस नाम हैं। हे सूर्यपुत्र, सब कामनाओं के लिए लोग आपको पूजते हैं।"
-            en: "With Sauri, Manda and Shani, these make your ten names. Son of the Sun, people worship you for every need."
+            hi: "सौरि, मंद और शनि मिलाकर आपके दस नाम हैं। हे सूर्यपुत्र, आप सब कामनाएँ पूरी करते हैं।"
+            en: "With Sauri, Manda and Shani, these make your ten names. Son of the Sun, you fulfil every wish."
         words: |
           सौरी | सूर्य के पुत्र | born of the Sun
           मंद | धीमे चलने वाले | the slow one
@@ -204,9 +204,9 @@ chapters:
           नामा | नाम | names
           भानु | सूर्य के | the Sun’s
           पुत्र | पुत्र | son
-          पूजहिं | पूजते हैं | they worship
+          पूजहिं | पूरी करते हैं | fulfils
           सब | सब | every
-          कामा | कामनाओं के लिए | for wishes
+          कामा | कामनाएँ | wish
       - label: chaupai
         original: |
           जा पर प्रभु प्रसन्न ह्वै जाहीं।
@@ -271,8 +271,8 @@ chapters:
           बनहूँ में मृग कपट दिखाई।
           मातु जानकी गई चुराई॥
         transliteration: |
-          Banahun mein mrig kapat dikhai
-          Matu Janaki gayi churai
+          Banahun mein mrig kapat dikhaai
+          Matu Janaki gayi churaai
         translations:
           simple:
             hi: "वन में भी माया का हिरन दिखाया और माता जानकी का हरण हो गया।"
@@ -309,8 +309,8 @@ chapters:
           रावण की गति मति बौराई।
           रामचंद्र सों बैर बढ़ाई॥
         transliteration: |
-          Ravan ki gati mati baurai
-          Ramchandra son bair badhai
+          Ravan ki gati mati bauraai
+          Ramchandra son bair badhaai
         translations:
           simple:
             hi: "रावण की चाल और बुद्धि बौरा गई और उसने श्री रामचंद्र जी से बैर बढ़ा लिया।"
@@ -473,7 +473,7 @@ chapters:
           पारवती को सती कराई॥
         transliteration: |
           Shri Shankarahin gahyo jab jaai
-          Parvati ko Sati karai
+          Parvati ko Sati karaai
         translations:
           simple:
             hi: "जब आपने जाकर शंकर जी को घेरा, तो उनकी प्रिया को सती के रूप में देह त्यागनी पड़ी।"
@@ -569,8 +569,8 @@ chapters:
           शेष देव लखि विनती लाई।
           रवि को मुख ते दियो छुड़ाई॥
         transliteration: |
-          Shesh dev lakhi vinti lai
-          Ravi ko mukh te diyo chhudai
+          Shesh dev lakhi vinti laai
+          Ravi ko mukh te diyo chhudaai
         translations:
           simple:
             hi: "यह देखकर शेष देव ने विनती की और सूर्य को आपके मुख से छुड़ाया।"
@@ -821,8 +821,8 @@ chapters:
           जो पंडित सुयोग्य बुलवाई।
           विधिवत शनि ग्रह शांति कराई॥
         transliteration: |
-          Jo pandit suyogya bulvai
-          Vidhivat Shani grah shanti karai
+          Jo pandit suyogya bulvaai
+          Vidhivat Shani grah shanti karaai
         translations:
           simple:
             hi: "भक्त योग्य पंडित को बुलवाकर विधिपूर्वक शनि ग्रह की शांति कराए।"

@@ -5,14 +5,14 @@ deity: shiva
 language: hi
 author: { hi: "अयोध्यादास", en: "Ayodhyadas" }
 introduction:
-  hi: "अयोध्यादास जी की इस चालीसा में भगवान शिव के स्वरूप और उनकी कृपा की कथाओं का वर्णन है, और फिर संकट से उबारने की पुकार है। इसका पाठ सोमवार और प्रदोष को, सावन में तथा महाशिवरात्रि पर किया जाता है।"
-  en: "This chalisa (hymn of forty verses) by Ayodhyadas describes Shiva’s form, recalls stories of his grace and then calls on him for help. It is recited on Mondays, on Pradosh (the thirteenth lunar evening), through the month of Sawan and at Maha Shivaratri."
+  hi: "अयोध्यादास जी की इस चालीसा में भगवान शिव के स्वरूप और उनकी कृपा की कथाओं का वर्णन है, और फिर संकट से उबारने की पुकार है। इसका पाठ सोमवार और प्रदोष को, सावन में तथा महाशिवरात्रि पर किया जाता है। इसमें त्रयोदशी के व्रत का उल्लेख है, पर पाठ के लिए व्रत ज़रूरी नहीं; बच्चे, बुज़ुर्ग, रोगी और गर्भवती या दूध पिलाने वाली माताएँ उपवास न करें।"
+  en: "This chalisa (hymn of forty verses) by Ayodhyadas describes Shiva’s form, recalls stories of his grace and then calls on him for help. It is recited on Mondays, on Pradosh (the thirteenth lunar evening), through the month of Sawan and at Maha Shivaratri. It mentions a fast, but none is needed to recite it; children, the elderly and anyone who is unwell, pregnant or breastfeeding should not fast."
 provenance:
   editions: [sanskritdocuments-chalisa]
   match: some
   note:
-    hi: "मिलान के लिए केवल एक कम भरोसेमंद पाठ उपलब्ध था, जिसमें टंकण की भूलें हैं। जहाँ वह भिन्न है, वहाँ प्रचलित पाठ रखा गया है। चालीस चौपाइयों के बाद कवि के नाम की एक चौपाई और है। रचना की तिथि वाला अंतिम दोहा उस पाठ में नहीं मिला।"
-    en: "Only one copy was available for comparison, and it is of low reliability, with typing errors. Where it differs, the commonly sung wording is kept. One more chaupai, with the poet’s name, follows the forty. The last doha, which dates the poem, was not found in that copy."
+    hi: "मिलान के लिए केवल एक कम भरोसेमंद पाठ उपलब्ध था, जिसमें टंकण की भूलें हैं। जहाँ वह भिन्न है, वहाँ प्रचलित पाठ रखा गया है। चालीस चौपाइयों के बाद कवि के नाम की एक चौपाई और है। रचना की तिथि वाला अंतिम दोहा उस पाठ में नहीं मिला। हज़ार कमलों की कथा यहाँ पिछली चौपाई के अनुसार श्री राम की मानी गई है; पुराणों में वह विष्णु जी की है। ‘पावन हारी’ का अर्थ कुछ लोग ‘पवित्र करने वाला’ करते हैं।"
+    en: "Only one copy was available for comparison, and it is of low reliability, with typing errors. Where it differs, the commonly sung wording is kept. One more chaupai, with the poet’s name, follows the forty. The last doha, which dates the poem, was not found in that copy. The story of the thousand lotuses is read here as Rama’s, following the verse before it; the Puranas tell it of Vishnu. Some take ‘pavan hari’ to mean ‘purifying’."
 chapters:
   - verses:
       - label: doha
@@ -293,8 +293,8 @@ chapters:
           त्रिपुरासुर सन युद्ध मचाई।
           सबहिं कृपा कर लीन बचाई॥
         transliteration: |
-          Tripurasur san yuddh machai
-          Sabahin kripa kar leen bachai
+          Tripurasur san yuddh machaai
+          Sabahin kripa kar leen bachaai
         translations:
           simple:
             hi: "त्रिपुरासुर से युद्ध करके आपने कृपापूर्वक सबको बचा लिया।"
@@ -392,8 +392,8 @@ chapters:
           कीन्ह दया तहँ करी सहाई।
           नीलकंठ तब नाम कहाई॥
         transliteration: |
-          Keenh daya tahan kari sahai
-          Neelkanth tab naam kahai
+          Keenh daya tahan kari sahaai
+          Neelkanth tab naam kahaai
         translations:
           simple:
             hi: "तब आपने दया करके विष पिया और उनकी सहायता की। तभी से आप नीलकंठ कहलाए।"
@@ -437,8 +437,8 @@ chapters:
           Keenh pareeksha tabahin Purari
         translations:
           simple:
-            hi: "जब वे हज़ार कमल चढ़ाने का संकल्प लिए हुए थे, तभी हे त्रिपुरारि, आपने उनकी परीक्षा ली।"
-            en: "He had resolved to offer you a thousand lotuses, and just then, foe of Tripura, you put him to the test."
+            hi: "जब श्री राम हज़ार कमल चढ़ाने का संकल्प लिए हुए थे, तभी हे त्रिपुरारि, आपने उनकी परीक्षा ली।"
+            en: "Rama had resolved to offer you a thousand lotuses, and just then, foe of Tripura, you put him to the test."
         words: |
           सहस | हज़ार | a thousand
           कमल में | कमलों में | on lotuses
@@ -662,7 +662,7 @@ chapters:
           मंगल कारण विघ्न विनाशन॥
         transliteration: |
           Shankar ho sankat ke nashan
-          Mangal karan vighna vinashan
+          Mangal kaaran vighna vinashan
         translations:
           simple:
             hi: "हे शंकर, आप संकटों का नाश करने वाले, मंगल करने वाले और विघ्न मिटाने वाले हैं।"
@@ -721,8 +721,8 @@ chapters:
           जो यह पाठ करे मन लाई।
           ता पर होत हैं शंभु सहाई॥
         transliteration: |
-          Jo yah path kare man lai
-          Ta par hot hain Shambhu sahai
+          Jo yah path kare man laai
+          Ta par hot hain Shambhu sahaai
         translations:
           simple:
             hi: "जो मन लगाकर यह पाठ करता है, भगवान शंभु उसकी सहायता करते हैं।"

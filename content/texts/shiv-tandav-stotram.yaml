@@ -161,7 +161,7 @@ chapters:
           स्फुलिङ्ग-भा | चिनगारियों के तेज से | by the flash of sparks
           निपीत | भस्म करने वाला | which consumed
           पञ्च-सायकम् | पाँच बाणों वाले काम को | five-arrowed Kama
-          नमत् | जिसे झुकते हैं | to which bows
+          नमत् | जिसके आगे झुकते हैं | to which bows
           निलिम्प-नायकम् | देवराज इंद्र | the chief of the gods
           सुधा-मयूख-लेखया | चंद्रमा की कला से | with a sliver of moon
           विराजमान-शेखरम् | शोभित मुकुट वाला | whose crest shines
@@ -179,7 +179,7 @@ chapters:
         translations:
           simple:
             hi: "जिन्होंने अपने विकराल ललाट पर धक-धक जलती अग्नि में प्रचंड कामदेव की आहुति दे दी और जो पार्वती जी के वक्ष पर शृंगार की पत्र-रचना करने वाले एकमात्र कलाकार हैं, उन त्रिलोचन में मेरी प्रीति हो।"
-            en: "In the fire that throbs on his fearsome brow he made an offering of mighty Kama; yet he is the one artist who paints leaf patterns on the breast of the mountain king’s daughter. My love is for that three-eyed Lord."
+            en: "In the fire that throbs on his fearsome brow he made an offering of mighty Kama; yet he is the one artist who paints leaf patterns on the breast of the mountain king’s daughter. May my love rest in that three-eyed Lord."
         words: |
           कराल | विकराल | fearsome
           भाल-पट्टिका | ललाट पर | on the broad brow
@@ -346,7 +346,7 @@ chapters:
           शिरः-स्थम् | सिर पर | upon the head
           अञ्जलिम् | जुड़े हाथ | joined hands
           वहन् | रखे हुए | holding
-          विलोल-लोल-लोचनः | डबडबाई आँखों वाला | with quivering eyes
+          विलोल-लोल-लोचनः | डबडबाई आँखों वाला | with brimming eyes
           ललाम-भाल | सुंदर ललाट वाले में | on him of the lovely brow
           लग्नकः | मन लगाए | intent
           शिव इति | ‘शिव’ यह | ‘Shiva’

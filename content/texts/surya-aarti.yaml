@@ -7,11 +7,11 @@ introduction:
   hi: "इस आरती में कश्यप और अदिति के पुत्र सूर्य देव से बाहर और भीतर, दोनों का अँधेरा मिटाने की प्रार्थना है। इसे सवेरे अर्घ्य के बाद, रविवार को तथा मकर संक्रांति और छठ पर गाते हैं। गाते समय सूर्य की ओर सीधे न देखें।"
   en: "This aarti (lamp song) asks Surya, the Sun, son of Kashyapa and Aditi, to end the darkness both around and within us. It is sung after the morning water offering, on Sundays, and at Makar Sankranti and Chhath. Do not look directly at the sun as you sing."
 provenance:
-  editions: [gitapress-aarti-sangrah, sanskritdocuments-chalisa]
-  match: none
+  editions: [gitapress-aarti-sangrah]
+  match: all
   note:
-    hi: "यह आरती इन संस्करणों के उपलब्ध अंशों में नहीं मिली। इसे प्रचलित गायन के अनुसार लिखा गया है, और इसके रचयिता तथा रचनाकाल की पुष्टि नहीं हुई है। आपके घर की पुस्तक में शब्द अलग हों, तो उसी के अनुसार गाएँ।"
-    en: "This aarti was not found in the available parts of these editions. It is given as commonly sung, and its author and date have not been established. If your family’s book has different words, follow it."
+    hi: "सातों पद इन्हीं शब्दों में और इसी क्रम से गीता प्रेस के संस्करण में हैं। वहाँ रचयिता का नाम और रचना का समय नहीं दिया गया; संभव है कि यह बीसवीं सदी की रचना हो।"
+    en: "Gita Press has all seven stanzas, in these words and in this order. It gives no author or date, and the aarti may be as recent as the twentieth century."
 chapters:
   - verses:
       - label: refrain

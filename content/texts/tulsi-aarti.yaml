@@ -10,8 +10,8 @@ provenance:
   editions: [gitapress-aarti-sangrah, gitapress-devi-stotra-ratnakar]
   match: none
   note:
-    hi: "यह लोक-आरती इन संस्करणों के उपलब्ध अंशों में नहीं मिली और प्रचलित गायन के अनुसार लिखी गई है। इसके शब्द घर-घर में बदलते हैं। ‘रज से रक्षा’ और ‘बटु पुत्री’ वाले पदों का पाठ और अर्थ अनिश्चित है।"
-    en: "This folk aarti was not found in the available parts of these editions, and is given as commonly sung. Its words vary between families. The wording and sense of the stanzas with ‘Raj se raksha’ and ‘Batu putri’ are uncertain."
+    hi: "यह लोक-आरती इन संस्करणों के उपलब्ध अंशों में नहीं मिली और प्रचलित गायन के अनुसार लिखी गई है। इसके शब्द घर-घर में बदलते हैं। ‘रज से रक्षा’ और ‘बटु पुत्री’ वाले पदों का पाठ और अर्थ अनिश्चित है; इंटरनेट की कई प्रतियों में ‘रज’ की जगह ‘रुज’, यानी रोग, है।"
+    en: "This folk aarti was not found in the available parts of these editions, and is given as commonly sung. Its words vary between families. The wording and sense of the stanzas with ‘Raj se raksha’ and ‘Batu putri’ are uncertain; several copies online read ‘ruj’ (illness) for ‘raj’ (soil)."
 chapters:
   - verses:
       - label: refrain
