@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useServices, type ServicesContextValue } from '@/services/services-context';
 import { AppProviders } from '@/shell/app-providers';
@@ -25,17 +25,25 @@ function ServicesObserver({ onChange }) {
   return null;
 }
 
-/** Starts the real app, with its real routes, at `path`. */
-export async function launchApp(platform: FakePlatform, path = '/'): Promise<ServicesContextValue> {
+/** Renders `children` inside the real app's providers, without its routes. */
+export async function renderWithServices(
+  children: ReactNode,
+  platform = createOnboardedPlatform(),
+): Promise<ServicesContextValue> {
   const handleServices = jest.fn();
   render(
     <AppProviders platform={platform}>
       <ServicesObserver onChange={handleServices} />
-      <ExpoRoot context={getMockContext('app')} location={path} />
+      {children}
     </AppProviders>,
   );
   await waitFor(() => expect(handleServices).toHaveBeenCalled(), { interval: 5 });
   return handleServices.mock.lastCall[0];
+}
+
+/** Starts the real app, with its real routes, at `path`. */
+export function launchApp(platform: FakePlatform, path = '/'): Promise<ServicesContextValue> {
+  return renderWithServices(<ExpoRoot context={getMockContext('app')} location={path} />, platform);
 }
 
 /** Ends the process with no lifecycle event: writes that have not finished are lost. */

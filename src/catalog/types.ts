@@ -35,3 +35,19 @@ export type Translation = Schemas['Translation'];
 export type Verse = Schemas['Verse'];
 export type VerseLabel = Schemas['VerseLabel'];
 export type Word = Schemas['Word'];
+
+export type Entity = Pooja | Mantra | Text | Festival;
+
+/** An entity with its index item, at the same version. */
+export interface CatalogEntry {
+  item: IndexItem;
+  entity: Entity;
+}
+
+export type ChapterOutline = Omit<Chapter, 'verses'> & { verseCount: number };
+
+/** A text without its verses and clips. */
+export type TextOutline = Omit<Text, 'chapters' | 'audioFiles'> & { chapters: ChapterOutline[] };
+
+/** A chapter with the clips of its own verses. */
+export type TextChapter = Chapter & { audioFiles: AudioFile[] };

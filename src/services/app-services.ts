@@ -1,7 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { PlaybackController } from '@/audio/playback-types';
+import type { Catalog } from '@/catalog/catalog';
 import type { Database } from '@/database/database';
+import type { Downloads } from '@/downloads/downloads';
 import type { PlatformServices } from '@/platform/platform-services';
 import type { SettingsStore } from '@/store/settings-store';
 
@@ -11,6 +13,8 @@ export interface AppServices {
   database: Database;
   settingsStore: SettingsStore;
   queryClient: QueryClient;
+  catalog: Catalog;
+  downloads: Downloads;
   playback: PlaybackController;
   /** Stops all work and closes the database. */
   dispose(): Promise<void>;

@@ -1,7 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { createPlaybackController } from '@/audio/playback-controller';
+import { createCatalog } from '@/catalog/catalog';
 import { openDatabase } from '@/database/database';
+import { createDownloads } from '@/downloads/downloads';
 import type { PlatformServices } from '@/platform/platform-services';
 import type { AppServices } from '@/services/app-services';
 import type { SettingsStore } from '@/store/settings-store';
@@ -22,21 +24,23 @@ export async function createAppServices(
 ): Promise<AppServices> {
   const database = await openDatabase(platform.database);
   const queryClient = createQueryClient();
-  const playback = createPlaybackController(
-    platform,
-    settingsStore,
-    (path) => platform.catalogUrl + path,
-  );
+  const catalog = await createCatalog({ platform, database, queryClient });
+  const downloads = await createDownloads({ platform, database, queryClient, catalog });
+  const playback = createPlaybackController(platform, settingsStore, downloads.resolveClipUri);
 
   return {
     platform,
     database,
     settingsStore,
     queryClient,
+    catalog,
+    downloads,
     playback,
     async dispose() {
       playback.dispose();
+      catalog.dispose();
       queryClient.clear();
+      await downloads.dispose();
       await database.close();
     },
   };

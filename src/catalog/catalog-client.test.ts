@@ -1,0 +1,42 @@
+import { FakeClock } from '@test/fakes/fake-clock';
+
+import { loadBundledIndex } from './bundled-catalog';
+import { requestIndex } from './catalog-client';
+
+const { items, deities } = loadBundledIndex();
+const INDEX = { version: 7, items: items.slice(0, 1), deities: deities.slice(0, 1) };
+
+/** Serves INDEX in chunks of 7 bytes, which split Devanagari characters. */
+function requestChunkedIndex(chunkIntervalMs: number) {
+  const clock = new FakeClock();
+  const bytes = Buffer.from(JSON.stringify(INDEX));
+  let offset = 0;
+  const fetch = jest.fn(async (_url, { signal }) => {
+    async function readChunk() {
+      clock.advanceTime(chunkIntervalMs);
+      if (signal.aborted) throw new Error('aborted');
+      const value = bytes.subarray(offset, (offset += 7));
+      return { done: value.length === 0, value };
+    }
+    return { status: 200, body: { getReader: () => ({ read: readChunk }) } };
+  });
+  const platform = { catalogUrl: 'https://catalog.test', clock, fetch };
+  return { fetch, result: requestIndex(platform, new AbortController().signal) };
+}
+
+test('a slow response arrives whole while each chunk takes under 10 s', async () => {
+  await expect(requestChunkedIndex(9_999).result).resolves.toEqual(INDEX);
+});
+
+test('a response is aborted after 10 s without a chunk', async () => {
+  await expect(requestChunkedIndex(10_000).result).rejects.toThrow('aborted');
+});
+
+test('a request has no credentials, method, headers or body', async () => {
+  const { fetch, result } = requestChunkedIndex(0);
+  await result;
+
+  expect(fetch.mock.calls).toEqual([
+    ['https://catalog.test/catalog/index', { credentials: 'omit', signal: expect.anything() }],
+  ]);
+});

@@ -1,0 +1,4 @@
+export * from './audio-files';
+export type * from './types';
+export * from './use-catalog';
+export * from './use-entity';

@@ -1,0 +1,33 @@
+import { findBundledEntity, isBundledItem, loadBundledIndex } from './bundled-catalog';
+import { parseEntity, parseIndex } from './response-validation';
+
+const index = loadBundledIndex();
+const mantraItem = index.items.find(({ id }) => id === 'ganesh-mantra');
+const mantra = findBundledEntity(mantraItem);
+
+test('the bundled index and entities satisfy the contract', () => {
+  expect(parseIndex(index)).toEqual(index);
+  for (const item of index.items.filter(isBundledItem)) {
+    expect(parseEntity(item, findBundledEntity(item)).version).toBe(0);
+  }
+});
+
+test('an unknown emblem becomes Om', () => {
+  const deities = [{ ...index.deities[0], emblemId: 'kartikeya' }];
+
+  expect(parseIndex({ ...index, deities }).deities).toEqual([{ ...deities[0], emblemId: 'om' }]);
+});
+
+test('an entity without a required field is refused', () => {
+  expect(() => parseEntity(mantraItem, { ...mantra, original: undefined })).toThrow('original');
+});
+
+test('an entity with another id is refused', () => {
+  expect(() => parseEntity(mantraItem, { ...mantra, id: 'ram-mantra' })).toThrow('ram-mantra');
+});
+
+test.each(['/audio/..', '/audio/a/b.mp3', 'clip.mp3'])('the clip path %s is refused', (path) => {
+  const audioFiles = [{ path, bytes: 1, md5: '', durationMs: 1, audioSource: 'espeak' }];
+
+  expect(() => parseEntity(mantraItem, { ...mantra, audioFiles })).toThrow('invalid clip path');
+});

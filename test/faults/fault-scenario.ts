@@ -1,0 +1,71 @@
+import {
+  downloadItems,
+  restartServices,
+  startServices,
+  waitUntil,
+  type TestServices,
+} from '@test/start-services';
+
+export const SAVED_TEXT_ID = 'shiv-aarti';
+
+const USER_RECORDS = {
+  samagri_checks: `VALUES ('ganesh-pooja', '["diya","modak"]', 1)`,
+  pooja_completions: `VALUES ('c1', 'ganesh-pooja', 21, NULL, '2027-10-25', 1, 2, 2)`,
+  jaap_sessions: `VALUES ('s1', 'ganesh-mantra', 108, 216, 'completed', 9, '2027-10-25', 1, 2, 2)`,
+  favourites: `VALUES ('ganesh-mantra', 1, 1)`,
+  bookmarks: `VALUES ('b1', 'ganesh-aarti', 1, 2, 'माँ की प्रिय', 1, 1)`,
+  reading_progress: `VALUES ('ganesh-aarti', 1, 2, 40, 1)`,
+  chapter_progress: `VALUES ('ganesh-aarti', 1, 2, 1)`,
+  festival_checks: `VALUES ('diwali', 2027, '["clean"]', 1)`,
+  pooja_progress: `VALUES ('ganesh-pooja', 'achamana', '[]', '{}', NULL, 0, '2027-10-26', 1, 1)`,
+};
+
+function readUserRecords({ database }: TestServices) {
+  const tableNames = Object.keys(USER_RECORDS);
+  return Promise.all(tableNames.map((tableName) => database.getAll(`SELECT * FROM ${tableName}`)));
+}
+
+export function listTemporaryFiles({ platform }: TestServices): string[] {
+  return platform.files.listPaths().filter((path) => !/^\w+\/audio\/.*\.mp3$/.test(path));
+}
+
+export function waitForTemporaryFile(services: TestServices) {
+  return waitUntil(() => listTemporaryFiles(services).length > 0);
+}
+
+/** Starts a phone that has one record of every type, the host's index and one download. */
+export async function startFaultScenario() {
+  const services = await startServices();
+  for (const [tableName, values] of Object.entries(USER_RECORDS)) {
+    await services.database.run(`INSERT INTO ${tableName} ${values}`);
+  }
+  await downloadItems(services, SAVED_TEXT_ID);
+  const { platform, catalog, downloads } = services;
+  const { host } = platform;
+  const expectedRecords = await readUserRecords(services);
+  const expectedText = host.getEntity(SAVED_TEXT_ID);
+  const firstIndex = catalog.store.getState().publishedIndex;
+  host.requests = [];
+
+  async function expectCatalogIntact(currentServices: TestServices, expectedIndex: object) {
+    const { catalog, downloads } = currentServices;
+    expect(catalog.store.getState().publishedIndex).toEqual(expectedIndex);
+    expect(await catalog.loadText(SAVED_TEXT_ID)).toEqual(expectedText);
+    for (const { path } of expectedText.audioFiles) {
+      expect(downloads.resolveClipUri(path)).toBe(`file:///documents${path}`);
+    }
+  }
+
+  /** Checks the running app, then what a restart in airplane mode finds on the disk. */
+  async function expectNothingLost(currentServices = services, expectedIndex = firstIndex) {
+    expect(listTemporaryFiles(currentServices)).toEqual([]);
+    await expectCatalogIntact(currentServices, expectedIndex);
+
+    const restartedServices = await restartServices(currentServices, { isOnline: false });
+    await restartedServices.downloads.waitUntilIdle();
+    await expectCatalogIntact(restartedServices, expectedIndex);
+    expect(await readUserRecords(restartedServices)).toEqual(expectedRecords);
+  }
+
+  return { services, platform, host, catalog, downloads, expectNothingLost };
+}
