@@ -6,8 +6,8 @@ durationMin: 40
 timeOfDay: evening
 festivalId: ahoi-ashtami
 overview:
-  hi: "माताएँ अपने बेटे-बेटियों की कुशलता के लिए दिन भर व्रत रखती हैं और साँझ को अहोई माता और स्याहू की पूजा करती हैं। सूर्यास्त के आसपास आरंभ करें; व्रत तारों को अर्घ्य देकर खुलता है, और कुछ परिवारों में चाँद को। गर्भवती या दूध पिलाने वाली माताएँ और दुर्बल, रोगी, मधुमेह वाली या नियमित दवा लेने वाली स्त्रियाँ बिना उपवास के पूजा करें। यह उत्तर भारतीय घरों की विधि है; अपने परिवार की रीति को पहले रखें।"
-  en: "Mothers fast through the day for the well-being of their sons and daughters, and at dusk worship Ahoi Mata and Syahu, the porcupine mother of the story. Begin around sunset; the fast ends with water offered to the stars, or in some families to the moon. If you are pregnant, nursing, frail, diabetic, unwell or on regular medicine, worship without fasting. This is North Indian household practice; put your own family's custom first."
+  hi: "माताएँ अपने बेटे-बेटियों की कुशलता के लिए दिन भर, प्रायः निर्जल, व्रत रखती हैं, सिलाई और खुदाई से बचती हैं, और साँझ को अहोई माता और स्याहू की पूजा करती हैं। सूर्यास्त के आसपास आरंभ करें; व्रत तारों को अर्घ्य देकर खुलता है, और कुछ परिवारों में चाँद को। गर्भवती या दूध पिलाने वाली माताएँ और दुर्बल, रोगी, मधुमेह वाली या नियमित दवा लेने वाली स्त्रियाँ बिना उपवास के पूजा करें। यह उत्तर भारतीय घरों की विधि है; अपने परिवार की रीति को पहले रखें।"
+  en: "Mothers fast for the well-being of their sons and daughters, often without water, do no sewing or digging, and at dusk worship Ahoi Mata and Syahu, the porcupine mother of the story. Begin around sunset; the fast ends with water offered to the stars, or in some families to the moon. If you are pregnant, nursing, frail, diabetic, unwell or on regular medicine, worship without fasting. This is North Indian household practice; put your own family's custom first."
 sankalpPurpose:
   original: "सन्ततेः आयुरारोग्यसुखवृद्धये अहोईमातृरूपायाः श्रीपार्वत्याः पूजनं करिष्ये॥"
   meaning:
@@ -85,8 +85,8 @@ steps:
       en: "Set the low stand against a wall, spread the red cloth and put up Ahoi Mata's picture. To draw your own, make her figure in red with a body of eight squares. Add Syahu the porcupine and her seven young beside her, and the moon and stars above."
   - ref: get-ready
     instruction:
-      hi: "साफ़ कपड़े पहनकर सामग्री के साथ चित्र के सामने बैठें और बच्चों को भी पास बुला लें। जल का लोटा बाईं ओर रखें। व्रत से चक्कर या कमज़ोरी लगे तो पहले पानी पीकर कुछ खा लें।"
-      en: "In clean clothes, sit before the picture with your offerings, and call your children to join you. Keep the pot of water on your left. If the fast has made you dizzy or weak, drink and eat something first."
+      hi: "साफ़ कपड़े पहनकर सामग्री की थाली के साथ चित्र के सामने आसन पर बैठें और बच्चों को भी पास बुला लें। जल का लोटा बाईं ओर रखें। गर्भवती हों, शिशु को दूध पिलाती हों, कोई रोग हो या कमज़ोरी लगे, तो भूखी-प्यासी न रहें; पहले कुछ खा-पी लें।"
+      en: "In clean clothes, sit on your mat before the picture with your plate of offerings, and call your children to join you. Keep the pot of water on your left. If you are pregnant, nursing, have an illness or feel weak, do not fast; drink and eat something first."
   - id: set-up-kalash
     title: { hi: "कलश पर करवा रखें", en: "Set the karwa on the kalash" }
     illustrationId: kalash
@@ -94,8 +94,11 @@ steps:
       hi: "सात दाने कथा के लिए बचाकर बाकी गेहूँ चौकी पर फैलाएँ और उस पर जल से भरा कलश रखें। कलश पर रोली से स्वस्तिक बनाकर कलावा बाँधें। करवा उसके मुख पर जमा दें; डगमगाए तो बगल में रखें।"
       en: "Keep back seven grains for the story, spread the rest of the wheat on the stand, and set the kalash, the full pot of water, on it. Draw a swastika, the sign of well-being, on it in red roli powder and tie on some red thread. Rest the little spouted karwa on top, or beside it if it wobbles."
     mantraId: kalash-avahana
-    pauseSec: 40
   - ref: light-lamp
+  - ref: achamana
+    instruction:
+      hi: "बाएँ हाथ से एक चम्मच जल दाईं हथेली में लें। पहले तीन नामों पर एक-एक बार पिएँ; निर्जल व्रत हो तो पीने की जगह उसे खाली कटोरी में छोड़ दें। चौथे नाम पर हाथ धो लें।"
+      en: "With your left hand, spoon a little water into your right palm. Sip once at each of the first three names; if you are fasting without water, let it fall into the empty bowl instead. At the fourth name, rinse your hand."
   - ref: pavitrikarana
   - ref: remember-ganesha
   - ref: sankalp
@@ -111,8 +114,8 @@ steps:
     title: { hi: "माता और स्याहू को तिलक करें", en: "Mark the Mother and Syahu" }
     illustrationId: tilak
     instruction:
-      hi: "दाईं अनामिका से अहोई माता को हल्दी और रोली लगाएँ। फिर स्याहू और उसके हर बच्चे को भी एक-एक बिंदी लगाएँ। सब पर अक्षत चढ़ाएँ।"
-      en: "With your right ring finger, put turmeric and roli on Ahoi Mata. Then give a dot to Syahu and to each of her young. Offer a few grains of rice to them all."
+      hi: "दाईं अनामिका से अहोई माता को हल्दी और रोली लगाएँ। फिर स्याहू और उसके हर बच्चे को भी एक-एक बिंदी लगाएँ। सब पर अक्षत और बचे हुए फूल चढ़ाएँ।"
+      en: "With your right ring finger, put turmeric and roli on Ahoi Mata. Then give a dot to Syahu and to each of her young. Offer a few grains of rice and the remaining flowers to them all."
     mantraId: devi-haridra-offering
     pauseSec: 25
   - id: offer-syahu-necklace
@@ -121,7 +124,7 @@ steps:
     instruction:
       hi: "कलावे में चाँदी की स्याहू और दो नए मोती पिरोएँ; पुरानी माला हो तो उसी में जोड़ें। माला न हो तो कलावे में हर संतान के नाम की एक गाँठ लगा लें। उस पर रोली और अक्षत लगाकर माता को अर्पित करें।"
       en: "String the silver syahu pendant and two new beads on red thread, or add the beads to your old necklace. If you have none, tie one knot in the thread for each child. Touch it with roli and rice, and lay it before the Mother."
-    mantraId: devi-saubhagya-sutra-offering
+    mantraId: devi-abhushana-offering
   - ref: offer-dhoop
   - id: offer-milk-rice
     title: { hi: "दूध-भात और पुए का भोग", en: "Offer milk, rice and fritters" }
@@ -139,6 +142,14 @@ steps:
       en: "Take the seven grains of wheat in your right hand, and listen with your children to the story of Syahu and the youngest wife. Keep the grains safe afterwards, for they go to the stars."
     textId: ahoi-ashtami-katha
     pauseSec: 15
+  - id: hear-ganesha-story
+    title: { hi: "गणेश जी की खीर की कहानी", en: "Hear the tale of Ganesha's kheer" }
+    illustrationId: scripture
+    instruction:
+      hi: "व्रत की कथा के साथ गणेश जी की कहानी भी कही जाती है। वे बालक बनकर चुटकी भर चावल और चम्मच भर दूध लिए घर-घर गए कि कोई खीर बना दे, पर एक बुढ़िया को छोड़कर सब हँस दिए। बालक के कहने पर उसने सबसे बड़ा बर्तन चढ़ाया, और इतनी खीर बनी कि सारा गाँव जीम गया। हे गणेश जी, जैसे उसका भंडार भरा, वैसे सबका भरना।"
+      en: "A tale of Ganesha goes with the story of every vow. As a small boy, he went from door to door with a pinch of rice and a spoonful of milk, asking to have them made into kheer, and all but one old woman laughed. At his word she put on her largest pot, and it filled with enough pudding for the whole village. Ganesha, as you filled her store, fill everyone's."
+    mantraId: ganesh-mantra
+    pauseSec: 6
   - id: pray-for-children
     title: { hi: "संतान के लिए प्रार्थना करें", en: "Pray for each child" }
     illustrationId: kids
@@ -171,8 +182,8 @@ steps:
     title: { hi: "तारों की प्रतीक्षा करें", en: "Wait for the stars" }
     illustrationId: kids
     instruction:
-      hi: "कलश का जल लोटे में लें, और साथ में सातों दाने, अक्षत और एक पुआ रखें। दीपक के पास कोई बड़ा न रुके तो उसे शांत कर दें। तारे दिखने पर खुली, सुरक्षित जगह जाकर आगे बढ़ें। बादल हों तो अँधेरा होने पर आकाश की ओर अर्घ्य दे सकते हैं।"
-      en: "Pour water from the kalash into your small pot, and take the seven grains, some rice and one fritter. Put out the lamp unless an adult is staying with it. When the stars appear, go to a safe, open place and continue. If it is cloudy, wait until dark and face the sky."
+      hi: "करवा उतारकर अलग रखें और कलश का जल लोटे में लें; साथ में सातों दाने, अक्षत और एक पुआ ले लें। दीपक के पास कोई बड़ा न रुके तो उसे शांत कर दें। तारे दिखने पर खुली, सुरक्षित जगह जाएँ, तब अगला चरण चलाएँ। बादल हों तो अँधेरा होने पर आकाश की ओर अर्घ्य दे सकते हैं।"
+      en: "Set the karwa aside, pour water from the kalash into your water pot, and take the seven grains, some rice and one fritter. Put out the lamp unless an adult is staying with it. When the stars appear, go to a safe, open place and continue. If it is cloudy, wait until dark and face the sky."
   - id: offer-star-arghya
     title: { hi: "तारों को अर्घ्य दें", en: "Offer water to the stars" }
     illustrationId: water
@@ -180,7 +191,6 @@ steps:
       hi: "तारों की ओर अक्षत और पुआ अर्पित करें। गेहूँ के दाने हाथ में रखकर, दोनों हाथों से लोटे का जल धीरे-धीरे धरती पर या गमले में छोड़ें। प्रार्थना करें कि आपके बच्चे भी इन तारों की तरह सदा चमकें।"
       en: "Offer the rice and the fritter towards the stars. With the wheat in your hand, hold the pot in both hands and pour slowly onto the ground or into a plant pot. Pray that your children may shine as long and as brightly as these stars."
     mantraId: sarva-mangala-mantra
-    pauseSec: 25
   - id: break-fast
     title: { hi: "बच्चों को आशीर्वाद देकर व्रत खोलें", en: "Bless the children and break your fast" }
     illustrationId: prasad
@@ -188,8 +198,7 @@ steps:
       hi: "भीतर आकर बच्चों को तिलक करें और प्रसाद दें। फिर उनके हाथ से, या स्वयं, जल पीकर व्रत खोलें। करवे का जल ढककर रख दें; उसे दीपावली पर घर में छिड़का जाता है।"
       en: "Come inside, mark your children's foreheads with roli and give them the offered food. Then break your fast with water, from their hands if they are with you. Cover the karwa and keep its water, to sprinkle through the home at Diwali."
     mantraId: samarpana-mantra
-    pauseSec: 30
 provenance:
   note:
-    hi: "चित्र, कलश पर करवा, चाँदी की माला, भोग, कथा और तारों का अर्घ्य वेबसाइटों पर छपे कई विवरणों से मिलाए गए हैं; बायना और गिनतियाँ प्रचलित रीति से हैं। यह लोक-व्रत है, इसलिए मंत्र देवी के सामान्य मंत्रों में से चुने गए हैं। आरती पार्वती जी की है; कई घरों में इसी को अहोई माता का नाम लेकर गाते हैं।"
-    en: "The picture, the karwa on the kalash, the silver necklace, the food, the story and the water for the stars were checked against several descriptions published online; the bayna and the counts rest on common practice. As this is a folk vow, its mantras were chosen from general ones for the Goddess. The aarti is Parvati's, which many families sing with Ahoi Mata's name."
+    hi: "चित्र, कलश पर करवा, चाँदी की माला, भोग, कथा और तारों का अर्घ्य वेबसाइटों पर छपे कई विवरणों से मिलाए गए हैं; बायना, गणेश जी की कहानी और गिनतियाँ प्रचलित रीति से हैं। यह लोक-व्रत है, इसलिए मंत्र देवी के सामान्य मंत्रों में से चुने गए हैं। आरती पार्वती जी की है; कई घरों में इसी को अहोई माता का नाम लेकर गाते हैं।"
+    en: "The picture, the karwa on the kalash, the silver necklace, the food, the story and the water for the stars were checked against several descriptions published online; the bayna, Ganesha's tale and the counts rest on common practice. As this is a folk vow, its mantras were chosen from general ones for the Goddess. The aarti is Parvati's, which many families sing with Ahoi Mata's name."

@@ -88,8 +88,8 @@ steps:
     title: { hi: "स्नान करके चौकी सजाएँ", en: "Bathe and set the altar" }
     illustrationId: thali
     instruction:
-      hi: "आज तीर्थ-स्नान का दिन है, इसलिए नहाने के पानी में गंगाजल की कुछ बूँदें मिला लें; नहा चुके हों तो सिर पर छिड़क लें। चौकी पर पीला कपड़ा बिछाकर भगवान विष्णु को, और उनकी बाईं ओर लक्ष्मी जी को बैठाएँ। घड़ा और सामग्री पास रखकर पूर्व की ओर मुँह करके बैठें।"
-      en: "This is a day for bathing in holy rivers, so add a few drops of Ganga water to your bath, or sprinkle them on your head. Spread the yellow cloth on the low stand and seat Vishnu on it, with Lakshmi at his left. Sit facing east, with the clay pot and the offerings beside you."
+      hi: "आज तीर्थ-स्नान का दिन है, इसलिए नहाने के पानी में गंगाजल की कुछ बूँदें मिला लें; नहा चुके हों तो सिर पर छिड़क लें। चौकी पर पीला कपड़ा बिछाकर भगवान विष्णु को, और उनके बाएँ, यानी सामने से आपकी दाईं ओर, लक्ष्मी जी को विराजमान करें। घड़ा, जल का लोटा और सामग्री की थाली पास रखकर पूर्व की ओर मुँह करके आसन पर बैठें।"
+      en: "This is a day for bathing in holy rivers, so add a few drops of Ganga water to your bath, or sprinkle them on your head. Spread the yellow cloth on the low stand and seat Vishnu on it, with Lakshmi at his left, which is your right as you face them. Sit on your mat facing east, with the clay pot, your own water and the plate of offerings beside you."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -107,7 +107,7 @@ steps:
     title: { hi: "शीतल जल से स्नान कराएँ", en: "Offer a cool bath" }
     illustrationId: water
     instruction:
-      hi: "बचा हुआ गंगाजल एक फूल पर डालें और उससे दोनों पर हल्के छींटे दें। कागज़ के चित्र या मिट्टी की मूर्ति के आगे ही छिड़कें। फिर अँगोछे से पोंछ दें।"
+      hi: "बचा हुआ गंगाजल एक फूल पर डालें और उससे लक्ष्मी-नारायण पर हल्के छींटे दें। कागज़ का चित्र या मिट्टी की मूर्ति हो तो छींटे केवल उनके आगे दें। फिर अँगोछे से पोंछ दें।"
       en: "Wet a flower with the remaining Ganga water and sprinkle them both lightly. With paper or clay, sprinkle only in front. Then pat them dry with the towel."
     mantraId: jala-snana-offering
     pauseSec: 18
@@ -158,8 +158,8 @@ steps:
     title: { hi: "सत्तू, ककड़ी और दाल का भोग", en: "Offer the summer foods" }
     illustrationId: prasad
     instruction:
-      hi: "एक कटोरी सत्तू, ककड़ी और भीगी चने की दाल सामने रखें; ये गरमी में ठंडक देने वाले भोग हैं। ऊपर तुलसी दल रखकर चारों ओर एक चम्मच जल छिड़कें। फिर कुछ पल आँखें बंद रखें।"
-      en: "Set out one bowl of sattu, the roasted flour, with the cucumber and soaked gram; these are the cooling foods of summer. Add a tulsi leaf and sprinkle a spoonful of water around them. Then close your eyes for a little while."
+      hi: "एक कटोरी सत्तू, ककड़ी और भीगी चने की दाल सामने रखें; ये गरमी में ठंडक देने वाले भोग हैं। ऊपर बचे हुए तुलसी दल रखकर चारों ओर एक चम्मच जल छिड़कें। फिर कुछ पल आँखें बंद रखें।"
+      en: "Set out one bowl of sattu, the roasted flour, with the cucumber and soaked gram; these are the cooling foods of summer. Add the remaining tulsi leaves and sprinkle a spoonful of water around them. Then close your eyes for a little while."
     mantraId: vishnu-naivedya
     pauseSec: 25
   - id: bless-new-purchase
@@ -191,7 +191,7 @@ steps:
     illustrationId: water
     instruction:
       hi: "दाईं हथेली में एक चम्मच जल लें और बाएँ हाथ से घड़े को छुएँ। अपने पितरों को याद करें और सोच लें कि यह दान किसे देना है। मंत्र के बाद जल कटोरी में छोड़ दें; अब ये वस्तुएँ दान की हो गईं।"
-      en: "Take a spoonful of water in your right palm and touch the pot with your left hand. Remember your ancestors, and think of who will receive this gift. After the mantra, let the water fall into the bowl; these things are now no longer yours."
+      en: "Take a spoonful of water in your right palm and touch the clay pot with your left hand. Remember your ancestors, and think of who will receive this gift. After the mantra, let the water fall into the bowl; these things are now no longer yours."
     mantraId: vishnu-dharmaghata-dana
     pauseSec: 12
   - ref: offer-dakshina
@@ -220,7 +220,6 @@ steps:
     instruction:
       hi: "घड़ा और उसके साथ रखी वस्तुएँ आज ही मंदिर में, किसी ब्राह्मण को या किसी ज़रूरतमंद को दोनों हाथों से दें। यह न हो सके तो कहीं अन्न या पीने के पानी के लिए दान कर दें।"
       en: "Before the day ends, take the pot and the things beside it to a temple, a priest or someone in need, and give them with both hands. If that is not possible, give to a food bank or towards drinking water for others."
-    pauseSec: 6
 provenance:
   note:
     hi: "आरंभ और उपचारों का क्रम गीता प्रेस की पूजा-पुस्तकों पर आधारित है। सत्तू, ककड़ी और चने की दाल का भोग तथा घड़े और पंखे का दान इंटरनेट पर प्रकाशित हिंदी पूजा-विधियों के अंशों से मिलाए गए हैं। चंदन का लेप, जौ चढ़ाना और नई वस्तु का पूजन प्रचलित रीति पर ही आधारित हैं। पितरों का तर्पण इसमें शामिल नहीं है।"

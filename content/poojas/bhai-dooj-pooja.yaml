@@ -20,6 +20,8 @@ samagri:
   - ref: water-pot
   - ref: spoon
   - ref: empty-bowl
+    quantity: { hi: "2, एक घोल के लिए", en: "2, one for the paste" }
+  - ref: towel
   - ref: diya
   - ref: ghee
   - ref: wicks
@@ -76,12 +78,12 @@ steps:
     title: { hi: "चौक पूरें", en: "Draw the chowk" }
     illustrationId: thali
     instruction:
-      hi: "पूजा की चौकी के पास साफ़ फ़र्श पर चावल के आटे से एक चौकोर बनाएँ और उसके आमने-सामने के कोने मिला दें। इस चौक पर भाई का पटरा ऐसे रखें कि उसका मुँह पूर्व की ओर रहे। एक चम्मच आटे में थोड़ा जल मिलाकर घोल बना लें, और रोली भी गीली कर लें।"
-      en: "On the clean floor near your pooja stand, draw a square with rice flour and join its opposite corners; this is the chowk. Put your brother's seat on it, so that he will face east. Mix a spoonful of the flour with water into a thin paste, and wet the red roli powder too."
+      hi: "पूजा की चौकी के पास साफ़ फ़र्श पर चावल के आटे से एक चौकोर बनाएँ और उसके आमने-सामने के कोने मिला दें। इस चौक पर भाई का पटरा ऐसे रखें कि उसका मुँह पूर्व की ओर रहे। एक कटोरी में चम्मच भर आटा और थोड़ा जल मिलाकर घोल बना लें, और रोली भी गीली कर लें।"
+      en: "On the clean floor near your pooja stand, draw a square with rice flour and join its opposite corners; this is the chowk. Put your brother's seat on it, so that he will face east. In one bowl, mix a spoonful of the flour with water into a thin paste, and wet the red roli powder too."
   - ref: get-ready
     instruction:
-      hi: "स्नान करके, थाली सजाकर चौकी के सामने आसन पर बैठें। कई बहनें टीका होने तक कुछ नहीं खातीं, पर यह ज़रूरी नहीं। बच्चियाँ, वृद्ध, गर्भवती या दूध पिलाने वाली, अस्वस्थ, और मधुमेह या नियमित दवा वाली बहनें भूखी न रहें।"
-      en: "Bathe, lay out your pooja plate, and sit on your mat before the stand. Many sisters eat nothing until the tilak is done, but this is not required. Children, the elderly, and anyone pregnant, breastfeeding, unwell, diabetic or on regular medicine should not fast."
+      hi: "स्नान करके थाली सजाएँ और जल का लोटा लेकर चौकी के सामने आसन पर बैठें। कई बहनें टीका होने तक कुछ नहीं खातीं, पर यह ज़रूरी नहीं। बच्चियाँ, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली बहनें भूखी न रहें, और न वे जो अस्वस्थ हों, जिन्हें मधुमेह हो या जो नियमित दवा लेती हों।"
+      en: "Bathe, lay out your pooja plate, and sit on your mat before the stand with the pot of water. Many sisters eat nothing until the tilak is done, but this is not required. Children, the elderly, and anyone pregnant, breastfeeding, unwell, diabetic or on regular medicine should not fast."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -116,7 +118,7 @@ steps:
     title: { hi: "यम और यमुना की कथा सुनें", en: "Hear the story of Yama and Yamuna" }
     illustrationId: scripture
     instruction:
-      hi: "भाई को भी पास बुला लें। दोनों हाथ में थोड़े अक्षत लेकर सुनें कि यह पर्व कैसे आरंभ हुआ। कथा के अंत में अक्षत चौकी पर छोड़ दें।"
+      hi: "भाई को भी पास बुला लें। भाई-बहन थोड़े-थोड़े अक्षत हाथ में लेकर सुनें कि यह पर्व कैसे आरंभ हुआ। कथा के अंत में अक्षत चौकी पर छोड़ दें।"
       en: "Call your brother to join you. Each hold a little rice, and hear how this festival began. At the end of the story, leave the rice on the stand."
     textId: bhai-dooj-katha
     pauseSec: 8
@@ -124,14 +126,14 @@ steps:
     title: { hi: "भाई को चौक पर बिठाएँ", en: "Seat him on the chowk" }
     illustrationId: namaste
     instruction:
-      hi: "भाई को चौक पर रखे पटरे पर बिठाएँ और थाली लेकर उसके सामने बैठें। वह दोनों हथेलियाँ मिलाकर आगे करे। उसके हाथों के नीचे कटोरी रख दें।"
-      en: "Lead your brother to the seat on the chowk, and sit facing him with your plate. Ask him to hold out both palms, side by side. Put the bowl underneath his hands."
+      hi: "भाई को चौक पर रखे पटरे पर बिठाएँ और थाली लेकर उसके सामने बैठें। वह दोनों हथेलियाँ मिलाकर आगे करे। उसके हाथों के नीचे आचमन वाली कटोरी रख दें।"
+      en: "Lead your brother to the seat on the chowk, and sit facing him with your plate. Ask him to hold out both palms, side by side. Put the rinsing bowl underneath his hands."
   - id: honour-palms
     title: { hi: "भाई की हथेलियाँ पूजें", en: "Honour his hands" }
     illustrationId: water
     instruction:
-      hi: "उसकी हथेलियों पर चावल का घोल और ज़रा-सी रोली लगाकर पान, सुपारी, फूल और सिक्का रखें। ऊपर से धीरे-धीरे थोड़ा जल छोड़ते हुए कहें: गंगा पूजे यमुना को, यमी पूजे यमराज को; गंगा-यमुना नीर बहे, मेरे भाई की आयु बढ़े। फिर सब वस्तुएँ कटोरी में रखवाकर उसके हाथ धुला दें।"
-      en: "Dab the rice paste and a little roli on his palms, and lay a betel leaf, a betel nut, a flower and a coin on them. Trickle a little water over them, saying: as Yamuna honoured Yama, I honour you; as the Ganga and Yamuna flow on, may my brother's life grow long. Then let him tip everything into the bowl, and rinse his hands."
+      hi: "उसकी हथेलियों पर चावल का घोल और ज़रा-सी रोली लगाकर पान, सुपारी, फूल और सिक्का रखें। ऊपर से धीरे-धीरे थोड़ा जल छोड़ते हुए कहें: गंगा पूजे यमुना को, यमी पूजे यमराज को, सुभद्रा पूजे कृष्ण को; गंगा-यमुना नीर बहे, मेरे भाई की आयु बढ़े। फिर सब वस्तुएँ कटोरी में रखवाकर उसके हाथ धुलाएँ और अँगोछे से पोंछ दें।"
+      en: "Dab the rice paste and a little roli on his palms, and lay a betel leaf, a betel nut, a flower and a coin on them. Trickle a little water over them, saying: as Yamuna honoured Yama, and Subhadra honoured Krishna, I honour you; as the Ganga and Yamuna flow on, may my brother's life grow long. Then let him tip everything into the bowl, and rinse and dry his hands."
   - id: apply-tika
     title: { hi: "टीका करें", en: "Apply the tilak" }
     illustrationId: tilak
@@ -156,7 +158,7 @@ steps:
     title: { hi: "आरती उतारें", en: "Circle the lamp for him" }
     illustrationId: diya
     instruction:
-      hi: "आँचल और आस्तीन समेटकर दीपक को तश्तरी से उठाएँ। भाई से हाथ भर की दूरी रखकर उसे तीन बार दाईं ओर से घुमाएँ, फिर वापस रख दें। और भाई हों तो हर एक का टीका इसी तरह कर लें।"
+      hi: "आँचल और आस्तीन समेटकर दीपक को तश्तरी से उठाएँ। भाई से हाथ भर की दूरी रखकर उसे तीन बार घड़ी की दिशा में घुमाएँ, फिर वापस रख दें। और भाई हों तो हर एक का टीका इसी तरह कर लें।"
       en: "Gather in your sleeves and lift the lamp by its saucer. Keeping it well away from him, move it in three clockwise circles, then put it back. If you have more brothers, honour each of them in the same way now."
     mantraId: markandeya-prarthana
   - ref: kshama-prarthana
@@ -166,7 +168,7 @@ steps:
     title: { hi: "भाई को भोजन कराएँ", en: "Serve him a meal" }
     illustrationId: prasad
     instruction:
-      hi: "इस दिन की सबसे बड़ी रीति है बहन के हाथ का भोजन। भाई को स्वयं परोसें, और थाली में चावल अवश्य रखें। भोजन के बाद भाई आपको उपहार दे, और छोटा बड़े का आशीर्वाद ले।"
+      hi: "इस दिन की सबसे बड़ी रीति है बहन के हाथ का भोजन। भाई को स्वयं परोसें, और थाली में चावल अवश्य रखें। भोजन के बाद भाई आपको उपहार दे, और आप दोनों में जो छोटा हो, वह बड़े का आशीर्वाद ले।"
       en: "The heart of this day is a meal from a sister's hand. Serve him yourself, and be sure there is rice on the plate. After the meal he gives you his gift, and the younger asks the elder's blessing."
     mantraId: annapurna-prarthana
   - id: light-yama-lamp

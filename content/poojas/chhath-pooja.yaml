@@ -78,6 +78,10 @@ samagri:
     quantity: { hi: "2-2", en: "2 each" }
     isEssential: false
     substitute: { hi: "कच्ची अदरक और हल्दी की गाँठें", en: "Fresh ginger and turmeric roots" }
+  - id: soaked-gram
+    name: { hi: "रात भर भीगे चने", en: "Black chickpeas, soaked overnight" }
+    quantity: { hi: "2 मुट्ठी", en: "2 handfuls" }
+    isEssential: false
   - id: arta-pat
     name: { hi: "अरता पात और बद्धी", en: "Arta pat (red cotton discs) and baddhi (thread necklaces)" }
     quantity: { hi: "4 अरता, हर सदस्य की 1 बद्धी", en: "4 discs, 1 thread per person" }
@@ -87,7 +91,7 @@ samagri:
   - ref: supari
   - ref: clove-cardamom
   - ref: sindoor
-    quantity: { hi: "2 चम्मच, नारंगी", en: "2 tsp, orange" }
+    quantity: { hi: "2 चम्मच, नारंगी, बिना सीसे वाला", en: "2 tsp, orange and lead-free" }
   - ref: akshat
   - ref: flowers
   - ref: diya
@@ -123,13 +127,22 @@ samagri:
     quantity: { hi: "1", en: "1" }
     isEssential: false
     substitute: { hi: "बच्चों का साफ़ छोटा पूल", en: "A clean paddling pool" }
+  - id: altar-soil
+    name: { hi: "घाट न हो तो वेदी के लिए साफ़ मिट्टी", en: "Clean soil for the altar, if there is no bank" }
+    quantity: { hi: "4 कटोरी", en: "4 cups" }
+    isEssential: false
+    substitute: { hi: "एक धुली हुई ईंट", en: "A washed brick" }
+  - id: torch
+    name: { hi: "भोर के लिए टॉर्च", en: "Torch, for the walk before dawn" }
+    quantity: { hi: "1", en: "1" }
+    isEssential: false
 steps:
   - id: bathe-on-first-day
     title: { hi: "पहला दिन: शुद्धि और स्नान", en: "Day one: clean and bathe" }
     illustrationId: water
     instruction:
-      hi: "आज नहाय-खाय है। रसोई और पूजा का कमरा धोएँ और छठ के बर्तन अलग रखें; चार दिन घर में प्याज़, लहसुन और मांस-मदिरा नहीं आएँगे। व्रती नहाने के जल में गंगाजल मिलाकर यह मंत्र सुनें, फिर स्नान करें।"
-      en: "Today is Nahay Khay, which means bathe and eat. Wash the kitchen and the pooja room, and set apart the vessels for Chhath; for four days there is no onion, garlic, meat or alcohol in the house. The vrati, the one keeping the vow, adds Ganga water to the bath water, hears this mantra and bathes."
+      hi: "आज नहाय-खाय है, इसलिए रसोई और पूजा का कमरा धोएँ और छठ के बर्तन अलग रखें। चार दिन घर में प्याज़, लहसुन और मांस-मदिरा नहीं आएँगे। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, और दुर्बल, रोगी, मधुमेह वाले या नियमित दवा लेने वाले लोग यह व्रत न उठाएँ, सेवा करें। व्रती नहाने के जल में गंगाजल मिलाकर यह मंत्र सुनें, फिर स्नान करें।"
+      en: "Today is Nahay Khay, which means bathe and eat, so wash the kitchen and the pooja room, and set apart the vessels for Chhath. For four days there is no onion, garlic, meat or alcohol in the house. Children, and anyone pregnant, nursing, frail, ill, diabetic or on regular medicine, should help but not fast. The vrati, the one keeping the vow, adds Ganga water to the bath water, hears this mantra and bathes."
     mantraId: tirtha-avahana-mantra
   - ref: sankalp
     instruction:
@@ -139,15 +152,18 @@ steps:
     title: { hi: "कद्दू-भात ग्रहण करें", en: "Eat the first day's meal" }
     illustrationId: prasad
     instruction:
-      hi: "अरवा चावल, चने की दाल और लौकी की सब्ज़ी घी और सेंधा नमक में बनाएँ। सूर्यदेव को याद करके पहले व्रती खाएँ, फिर बाकी परिवार। आज से व्रती ज़मीन पर बिछौना लगाकर सोते हैं। अगला चरण कल है।"
+      hi: "अरवा चावल का भात, चने की दाल और लौकी की सब्ज़ी घी और सेंधा नमक से बनाएँ; यही कद्दू-भात कहलाता है। सूर्यदेव को याद करके पहले व्रती खाएँ, फिर बाकी परिवार। आज से व्रती ज़मीन पर बिछौना लगाकर सोते हैं। अगला चरण कल है।"
       en: "Cook plain rice, chana dal and bottle gourd with ghee and rock salt. The vrati remembers Surya and eats first, and then the family. From tonight the vrati sleeps on bedding on the floor. The next step is tomorrow."
   - id: cook-kharna
     title: { hi: "दूसरा दिन: खरना का प्रसाद बनाएँ", en: "Day two: cook for Kharna" }
     illustrationId: prasad
     instruction:
-      hi: "आज व्रती सूर्योदय से शाम तक उपवास रखते हैं। शाम को नहाकर दूध में एक कटोरी चावल पकाएँ, और आँच से उतारकर थोड़ा ठंडा होने पर एक कटोरी गुड़ मिलाएँ, ताकि दूध न फटे। साथ में घी लगी रोटियाँ बनाएँ, नमक किसी में न पड़े। आम की लकड़ी का चूल्हा खुली जगह में ही जलाएँ; धुला हुआ गैस का चूल्हा भी ठीक है।"
-      en: "Today is Kharna, and the vrati fasts from sunrise until evening. Bathe, then simmer a cup of rice in the milk, and stir in a cup of jaggery once it has cooled a little, so that the kheer does not curdle. Make rotis spread with ghee, with no salt in anything. Light the traditional mango wood stove only outdoors; a freshly cleaned cooker is fine too."
+      hi: "आज व्रती सूर्योदय से शाम तक, प्रायः निर्जल, उपवास रखते हैं। शाम को नहाकर एक लीटर दूध में एक कटोरी चावल पकाएँ, और आँच से उतारकर थोड़ा ठंडा होने पर एक कटोरी गुड़ मिलाएँ, ताकि दूध न फटे। साथ में घी लगी रोटियाँ बनाएँ, नमक किसी में न पड़े। आम की लकड़ी का चूल्हा खुली जगह में ही जलाएँ; धुला हुआ गैस का चूल्हा भी ठीक है।"
+      en: "Today is Kharna, and the vrati fasts from sunrise until evening, usually without water. In the evening, bathe, then simmer a cup of rice in a litre of milk, and stir in a cup of jaggery once it has cooled a little, so that the kheer does not curdle. Make rotis spread with ghee, with no salt in anything. Light the traditional mango wood stove only outdoors; a freshly cleaned cooker is fine too."
   - ref: light-lamp
+    instruction:
+      hi: "प्रसाद बन जाए तो उसे और जल का लोटा लेकर पूजा के कमरे में बैठें। दीपक में घी और बत्ती डालकर उसे तश्तरी पर, पर्दों, बिछौने और बच्चों से दूर रखें। अब उसे जलाकर हाथ जोड़ें, और जलता छोड़कर कहीं न जाएँ।"
+      en: "When the food is ready, take it and the pot of water to the pooja room and sit down. Put ghee and a wick in the lamp and stand it on its saucer, away from curtains, bedding and children. Light it and join your palms, and never leave it unattended."
   - id: offer-kharna
     title: { hi: "खरना का भोग लगाएँ", en: "Offer the Kharna meal" }
     illustrationId: prasad
@@ -178,8 +194,8 @@ steps:
     title: { hi: "सूप और दउरा सजाएँ", en: "Fill the trays and basket" }
     illustrationId: thali
     instruction:
-      hi: "हर धुले सूप में ठेकुआ, कसार, नारियल, केले, बाकी फल और अदरक-हल्दी सजाएँ। पान, सुपारी, लौंग-इलायची, अक्षत, अरता पात, बद्धी और एक बिना जला दीया भी रखें। सूप के बाहरी किनारे पर, प्रसाद से बचाकर, सिंदूर के पाँच टीके लगाएँ। दोनों सूप दउरे में रखकर पीले कपड़े से ढक दें।"
-      en: "In each washed soop, the bamboo tray, arrange thekua, kasar, a coconut, bananas, the other fruit, and the ginger and turmeric. Add betel leaf and nut, cloves, cardamom, rice, the red cotton discs, the threads and an unlit clay lamp. Put five dots of vermilion on the outer rim, away from the food. Pack both trays in the basket and cover it with a yellow cloth."
+      hi: "हर धुले सूप में ठेकुआ, कसार, नारियल, केले, बाकी फल, भीगे चने और अदरक-हल्दी सजाएँ। पान, सुपारी, लौंग-इलायची, अक्षत, अरता पात, बद्धी और घी-बत्ती वाला एक बिना जला दीया भी रखें। सूप के बाहरी किनारे पर, प्रसाद से बचाकर, सिंदूर के पाँच टीके लगाएँ। दोनों सूप दउरे में रखकर पीले कपड़े से ढक दें।"
+      en: "In each washed soop, the bamboo tray, arrange thekua, kasar, a coconut, bananas, the other fruit, soaked chickpeas, and the ginger and turmeric. Add betel leaf and nut, cloves, cardamom, rice, the red cotton discs, the threads and an unlit clay lamp with ghee and a wick. Put five dots of vermilion on the outer rim, away from the food. Pack both trays in the basket and cover it with a yellow cloth."
   - id: go-to-ghat
     title: { hi: "दउरा लेकर घाट जाएँ", en: "Carry the basket to the water" }
     illustrationId: kalash
@@ -197,9 +213,8 @@ steps:
     title: { hi: "सिंदूर लगाएँ", en: "Put on the long sindoor" }
     illustrationId: tilak
     instruction:
-      hi: "अब सुहागिनें एक-दूसरे को नाक से माँग तक नारंगी सिंदूर लगाएँ। पुरुष और अविवाहित लोग माथे पर छोटा टीका लगा लें। प्रसाद छूने से पहले हाथ धो लें।"
-      en: "Married women now draw a line of orange sindoor for one another, from the nose up into the parting of the hair. Everyone else takes a small mark on the forehead. Rinse your hands before touching the food again."
-    pauseSec: 45
+      hi: "अब सुहागिनें एक-दूसरे को नाक से माँग तक नारंगी सिंदूर लगाएँ; वह बिना सीसे वाला हो और आँखों में न जाए। बाकी बड़े लोग माथे पर छोटा टीका लगा लें। प्रसाद छूने से पहले हाथ धो लें।"
+      en: "Married women now draw a line of orange sindoor for one another, from the nose up into the parting of the hair; use a lead-free kind, and keep it from the eyes. Other adults take a small mark on the forehead. Rinse your hands before touching the food again."
   - id: stand-in-water
     title: { hi: "जल में खड़े होकर ध्यान करें", en: "Stand in the water" }
     illustrationId: namaste
@@ -233,15 +248,15 @@ steps:
     title: { hi: "रात में कोसी भरें", en: "Fill the kosi at night" }
     illustrationId: diya
     instruction:
-      hi: "मन्नत पूरी होने पर, या घर में विवाह या जन्म के बाद कोसी भरी जाती है; आपके यहाँ न हो तो यह चरण छोड़ दें। खुले आँगन में पाँच गन्ने ऊपर से दूसरे पीले कपड़े से बाँधकर मंडप बनाएँ। बीच में मिट्टी का हाथी और कुछ ठेकुए-फल से भरा घड़ा रखकर, पत्तों और कपड़े से दूर बारह दीये जलाएँ। गीत गाते हुए पास बैठें और सोने से पहले सब दीये शांत कर दें।"
+      hi: "मन्नत पूरी होने पर, या घर में विवाह या जन्म के बाद कोसी भरी जाती है; आपके यहाँ न हो तो यह चरण छोड़ दें। खुले आँगन में पाँचों गन्नों के ऊपरी सिरे दूसरे पीले कपड़े से बाँधकर मंडप बनाएँ। बीच में मिट्टी का हाथी और कुछ ठेकुए-फल से भरा घड़ा रखकर, पत्तों और कपड़े से दूर बारह दीये जलाएँ। गीत गाते हुए पास बैठें और सोने से पहले सब दीये शांत कर दें।"
       en: "The kosi gives thanks for a prayer answered, a wedding or a birth; skip this step if your family does not keep it. Outdoors, tie the five sugarcanes together at the top with the second yellow cloth to make a canopy. Beneath it set the clay elephant and the pot, filled with some thekua and fruit, and light twelve lamps around them, clear of leaves and cloth. Sit by them and sing, and put them all out before you sleep."
-    mantraId: devi-matri-stuti
+    mantraId: shashthi-prarthana
   - id: return-before-dawn
     title: { hi: "चौथा दिन: भोर में घाट लौटें", en: "Day four: return before dawn" }
     illustrationId: diya
     instruction:
-      hi: "भोर से पहले नहाकर सूपों में अलग रखे ठेकुए और कसार सजाएँ, और रोशनी साथ लेकर घाट पहुँचें। वेदी पर कपड़ों से दूर नया दीया जलाएँ। सूर्योदय से कुछ ही पहले व्रती सहारा लेकर उथले जल में उतरें और पूर्व की ओर हाथ जोड़ें। सूर्योदय होने पर आगे बढ़ें।"
-      en: "Bathe before dawn, refill the trays with the thekua and kasar you kept back, and take a torch to the water. Light a fresh lamp at the altar, away from clothing. Only shortly before sunrise, help the vrati into the shallows to face east with joined palms. Continue at sunrise."
+      hi: "भोर से पहले नहाकर सूपों में अलग रखे ठेकुए और कसार सजाएँ, और दउरा, दूध, दोनों लोटे, पारण का गुड़, सूखे कपड़े और टॉर्च लेकर घाट पहुँचें। वेदी पर कपड़ों से दूर नया दीया और अगरबत्ती जलाएँ। सूर्योदय से कुछ ही पहले व्रती सहारा लेकर उथले जल में उतरें और पूर्व की ओर हाथ जोड़ें। सूर्योदय होने पर आगे बढ़ें।"
+      en: "Bathe before dawn, refill the trays with the thekua and kasar you kept back, and carry the basket to the water, with the milk, both pots, a little jaggery, dry clothes and a torch. Light a fresh lamp and incense at the altar, away from clothing. Only shortly before sunrise, help the vrati into the shallows to face east with joined palms. Continue at sunrise."
     mantraId: surya-gayatri
     repeatCount: 3
   - id: offer-morning-arghya
@@ -265,6 +280,7 @@ steps:
       hi: "सब लोग वेदी के पास आ जाएँ; व्रती बैठे रह सकते हैं। घर का कोई बड़ा वेदी का दीया तश्तरी पर रखकर, कपड़े बचाते हुए, पूर्व की ओर घड़ी की दिशा में घुमाए। नज़र दीये पर रखकर साथ गाएँ और अंत में दीया वापस रख दें।"
       en: "Gather at the altar for the aarti, the song offered with light; the vrati may stay seated. Another adult puts the altar lamp on the saucer and circles it clockwise towards the east, keeping clothes clear. Sing along with your eyes on the lamp, and set it back at the end."
     textId: surya-aarti
+    pauseSec: null
   - ref: kshama-prarthana
     instruction:
       hi: "वेदी के आगे माथा झुकाएँ। इन चार दिनों में नियम या शुद्धता में जो भी चूक हुई हो, उसके लिए छठी मैया से क्षमा माँगें। उनसे अगले वर्ष फिर आने की विनती करें।"
@@ -280,6 +296,7 @@ steps:
     instruction:
       hi: "सब लोग व्रती के पैर छूकर आशीर्वाद लें, और व्रती उन्हें बद्धी पहनाएँ; छोटे बच्चों के गले में डालने की जगह केवल माथे से छुआ दें। ठेकुआ और धुले फल घाट पर और पड़ोस में, जो भी माँगे उसे बाँटें। लौटने से पहले दीये शांत करें और घाट साफ़ कर दें।"
       en: "Everyone touches the vrati's feet and is given a baddhi, the blessed thread, to wear; for small children, only touch it to the forehead. Share the thekua and washed fruit with neighbours and anyone who asks. Put out the lamps and leave the bank clean before you go."
+    pauseSec: null
 provenance:
   note:
     hi: "छठ लोक-परंपरा का पर्व है और मंत्रों से अधिक गीतों से होता है; यहाँ दिए संस्कृत मंत्र और आरती अनिवार्य नहीं हैं। चार दिनों का क्रम, कोसी और अदरक से पारण लाइफ़बेरीज़, ग्लोबल डॉन और पोर्ट्रेट न्यूज़ के विवरणों से मिलाए गए हैं, किसी पूजा-पद्धति से नहीं। सूप की सामग्री, पकवानों की विधि, वेदी, पाँच परिक्रमा और दूध का अर्घ्य केवल प्रचलित रीति से हैं।"

@@ -6,10 +6,10 @@ durationMin: 35
 timeOfDay: evening
 festivalId: dhanteras
 overview:
-  hi: "दीपावली के पहले दिन, सूर्यास्त के बाद, आरोग्य के देव धन्वंतरि, धन के रक्षक कुबेर और माँ लक्ष्मी की पूजा होती है। आज खरीदा बर्तन या सिक्का, साबुत धनिया और नई झाड़ू भी पूजे जाते हैं; खरीदारी अपनी सामर्थ्य भर ही करें। अंत में द्वार के बाहर दक्षिण की ओर यमराज का दीया रखा जाता है। यह उत्तर भारतीय घरों की विधि है; कुछ परिवार यम का दीया अगली रात जलाते हैं।"
-  en: "After sunset on the first day of Diwali, families worship Dhanvantari, god of healing, Kubera, guardian of wealth, and Lakshmi. A vessel or coin bought that day is honoured too, with coriander seed and a new broom; buy only what you can afford. Last, a lamp for Yama, lord of death, is set outside the door facing south. This is North Indian household practice; some families light Yama's lamp the following night."
+  hi: "पाँच दिन के दीपोत्सव के पहले दिन, सूर्यास्त के बाद, आरोग्य के देव धन्वंतरि, धन के रक्षक कुबेर और माँ लक्ष्मी की पूजा होती है। आज खरीदा बर्तन या सिक्का, साबुत धनिया और नई झाड़ू भी पूजे जाते हैं; खरीदारी अपनी सामर्थ्य भर ही करें। अंत में द्वार के बाहर दक्षिण की ओर यमराज का दीया रखा जाता है। यह उत्तर भारतीय घरों की विधि है; कुछ परिवार यम का दीया अगली रात जलाते हैं।"
+  en: "After sunset on the first of Diwali's five days, families worship Dhanvantari, god of healing, Kubera, guardian of wealth, and Lakshmi. A vessel or coin bought that day is honoured too, with coriander seed and a new broom; buy only what you can afford. Last, a lamp for Yama, lord of death, is set outside the door facing south. This is North Indian household practice; some families light Yama's lamp the following night."
 sankalpPurpose:
-  original: "सकुटुम्बारोग्यसमृद्ध्यर्थं धन्वन्तरिकुबेरमहालक्ष्मीपूजनं यमप्रीतये दीपदानं च करिष्ये॥"
+  original: "सकुटुम्बस्य मम आरोग्यसमृद्ध्यर्थं धन्वन्तरिकुबेरमहालक्ष्मीपूजनं यमप्रीतये दीपदानं च करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प परिवार के आरोग्य और समृद्धि की कामना से धन्वंतरि, कुबेर और महालक्ष्मी का पूजन करने और यमराज की प्रसन्नता के लिए दीपदान करने का है।"
     en: "Seeking my family's health and prosperity, I resolve to worship Dhanvantari, Kubera and Mahalakshmi, and to offer a lamp to please Yama."
@@ -43,7 +43,7 @@ samagri:
   - ref: akshat
   - ref: flowers
   - ref: tulsi
-    quantity: { hi: "2", en: "2" }
+    quantity: { hi: "2, दिन में तोड़े हुए", en: "2, picked by day" }
     isEssential: false
   - id: new-vessel
     name: { hi: "नया बर्तन, सिक्का या गहना", en: "New vessel, coin or ornament" }
@@ -90,9 +90,8 @@ steps:
     title: { hi: "धनतेरस की चौकी सजाएँ", en: "Set up the altar" }
     illustrationId: thali
     instruction:
-      hi: "चौकी पर लाल कपड़ा बिछाकर बीच में लक्ष्मी-गणेश को विराजमान करें। एक ओर धन्वंतरि और दूसरी ओर कुबेर का चित्र, या उनके नाम की सुपारी रखें। नया बर्तन धोकर आगे रखें और झाड़ू चौकी के पास नीचे लिटा दें।"
-      en: "Spread the red cloth on the low stand and seat Lakshmi and Ganesha in the middle. Put Dhanvantari on one side and Kubera on the other, as pictures or as betel nuts. Set the new vessel, washed, in front, and lay the broom on the floor nearby."
-    pauseSec: 50
+      hi: "चौकी पर लाल कपड़ा बिछाकर बीच में लक्ष्मी-गणेश को विराजमान करें; सामने से देखने पर लक्ष्मी जी आपकी बाईं ओर रहें। एक ओर धन्वंतरि और दूसरी ओर कुबेर का चित्र, या उनके नाम की सुपारी रखें। नया बर्तन धोकर आगे रखें और झाड़ू चौकी के पास नीचे लिटा दें।"
+      en: "Spread the red cloth on the low stand and seat Lakshmi and Ganesha in the middle, with Lakshmi on your left as you face them. Put Dhanvantari on one side and Kubera on the other, as pictures or as betel nuts. Set the new vessel, washed, in front, and lay the broom on the floor nearby."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -148,8 +147,8 @@ steps:
     title: { hi: "नए बर्तन का पूजन करें", en: "Honour the new vessel" }
     illustrationId: kalash
     instruction:
-      hi: "नए बर्तन पर रोली से स्वस्तिक बनाएँ; सिक्का या गहना हो तो बिंदी लगाएँ। बर्तन खाली नहीं रखा जाता, इसलिए उसमें खील और बताशे भरकर ऊपर एक फूल रखें।"
-      en: "Draw a swastika, the sign of well-being, in roli on the new vessel, or put a dot on a coin or ornament. A new vessel is never left empty, so fill it with the puffed rice and sugar drops, and lay a flower on top."
+      hi: "नए बर्तन पर रोली से स्वस्तिक बनाएँ; सिक्का या गहना हो तो बिंदी लगाएँ। बर्तन खाली नहीं रखा जाता, इसलिए उसमें खील और बताशे भरकर ऊपर एक फूल रखें। थोड़ी खील यम के दीये के लिए बचा लें।"
+      en: "Draw a swastika, the sign of well-being, in roli on the new vessel, or put a dot on a coin or ornament. A new vessel is never left empty, so fill it with the puffed rice and sugar drops, and lay a flower on top. Keep a little puffed rice back for Yama's lamp."
     mantraId: devi-lakshmi-rupa-stuti
     pauseSec: 30
   - id: offer-coriander
@@ -174,19 +173,20 @@ steps:
     title: { hi: "तेरह दीये जलाएँ", en: "Light thirteen lamps" }
     illustrationId: diya
     instruction:
-      hi: "तेरस के तेरह दीये दूसरी थाली में रखकर उनमें तेल और बत्ती डालें। थाली कपड़े से दूर पक्के फ़र्श पर रहे। सबसे दूर वाले दीये से जलाना आरंभ करें, ताकि बाँह लौ के ऊपर न आए, फिर हाथ जोड़ें।"
-      en: "For this thirteenth day, set thirteen small lamps on the second metal plate and give each oil and a wick. Keep the plate on a hard floor, away from cloth. Light the farthest first, so that your arm never passes over a flame, and join your palms."
+      hi: "तेरस के तेरह दीये दूसरी थाली में रखकर उनमें थोड़ा-थोड़ा सरसों का तेल और बत्ती डालें। थाली कपड़े से दूर पक्के फ़र्श पर रहे। सबसे दूर वाले दीये से जलाना आरंभ करें, ताकि बाँह लौ के ऊपर न आए, फिर हाथ जोड़ें।"
+      en: "For this thirteenth day, set thirteen small lamps on the second metal plate and give each a little mustard oil and a wick. Keep the plate on a hard floor, away from cloth. Light the farthest first, so that your arm never passes over a flame, and join your palms."
     mantraId: diwali-deepamalika
   - ref: sing-aarti
     title: { hi: "लक्ष्मी जी की आरती", en: "Sing Lakshmi's aarti" }
     textId: lakshmi-aarti
   - ref: kshama-prarthana
+    mantraId: kshama-prarthana-devi
   - id: prepare-yama-lamp
     title: { hi: "यम का दीया तैयार करें", en: "Prepare Yama's lamp" }
     illustrationId: diya
     instruction:
-      hi: "चौमुखे दीये में दो लंबी बत्तियाँ आड़ी-खड़ी रखें, ताकि चार सिरे बाहर निकलें, और सरसों का तेल व कौड़ी डालें। इसे बिना जलाए, माचिस, रोली, थोड़ी खील और एक फूल के साथ मुख्य द्वार के बाहर ले जाएँ। भीतर के दीयों के पास कोई बड़ा रहे, नहीं तो उन्हें शांत कर दें।"
-      en: "Cross the two long wicks in Yama's lamp so that four ends stick out, and add mustard oil and the cowrie. Carry it unlit outside your front door, with the matches, roli, a little puffed rice and a flower. Leave an adult with the lamps indoors, or put them out."
+      hi: "चौमुखे दीये में दो लंबी बत्तियाँ आड़ी-खड़ी रखें, ताकि चार सिरे बाहर निकलें, और सरसों का तेल व कौड़ी डालें। इसे बिना जलाए, तश्तरी, माचिस, रोली, थोड़ी खील और एक फूल के साथ मुख्य द्वार के बाहर ले जाएँ। भीतर के दीयों के पास कोई बड़ा रहे, नहीं तो उन्हें शांत कर दें।"
+      en: "Cross the two long wicks in Yama's lamp so that four ends stick out, and add mustard oil and the cowrie. Carry it unlit outside your front door, with its saucer, the matches, roli, a little puffed rice and a flower. Leave an adult with the lamps indoors, or put them out."
   - id: offer-yama-lamp
     title: { hi: "यमराज को दीपदान करें", en: "Offer the lamp to Yama" }
     illustrationId: diya
@@ -201,6 +201,12 @@ steps:
       hi: "दीये के पास, लौ से बचाकर, रोली, खील और फूल रखें और हाथ जोड़ें। परंपरा में यह दीया परिवार को अकाल मृत्यु से बचाने की प्रार्थना है। जब तक यह जले, किसी बड़े की नज़र में रहे। फिर भीतर आकर हाथ धो लें।"
       en: "Lay the roli, puffed rice and flower beside the lamp, clear of the flames, and join your palms. By tradition this lamp is a prayer that no one in the family should die before their time. An adult should keep it in sight while it burns. Then come in and wash your hands."
     mantraId: yama-namaskara
+  - id: place-lamps
+    title: { hi: "तेरह दीये घर में रखें", en: "Set out the thirteen lamps" }
+    illustrationId: diya
+    instruction:
+      hi: "तेरह दीये थाली समेत ले जाएँ, और सँभालकर द्वार, रसोई, पानी रखने की जगह और तिजोरी के पास रखें। हर दीया पत्थर या धातु पर, कपड़ों और बच्चों से दूर रहे; शांत कर दिए थे तो रखने के बाद फिर जलाएँ। जहाँ कोई देखने वाला न हो, वहाँ का दीया थाली में ही रहने दें।"
+      en: "Carry the thirteen lamps on their plate, and carefully set them by the door, the kitchen, your drinking water and the place where you keep money. Stand each on stone or metal, away from cloth and children, and only then relight any that you put out. Where no one can watch a lamp, leave it on the plate instead."
   - ref: share-prasad
     instruction:
       hi: "मिठाई और खील-बताशे का प्रसाद सबको बाँटें। पूजे हुए सिक्के और थोड़ा धनिया तिजोरी में रखें; दीपावली की पूजा में इन्हें फिर निकालें। सोने से पहले देख लें कि भीतर और बाहर का हर दीया शांत हो गया है।"

@@ -64,6 +64,7 @@ samagri:
     quantity: { hi: "आधी कटोरी", en: "Half a cup" }
   - ref: flowers
     quantity: { hi: "15", en: "15" }
+  - ref: garland
   - id: lotus
     name: { hi: "कमल का फूल", en: "Lotus flower" }
     quantity: { hi: "1", en: "1" }
@@ -75,6 +76,11 @@ samagri:
     quantity: { hi: "1", en: "1" }
     isEssential: true
     substitute: { hi: "अच्छी तरह धुला कोई भी सिक्का", en: "Any coin, well washed" }
+  - id: coriander-cowries
+    name: { hi: "साबुत धनिया, कमलगट्टे और कौड़ियाँ", en: "Coriander seed, lotus seeds and cowrie shells" }
+    quantity: { hi: "1 चम्मच धनिया, बाकी 5-5", en: "1 tsp coriander, 5 each of the others" }
+    isEssential: false
+    substitute: { hi: "केवल साबुत धनिया", en: "Coriander seed alone" }
   - ref: panchamrit
   - id: chunri
     name: { hi: "छोटी लाल चुनरी", en: "Chunri (small red scarf)" }
@@ -114,8 +120,8 @@ steps:
     title: { hi: "द्वार सजाएँ", en: "Prepare the doorway" }
     illustrationId: flowers
     instruction:
-      hi: "शुभ दीपावली! आज माँ लक्ष्मी आपके घर की अतिथि हैं, और हम एक-एक करके उनका स्वागत-सत्कार करेंगे। स्नान करके साफ़ कपड़े पहनें और घर की बत्तियाँ जला दें। फिर मुख्य द्वार के पास छोटी-सी रंगोली बनाएँ; एक सादा फूल बना देना भी बहुत है।"
-      en: "Happy Diwali! Tonight Mother Lakshmi is your guest, and we will welcome her together, one small step at a time. Bathe, put on clean clothes and switch on the lights of your home. Then draw a small rangoli, a pattern of coloured powder, by your front door; a simple flower shape is plenty."
+      hi: "शुभ दीपावली! आज माँ लक्ष्मी आपके घर की अतिथि हैं, और हम एक-एक करके उनका स्वागत-सत्कार करेंगे। स्नान करके साफ़ कपड़े पहनें और घर में बिजली की रोशनी कर दें। फिर मुख्य द्वार के पास छोटी-सी रंगोली और भीतर आते हुए माँ के दो नन्हे चरण बनाएँ; रंगोली में एक सादा फूल भी बहुत है।"
+      en: "Happy Diwali! Tonight Mother Lakshmi is your guest, and we will welcome her together, one small step at a time. Bathe, put on clean clothes and switch on the lights of your home. Then draw a small rangoli, a pattern of coloured powder, by your front door; a simple flower, with two little footprints leading in, is plenty."
   - id: seat-lakshmi-ganesha
     title: { hi: "लक्ष्मी-गणेश को विराजमान करें", en: "Seat Lakshmi and Ganesha" }
     illustrationId: thali
@@ -131,7 +137,7 @@ steps:
   - ref: get-ready
     instruction:
       hi: "बाकी सामग्री थाली में सजाकर हाथ की पहुँच में रखें, और रोली में कुछ बूँद जल मिला लें। पंचामृत न बना हो तो दूध में एक-एक चम्मच दही, घी, शहद और चीनी मिला लें। एक खिड़की थोड़ी खोल दें और धुएँ का अलार्म चालू रहने दें। अब चौकी के सामने आसन पर बैठें; जल का लोटा, चम्मच और दोनों खाली कटोरियाँ बाईं ओर रखें।"
-      en: "Lay out the other items on your pooja plate, within reach, and wet the red roli powder with a few drops of water. For the panchamrit, stir a spoonful each of yoghurt, ghee, honey and sugar into a cup of milk. Open a window a little, and leave your smoke alarm on. Now sit on your mat before the stand, with the water, the spoon and both empty bowls on your left."
+      en: "Lay out the other items on your pooja plate, within reach, and wet the red roli powder with a few drops of water. If your panchamrit is not ready, stir a spoonful each of yoghurt, ghee, honey and sugar into a cup of milk. Open a window a little, and leave your smoke alarm on. Now sit on your mat before the stand, with the water, the spoon and both empty bowls on your left."
   - ref: light-lamp
     title: { hi: "घी का मुख्य दीपक जलाएँ", en: "Light the main ghee lamp" }
     instruction:
@@ -165,7 +171,6 @@ steps:
       hi: "चौकी पर लक्ष्मी जी के पास मुट्ठी भर चावल रखें। जल से भरे कलश के गले में कलावा बाँधकर उसे चावलों पर रखें, और उसमें एक सुपारी और एक साधारण सिक्का डालें। मुख पर आम के पाँच पत्ते सजाकर ऊपर नारियल रख दें। यह भरा कलश भरे-पूरे घर का प्रतीक है।"
       en: "Make a mound of a handful of rice on the stand, next to Lakshmi. Tie red thread round the neck of the kalash, your second pot of water, stand it on the rice, and drop in one betel nut and one ordinary coin. Arrange five leaves around its mouth and rest the coconut on top. This brimming pot stands for a home that lacks nothing."
     mantraId: kalash-avahana
-    pauseSec: 75
   - id: honour-nine-planets
     title: { hi: "नवग्रह को प्रणाम करें", en: "Honour the nine planets" }
     illustrationId: thali
@@ -174,6 +179,14 @@ steps:
       en: "With your right hand, put nine pinches of rice in front of the kalash, in three rows of three. These are seats for the nine planets. Then join your palms and ask them for peace in your home."
     mantraId: navagraha-shanti-mantra
     pauseSec: 20
+  - id: honour-sixteen-mothers
+    title: { hi: "सोलह मातृकाओं को प्रणाम करें", en: "Honour the sixteen Mothers" }
+    illustrationId: thali
+    instruction:
+      hi: "नवग्रह के पास अक्षत की सोलह नन्ही ढेरियाँ बनाएँ, चार-चार की चार पंक्तियों में। ये गौरी से लेकर आपकी कुलदेवी तक, सोलह माताओं के आसन हैं। उनके आगे एक फूल रखकर हाथ जोड़ें।"
+      en: "Beside the planets, put sixteen tiny pinches of rice, in four rows of four. These are seats for the sixteen Mother goddesses, from Gauri to your own family's goddess. Lay one flower before them and join your palms."
+    mantraId: matrika-smarana
+    pauseSec: 25
   - id: invite-lakshmi
     title: { hi: "माँ लक्ष्मी का आवाहन करें", en: "Invite Lakshmi" }
     illustrationId: namaste
@@ -212,15 +225,14 @@ steps:
     instruction:
       hi: "सिक्का निकालें और उसी कटोरी के ऊपर लोटे के जल से धो लें। उसे अँगोछे से पोंछकर लक्ष्मी जी के चरणों में रखें। अपने हाथ और चम्मच भी धोकर पोंछ लें।"
       en: "Lift out the coin and rinse it with clean water over the same bowl. Dry it with the towel and lay it at Lakshmi's feet. Rinse and dry the spoon and your fingers too."
-    mantraId: lakshmi-mantra
-    repeatCount: 3
+    mantraId: shuddhodaka-snana-offering
     pauseSec: 30
   - id: offer-chunri
     title: { hi: "चुनरी ओढ़ाएँ", en: "Offer the red scarf" }
     illustrationId: thali
     instruction:
-      hi: "स्नान के बाद माँ को नए वस्त्र दें। दोनों हाथों से लाल चुनरी उनके कंधों पर, या चित्र के ऊपर ओढ़ाएँ। ध्यान रहे कि उसका छोर दीपक से दूर रहे।"
-      en: "After her bath, she is given new clothes. With both hands, drape the small red scarf over her shoulders, or over the top of the picture. Make sure its ends are well away from the lamp."
+      hi: "स्नान के बाद माँ को नए वस्त्र दें। दोनों हाथों से लाल चुनरी उनके कंधों पर, या चित्र के ऊपर ओढ़ाएँ। उसका छोर दीपक से दूर रखें। गणेश जी को भी वस्त्र के रूप में कलावे का टुकड़ा चढ़ा दें।"
+      en: "After her bath, she is given new clothes. With both hands, drape the small red scarf over her shoulders, or over the top of the picture. Keep its ends well away from the lamp. Give Ganesha a length of red thread as his new clothes."
     mantraId: vastra-offering
     pauseSec: 12
   - id: offer-kumkum
@@ -237,10 +249,18 @@ steps:
     title: { hi: "कमल चढ़ाएँ", en: "Offer the lotus" }
     illustrationId: flowers
     instruction:
-      hi: "कमल लक्ष्मी जी का अपना फूल है। कमल, या उसकी जगह गुलाब, दोनों हाथों में लेकर लक्ष्मी गायत्री सुनें। फिर उसे माँ के चरणों में चढ़ा दें।"
-      en: "The lotus is Lakshmi's own flower. Hold it, or a rose in its place, in both hands while you listen to her Gayatri mantra. Then lay it at her feet."
-    mantraId: lakshmi-gayatri
+      hi: "माँ को फूलमाला पहनाएँ। अब उनका प्रिय कमल, या उसकी जगह गुलाब, दोनों हाथों में लेकर मंत्र सुनें। फिर उसे माँ के चरणों में चढ़ा दें।"
+      en: "Put the garland on Lakshmi. Now hold her own flower, the lotus, or a rose in its place, in both hands while you listen to the mantra. Then lay it at her feet."
+    mantraId: lakshmi-kamala-offering
     pauseSec: 8
+  - id: offer-coriander-cowries
+    title: { hi: "धनिया, कमलगट्टे और कौड़ियाँ चढ़ाएँ", en: "Offer coriander, lotus seeds and cowries" }
+    illustrationId: thali
+    instruction:
+      hi: "साबुत धनिया, कमलगट्टे और कौड़ियाँ बरकत के प्रतीक हैं; इनमें से जो हों, दाएँ हाथ से माँ के चरणों में रखें। धनतेरस पर पूजे सिक्के या घर का कोई गहना हो, तो उसे भी पास रख दें। ये छोटी चीज़ें नन्हे बच्चों की पहुँच से दूर रहें।"
+      en: "Coriander, lotus seeds and cowrie shells are tokens of plenty; lay whichever you have at her feet with your right hand. If you kept coins from Dhanteras, or have a family ornament, add that too. Keep these small things out of the reach of little children."
+    mantraId: lakshmi-gayatri
+    pauseSec: 15
   - id: worship-eight-lakshmis
     title: { hi: "अष्टलक्ष्मी की पूजा करें", en: "Worship her eight forms" }
     illustrationId: thali
@@ -256,7 +276,7 @@ steps:
     title: { hi: "खील-बताशे का भोग लगाएँ", en: "Offer kheel, batasha and sweets" }
     illustrationId: prasad
     instruction:
-      hi: "खील नई फ़सल के धान से बनती है और दीपावली का विशेष भोग है। खील, बताशे, मिठाई और बचा हुआ पंचामृत लक्ष्मी-गणेश के सामने रखें। दाएँ हाथ से भोग के चारों ओर एक चम्मच जल छिड़कें। फिर आँखें बंद करके दोनों से भोग लगाने की विनती करें।"
+      hi: "खील नई फ़सल के धान से बनती है और दीपावली का विशेष भोग है। खील, बताशे, मिठाई और बचा हुआ पंचामृत लक्ष्मी-गणेश के सामने रखें। दाएँ हाथ से भोग के चारों ओर एक चम्मच जल छिड़कें। फिर आँखें बंद करके दोनों से भोग स्वीकार करने की विनती करें।"
       en: "Kheel, puffed rice from the new harvest, is Diwali's special offering. Set it before Lakshmi and Ganesha with the sugar drops, the sweets and the panchamrit you saved. Sprinkle a spoonful of water around the food with your right hand. Then close your eyes and invite them both to eat."
     mantraId: naivedya-offering
     pauseSec: 30
@@ -268,10 +288,9 @@ steps:
     title: { hi: "कलम और बही की पूजा करें", en: "Bless your pen and books" }
     illustrationId: scripture
     instruction:
-      hi: "अब माँ सरस्वती का स्मरण करके अपने काम के साधनों की पूजा करें। बही का पहला पन्ना खोलकर उस पर शुभ और लाभ लिखें। दाईं अनामिका से पन्ने और कलम पर रोली लगाएँ, और उन पर अक्षत और एक फूल रख दें।"
-      en: "Now remember Saraswati, goddess of learning, and honour the tools of your work. On the first page of the notebook write Shubh and Labh, which mean goodness and gain, in any script. Dot the page and the pen with roli, using your right ring finger, and lay a few grains of rice and a flower on them."
+      hi: "अब माँ सरस्वती का स्मरण करके अपने काम के साधनों की पूजा करें। बही का पहला पन्ना खोलकर उस पर शुभ और लाभ लिखें। दाईं अनामिका से पन्ने पर रोली का स्वस्तिक बनाएँ और कलम पर बिंदी लगाएँ, फिर दोनों पर अक्षत और एक फूल रख दें।"
+      en: "Now remember Saraswati, goddess of learning, and honour the tools of your work. On the first page of the notebook write Shubh and Labh, which mean goodness and gain, in any script. With roli on your right ring finger, draw a swastika, the sign of well-being, on the page, and dot the pen. Lay a few grains of rice and a flower on them."
     mantraId: diwali-lekhani-pujan
-    pauseSec: 40
   - id: worship-kubera
     title: { hi: "कुबेर की पूजा करें", en: "Honour Kubera" }
     illustrationId: tilak
@@ -329,8 +348,8 @@ steps:
   - ref: visarjan
     title: { hi: "अन्य देवताओं को विदा करें", en: "Bid the other deities farewell" }
     instruction:
-      hi: "दीपावली पर लक्ष्मी-गणेश को विदा नहीं किया जाता; उनसे घर में बसने की विनती करें। दाएँ हाथ से चुटकी भर अक्षत केवल कलश और नौ ढेरियों पर छोड़कर बाकी देवताओं को विदा करें। चौकी रात भर ऐसे ही रहने दें। सुबह मूर्तियाँ मंदिर में और चाँदी का सिक्का गल्ले में रखें, और कलश तथा कटोरियों का जल किसी पौधे में डाल दें।"
-      en: "On Diwali, Lakshmi and Ganesha are never sent away; ask them to stay. With your right hand, scatter a pinch of rice on just the kalash and the nine little heaps, to bid the other deities farewell. Leave the stand as it is overnight. In the morning, move the idols to your shrine or a clean shelf, keep the silver coin with your savings, and pour the used water onto a plant."
+      hi: "दीपावली पर लक्ष्मी-गणेश को विदा नहीं किया जाता; उनसे घर में बसने की विनती करें। दाएँ हाथ से चुटकी भर अक्षत केवल कलश, नवग्रह और मातृकाओं की ढेरियों पर छोड़कर बाकी देवताओं को विदा करें। चौकी रात भर ऐसे ही रहने दें। सुबह मूर्तियाँ मंदिर में और चाँदी का सिक्का गल्ले में रखें, और कलश तथा कटोरियों का जल किसी पौधे में डाल दें।"
+      en: "On Diwali, Lakshmi and Ganesha are never sent away; ask them to stay. With your right hand, scatter a pinch of rice on just the kalash and the little heaps of the planets and Mothers, to bid the other deities farewell. Leave the stand as it is overnight. In the morning, move the idols to your shrine or a clean shelf, keep the silver coin with your savings, and pour the used water onto a plant."
   - ref: raksha-sutra
   - id: place-lamps
     title: { hi: "घर में दीये सजाएँ", en: "Set the lamps around your home" }
@@ -342,7 +361,8 @@ steps:
     instruction:
       hi: "चौकी के पास लौटकर इस अंतिम मंत्र से अपनी पूजा भगवान को समर्पित करें। फिर खील-बताशे, मिठाई और भोग का पंचामृत बाँटें और बड़ों का आशीर्वाद लें; पंचामृत में शहद है, इसलिए एक वर्ष से छोटे शिशु को न दें। सोने या बाहर जाने से पहले सब दीये शांत कर दें। आपको दीपावली की बहुत-बहुत शुभकामनाएँ!"
       en: "Come back to the stand, and dedicate your pooja to God with this last mantra. The food is now prasad, a blessing to eat and share, but give no panchamrit to a baby under one, as it has honey in it. Put out every flame before you sleep or go out. Then seek your elders' blessings, in person or by phone, and have a very happy Diwali!"
+    pauseSec: null
 provenance:
   note:
-    hi: "मंत्रों का मिलान मुख्यतः गीता प्रेस के नित्यकर्म-पूजाप्रकाश से किया गया है और उपचारों का क्रम उसी की सामान्य विधि का है। घर की पूजा के लिए मातृका पूजन, अंग पूजा, अष्टसिद्धि, देहली और दवात का पूजन छोड़ दिया गया है। सिक्के का स्नान, खील-बताशे, ग्यारह दीये और उन्हें रखने के स्थान घरों की प्रचलित रीति हैं।"
-    en: "The mantras were compared mainly with Nitya Karma Puja Prakash (Gita Press), and the offerings follow its general order. This household form leaves out the worship of the Mother goddesses, Lakshmi's limbs, the eight powers, the threshold and the inkpot. Bathing a coin, kheel and batasha, and the number and placing of the lamps are household custom."
+    hi: "मंत्रों का मिलान मुख्यतः गीता प्रेस के नित्यकर्म-पूजाप्रकाश से किया गया है और उपचारों का क्रम उसी की सामान्य विधि का है। घर की पूजा के लिए अंग पूजा, अष्टसिद्धि, देहली और दवात का पूजन छोड़ दिया गया है। सिक्के का स्नान, धनिया और कौड़ियाँ, खील-बताशे, ग्यारह दीये और उन्हें रखने के स्थान घरों की प्रचलित रीति हैं।"
+    en: "The mantras were compared mainly with Nitya Karma Puja Prakash (Gita Press), and the offerings follow its general order. This household form leaves out the worship of Lakshmi's limbs, the eight powers, the threshold and the inkpot. Bathing a coin, the coriander and cowries, kheel and batasha, and the number and placing of the lamps are household custom."

@@ -9,7 +9,7 @@ overview:
   hi: "विजयादशमी पर श्रीराम और विजय की देवी अपराजिता के साथ शमी, और अपने काम के औज़ार व बही-खाते पूजे जाते हैं। घर में दशहरा माँडा जाता है और बहनें भाइयों के कान पर नवरात्र के जवारे रखती हैं। पूजा का समय दोपहर बाद का है, पर कई परिवार इसे सुबह करते हैं। यह उत्तर भारतीय घरों की विधि है; दशहरा माँडने की रीति आपके यहाँ न हो तो उसके दोनों चरण छोड़ दें।"
   en: "On Vijayadashami, Rama and Aparajita, the goddess of victory, are worshipped along with the shami tree and the tools and books of one's work. A Dussehra figure is laid out at home, and sisters tuck the Navratri barley shoots behind their brothers' ears. The proper time is the afternoon, though many families worship in the morning. This is North Indian household practice; if your family makes no Dussehra figure, skip its two steps."
 sankalpPurpose:
-  original: "सकुटुम्बक्षेमविजयसिद्ध्यर्थं श्रीरामपूजनम् अपराजितापूजनं शमीपूजनम् आयुधपूजनं च करिष्ये॥"
+  original: "सकुटुम्बस्य मम क्षेमविजयसिद्ध्यर्थं श्रीरामपूजनम् अपराजितापूजनं शमीपूजनम् आयुधपूजनं च करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प परिवार सहित कुशल और विजय की कामना से श्रीराम, देवी अपराजिता, शमी और अपने औज़ारों का पूजन करने का है।"
     en: "I resolve to worship Shri Rama, the goddess Aparajita, the shami tree and my tools, seeking well-being and success for my family."
@@ -33,8 +33,10 @@ samagri:
   - ref: matches
   - ref: incense
   - ref: roli
+    quantity: { hi: "2 चम्मच", en: "2 tsp" }
   - ref: chandan
   - ref: akshat
+    quantity: { hi: "4 बड़े चम्मच", en: "4 tbsp" }
   - ref: kalava
   - ref: flowers
     quantity: { hi: "15 गेंदे के", en: "15 marigolds" }
@@ -84,6 +86,10 @@ samagri:
     quantity: { hi: "250 ग्राम", en: "250 g" }
     isEssential: true
     substitute: { hi: "कोई भी मिठाई या गुड़", en: "Any sweet, or jaggery" }
+  - id: gift
+    name: { hi: "बहनों के लिए भेंट", en: "Gift for each sister" }
+    quantity: { hi: "हर बहन के लिए 1", en: "1 each" }
+    isEssential: false
 steps:
   - ref: get-ready
   - id: arrange-altar
@@ -92,13 +98,12 @@ steps:
     instruction:
       hi: "चौकी पर लाल कपड़ा बिछाकर राम दरबार रखें। पास में शमी, साफ़ किए औज़ार और बही-कलम सजाएँ। धार वाली चीज़ें ढकी हुई और बच्चों से दूर रहें, और मशीनों के प्लग निकले हों।"
       en: "Spread the red cloth on the low stand and place Rama's picture on it. Beside it, lay the shami, your cleaned tools, and the book and pen. Keep blades covered and away from children, and machines unplugged."
-    pauseSec: 45
   - id: draw-dussehra
     title: { hi: "दशहरा माँडें", en: "Lay out the Dussehra figure" }
     illustrationId: thali
     instruction:
-      hi: "एक खाली थाली में या धुले फ़र्श पर आटे से चौकोर चौक बनाएँ। उस पर दस टिकियाँ रखें, जो रावण के दस सिरों की याद दिलाती हैं। आगे दो कटोरियाँ रखें, एक में सिक्के और दूसरी में रोली-चावल। फिर हाथ साबुन से धो लें।"
-      en: "Draw a square with flour on an empty plate or the washed floor. Set the ten small cakes in it, recalling Ravana's ten heads. In front put two cups, one with coins and one with rice and roli, the red powder. Then wash your hands with soap."
+      hi: "आपके यहाँ दशहरा माँडते हों, तो एक खाली थाली में या धुले फ़र्श पर आटे से चौकोर चौक बनाएँ। उस पर गोबर या आटे की दस टिकियाँ रखें, जो रावण के दस सिरों की याद दिलाती हैं। आगे दो कटोरियाँ रखें, एक में सिक्के और दूसरी में रोली-चावल। फिर हाथ साबुन से धो लें।"
+      en: "If your family makes the Dussehra figure, draw a square with flour on an empty plate or the washed floor. Set the ten small cakes of dung or dough in it, recalling Ravana's ten heads. In front put two cups, one with coins and one with rice and roli, the red powder. Then wash your hands with soap."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -140,8 +145,8 @@ steps:
     title: { hi: "दशहरे का पूजन करें", en: "Make offerings on the figure" }
     illustrationId: thali
     instruction:
-      hi: "दसों टिकियों पर दाएँ हाथ से ज़रा-ज़रा दही, रोली, अक्षत और जवारे ऊपर से छोड़ें। हर टिकिया पर क्रोध या अहंकार जैसी एक बुराई छोड़ने का निश्चय करें। मूली या गन्ना पास रखकर दोनों कटोरियाँ ढक दें।"
-      en: "With your right hand, drop a little yoghurt, roli, rice and barley shoot onto each of the ten cakes. With each, resolve to give up one fault, such as anger or pride. Lay the radish or sugarcane alongside, and cover both cups."
+      hi: "दशहरा माँडा हो तो दसों टिकियों पर दाएँ हाथ से ज़रा-ज़रा दही, रोली, अक्षत और जवारे ऊपर से छोड़ें। हर टिकिया के साथ क्रोध या अहंकार जैसी एक बुराई छोड़ने का निश्चय करें। मूली, ग्वार की फली या गन्ना पास रखकर दोनों कटोरियाँ ढक दें।"
+      en: "If you made the figure, use your right hand to drop a little yoghurt, roli, rice and barley shoot onto each of the ten cakes. With each, resolve to give up one fault, such as anger or pride. Lay the radish, beans or sugarcane alongside, and cover both cups."
     mantraId: ramaya-namah-mantra
     repeatCount: 3
     pauseSec: 40
@@ -149,10 +154,9 @@ steps:
     title: { hi: "शस्त्र और औज़ार पूजें", en: "Honour your tools" }
     illustrationId: tilak
     instruction:
-      hi: "जिन साधनों से आपकी रोज़ी चलती है, वही आपके शस्त्र हैं। हर औज़ार के हत्थे या ढक्कन पर रोली की बिंदी लगाएँ, कलावा बाँधें और फूल रखें। मन में कहें कि इनसे केवल भले काम हों।"
-      en: "The things you earn your living with are your weapons. Put a dot of roli on the handle or cover of each, tie on some red thread and add a flower. Promise to use them only for good."
+      hi: "जिन साधनों से आपकी रोज़ी चलती है, वही आपके शस्त्र हैं। हर औज़ार के हत्थे या ढक्कन पर रोली की बिंदी लगाएँ, कलावा बाँधें और फूल रखें; वाहन हो तो उसकी चाबी भी पूज लें। मन में कहें कि इनसे केवल भले काम हों।"
+      en: "The things you earn your living with are your weapons. Put a dot of roli on the handle or cover of each, tie on some red thread and add a flower; if you have a vehicle, include its key. Promise to use them only for good."
     mantraId: durga-ayudha-prarthana
-    pauseSec: 40
   - id: worship-books
     title: { hi: "बही और कलम पूजें", en: "Honour the book and pen" }
     illustrationId: scripture
@@ -160,7 +164,6 @@ steps:
       hi: "बही या कॉपी के नए पन्ने पर रोली से स्वस्तिक बनाएँ। नीचे श्रीराम का नाम, आज की तारीख़ और घर के लोगों के नाम लिखें। उसी पन्ने में दो-चार जवारे रख दें।"
       en: "On a fresh page, draw a swastika, the sign of well-being, in roli. Below it write Shri Ram, today's date and the names of your household. Press a few barley shoots inside that page."
     mantraId: saraswati-pustaka-pujan
-    pauseSec: 45
   - id: worship-shami
     title: { hi: "शमी का पूजन करें", en: "Worship the shami" }
     illustrationId: water
@@ -173,8 +176,8 @@ steps:
     title: { hi: "शमी-पत्र चढ़ाएँ", en: "Offer shami leaves" }
     illustrationId: flowers
     instruction:
-      hi: "शमी को प्रणाम करके, काँटों से बचते हुए कुछ पत्ते लें। आधे श्रीराम के चरणों में चढ़ाएँ और आधे बड़ों को देने के लिए रख लें।"
-      en: "Bow to the shami and take a few leaves, minding the thorns. Lay half at Rama's feet, and keep half to give to your elders."
+      hi: "शमी को प्रणाम करके, काँटों से बचते हुए कुछ पत्ते लें। आधे श्रीराम के चरणों में चढ़ाएँ और आधे बड़ों को देने के लिए रख लें। पत्ते न हों तो फूल की पंखुड़ियाँ ले लें।"
+      en: "Bow to the shami and take a few leaves, minding the thorns. Lay half at Rama's feet, and keep half to give to your elders. If you have no leaves, use petals."
     mantraId: shami-namaskara
     pauseSec: 20
   - ref: offer-dhoop
@@ -187,19 +190,25 @@ steps:
     title: { hi: "श्रीराम की आरती", en: "Sing Rama's aarti" }
     textId: ramchandra-aarti
   - ref: pradakshina
+    instruction:
+      hi: "दीपक और औज़ारों से हटकर, हाथ जोड़कर खड़े हों। श्रीराम का नाम लेते हुए अपनी जगह पर दाईं ओर से चार बार घूमें। फिर प्रणाम करके बैठ जाएँ।"
+      en: "Stand clear of the lamp and the tools, with your palms joined. Saying Rama's name, turn to your right four times on the spot. Then bow and sit down."
+    pauseSec: 25
   - ref: kshama-prarthana
   - ref: visarjan
+    instruction:
+      hi: "चंदन के कमल पर रखी तीनों ढेरियों पर दाएँ हाथ से चुटकी भर अक्षत छोड़ें। अपराजिता, जया और विजया को फिर पधारने की विनती के साथ विदा करें। राम दरबार को विदा नहीं किया जाता।"
+      en: "With your right hand, scatter a pinch of rice on the three heaps in the sandal lotus. Bid farewell to Aparajita, Jaya and Vijaya, and ask them to come again. Rama and his family are not sent away."
   - id: place-barley-shoots
     title: { hi: "कान पर जवारे रखें", en: "Share the barley shoots and shami" }
     illustrationId: kids
     instruction:
       hi: "बहनें भाइयों को तिलक करके उनके दाएँ कान पर जवारे रखें, और भाई उन्हें भेंट दें। बहन पास न हो तो घर का कोई भी रख दे। फिर शमी के पत्ते, जो आज सोना कहलाते हैं, बड़ों को देकर उनके चरण छुएँ।"
       en: "Sisters now mark their brothers' foreheads and tuck barley shoots behind the right ear, and receive a gift in return. If no sister is present, anyone may do it. Then give your elders the shami leaves, which today are called gold, and touch their feet."
-    pauseSec: 60
   - ref: share-prasad
     instruction:
-      hi: "जलेबी का प्रसाद सबको बाँटें। कटोरी के सिक्के तिजोरी में रखें और टिकियाँ बाद में किसी पेड़ की मिट्टी में डाल दें। रावण-दहन देखने निकलें तो पहले दीपक शांत कर दें।"
-      en: "Share the jalebi as prasad, the blessed food. Keep the coins from the cup with your valuables, and later return the ten cakes to the soil under a tree. Put out the lamp before you leave to watch Ravana's effigy burn."
+      hi: "जलेबी का प्रसाद सबको बाँटें। कटोरी के सिक्के तिजोरी में रखें और टिकियाँ बाद में किसी पेड़ की मिट्टी में डाल दें। आज नीलकंठ पक्षी का दर्शन शुभ माना जाता है। रावण-दहन देखने निकलें तो पहले दीपक शांत कर दें।"
+      en: "Share the jalebi as prasad, the blessed food. Keep the coins from the cup with your valuables, and later return the ten cakes to the soil under a tree. It is thought auspicious to see the neelkanth, the blue roller bird, today. Put out the lamp before you leave to watch Ravana's effigy burn."
 provenance:
   note:
     hi: "दशहरा माँडना, अपराजिता, शमी, शस्त्र और बही का पूजन हिंदी वेबसाइटों पर छपे विवरणों से मिलाए गए हैं। उन्हें एक क्रम में यहाँ जोड़ा गया है। टिकियों की संख्या और अर्थ तथा जवारे रखना प्रचलित रीति से हैं और घर-घर में बदलते हैं; कुछ लोग केवल जीवित शमी वृक्ष को पूजते हैं। अपराजिता और शस्त्र-पूजन के श्लोक दुर्गा सप्तशती से अर्थ देखकर चुने गए हैं।"

@@ -5,8 +5,8 @@ deity: vishnu
 durationMin: 40
 timeOfDay: morning
 overview:
-  hi: "हर पक्ष की ग्यारहवीं तिथि भगवान विष्णु के व्रत और नाम-जप का दिन है। दशमी की शाम हल्का भोजन करें और तुलसी दल पहले से रख लें; एकादशी को अन्न नहीं खाते, पूजा में भी चावल नहीं लेते, और व्रत अगली सुबह खोलते हैं। बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी और अस्वस्थ लोग बिना व्रत के पूजा करें, और कोई भी अपनी दवा न छोड़े। यह उत्तर भारतीय घरों की रीति है; स्मार्त और वैष्णव परिवारों का व्रत कभी-कभी एक दिन आगे-पीछे पड़ता है।"
-  en: "Ekadashi, the eleventh day of each lunar fortnight, is given to fasting and to Vishnu's name. Eat lightly the evening before and gather tulsi ahead; on the day no grain is eaten, no rice is used even in worship, and the fast ends next morning. Children, the elderly, and anyone pregnant, breastfeeding, diabetic or unwell should worship without fasting, and no one should skip medicine. This is North Indian household practice; Smarta and Vaishnava families sometimes keep it a day apart."
+  hi: "हर पक्ष की ग्यारहवीं तिथि भगवान विष्णु के व्रत और नाम-जप का दिन है। दशमी की शाम हल्का भोजन करें और तुलसी दल पहले से रख लें; एकादशी को अन्न नहीं खाते, पूजा में भी चावल नहीं लेते, और व्रत अगली सुबह खोलते हैं। बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी, अस्वस्थ और नियमित दवा लेने वाले लोग बिना व्रत के पूजा करें, और कोई भी अपनी दवा न छोड़े। यह उत्तर भारतीय घरों की रीति है; स्मार्त और वैष्णव परिवारों का व्रत कभी-कभी एक दिन आगे-पीछे पड़ता है।"
+  en: "Ekadashi, the eleventh day of each lunar fortnight, is given to fasting and to Vishnu's name. Eat lightly the evening before and gather tulsi ahead; on the day no grain is eaten, no rice is used even in worship, and the fast ends next morning. Children, the elderly, and anyone pregnant, breastfeeding, diabetic, unwell or on regular medicine should worship without fasting, and no one should skip medicine. This is North Indian household practice; Smarta and Vaishnava families sometimes keep it a day apart."
 sankalpPurpose:
   original: "श्रीविष्णुप्रीत्यर्थं यथाशक्ति एकादशीव्रतं श्रीविष्णुपूजनं च करिष्ये॥"
   meaning:
@@ -71,8 +71,8 @@ steps:
   - ref: remember-ganesha
   - ref: sankalp
     instruction:
-      hi: "पहले मन में तय कर लें कि आज फलाहार करना है, एक समय खाना है या केवल पूजा करनी है। दाईं हथेली में एक चम्मच जल, थोड़े तिल और एक फूल लें। आरंभ के शब्द सुनकर स्क्रीन पर लिखा संकल्प पढ़ें, या अपने शब्दों में कहें। फिर सब कटोरी में छोड़ दें।"
-      en: "First decide what you can keep today: fruit and milk, a single meal, or the worship alone. Hold a spoonful of water, a little sesame and a flower in your right palm. After the opening words, read the vow on the screen, or say it in your own words. Then let everything fall into the bowl."
+      hi: "बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, और रोगी, मधुमेह वाले या नियमित दवा लेने वाले लोग केवल पूजा करें; बाकी लोग अपनी शक्ति देखकर फलाहार का व्रत लें। दाईं हथेली में एक चम्मच जल, थोड़े तिल और एक फूल लें। आरंभ के शब्द सुनकर स्क्रीन पर लिखा संकल्प पढ़ें, या अपने शब्दों में कहें। फिर सब कटोरी में छोड़ दें।"
+      en: "Children, the elderly, and anyone pregnant, breastfeeding, ill, diabetic or on regular medicine should only worship; others may fast on fruit and milk, as strength allows. Hold a spoonful of water, a little sesame and a flower in your right palm. After the opening words, read the vow on the screen, or say it in your own words. Then let everything fall into the bowl."
   - id: ask-for-refuge
     title: { hi: "व्रत निभाने की शक्ति माँगें", en: "Ask for strength to keep the day" }
     illustrationId: namaste
@@ -168,8 +168,8 @@ steps:
   - ref: kshama-prarthana
   - ref: share-prasad
     instruction:
-      hi: "पूजा श्री हरि को समर्पित करें। भोग का पंचामृत और फल सबको दें; फलाहार करने वाले भी इन्हें ले सकते हैं। पंचामृत में शहद है, इसलिए एक साल से छोटे बच्चे को न दें। दीपक जलता छोड़कर न जाएँ।"
-      en: "Dedicate the pooja to Vishnu. Share the offered panchamrit and fruit, which those on a fruit fast may take too. Because of the honey, give no panchamrit to a baby under one. Do not leave the lamp burning unattended."
+      hi: "पूजा श्री हरि को समर्पित करें। भोग का पंचामृत और फल सबको दें; फलाहार करने वाले भी इन्हें ले सकते हैं। पंचामृत में शहद है, इसलिए एक साल से छोटे बच्चे को न दें। स्नान का जल बाद में बाहर मिट्टी में डाल दें, और दीपक जलता छोड़कर न जाएँ।"
+      en: "Dedicate the pooja to Vishnu. Share the offered panchamrit and fruit, which those on a fruit fast may take too. Because of the honey, give no panchamrit to a baby under one. Later, pour the bath water on to soil outside, and do not leave the lamp burning unattended."
   - id: keep-ekadashi
     title: { hi: "दिन भर का नियम", en: "Keeping the day" }
     illustrationId: namaste
@@ -181,7 +181,7 @@ steps:
     title: { hi: "कल व्रत कैसे खोलें", en: "Ending the fast tomorrow" }
     illustrationId: prasad
     instruction:
-      hi: "व्रत खोलने को पारण कहते हैं। यह कल सूर्योदय के बाद, द्वादशी का पहला चौथाई भाग बीत जाने पर और द्वादशी रहते किया जाता है; द्वादशी सूर्योदय से पहले बीत जाए तो सूर्योदय के बाद कर लें। स्नान और प्रणाम करके किसी के लिए अन्न निकालें। फिर जल पीकर हल्का अन्न वाला भोजन करें।"
+      hi: "व्रत खोलने को पारण कहते हैं। यह कल सूर्योदय के बाद, द्वादशी का पहला चौथाई भाग बीत जाने पर और द्वादशी रहते किया जाता है; द्वादशी सूर्योदय से पहले बीत जाए तो सूर्योदय के बाद कर लें। स्नान और प्रणाम करके किसी के लिए अन्न निकालें। फिर जल पीकर अन्न का हल्का भोजन करें।"
       en: "Ending the fast is called parana. Do it tomorrow after sunrise, once the first quarter of the twelfth lunar day has passed and before that lunar day ends; if it ends before dawn, just wait for sunrise. Bathe, bow to the Lord and set aside some food to give away. Then drink water and eat a light meal with grain."
     pauseSec: 6
 provenance:

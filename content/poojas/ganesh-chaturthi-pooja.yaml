@@ -15,7 +15,7 @@ sankalpPurpose:
     en: "I resolve to worship Shri Siddhivinayaka in this clay image, that obstacles may be removed and he may be pleased."
 samagri:
   - id: clay-ganesha
-    name: { hi: "मिट्टी के गणेश जी", en: "Clay Ganesha" }
+    name: { hi: "कच्ची मिट्टी के गणेश जी", en: "Ganesha of unfired clay" }
     quantity: { hi: "1", en: "1" }
     isEssential: true
     substitute: { hi: "हल्दी या आटे से हाथ से बनाई छोटी प्रतिमा", en: "A small figure shaped by hand from turmeric or dough" }
@@ -27,6 +27,7 @@ samagri:
   - ref: water-pot
   - ref: spoon
   - ref: empty-bowl
+    quantity: { hi: "2", en: "2" }
   - ref: bell
   - ref: diya
   - ref: ghee
@@ -41,6 +42,7 @@ samagri:
   - ref: supari
   - ref: coins
   - ref: panchamrit
+    quantity: { hi: "2 बड़े चम्मच", en: "2 tbsp" }
   - ref: janeu
   - ref: chandan
   - ref: sindoor
@@ -68,9 +70,12 @@ steps:
     title: { hi: "गणपति को चौकी पर बिठाएँ", en: "Bring Ganesha to his seat" }
     illustrationId: kalash
     instruction:
-      hi: "चौकी पर लाल कपड़ा बिछाकर बीच में मुट्ठी भर चावल फैलाएँ। दूसरे कपड़े से ढकी प्रतिमा को दोनों हाथों में लेकर, गणपति बप्पा मोरया कहते हुए भीतर लाएँ। उन्हें चावल पर बिठाकर कपड़ा हटा दें। जगह सोचकर चुनें, क्योंकि विसर्जन तक प्रतिमा हिलाई नहीं जाती।"
-      en: "Cover the low stand with red cloth and spread a handful of rice in the middle. Carry the image in with both hands, veiled in the second cloth, calling out Ganpati Bappa Morya. Seat him on the rice and lift the veil. Choose the spot with care, as he is not moved again until the farewell."
+      hi: "स्नान करके घर के पूर्व या उत्तर भाग में चौकी लगाएँ, और लाल कपड़ा बिछाकर बीच में मुट्ठी भर चावल फैलाएँ। दूसरे कपड़े से ढकी प्रतिमा को दोनों हाथों में लेकर, गणपति बप्पा मोरया कहते हुए भीतर लाएँ। उन्हें चावल पर बिठाकर कपड़ा हटा दें। जगह सोचकर चुनें, क्योंकि विसर्जन तक प्रतिमा हिलाई नहीं जाती।"
+      en: "After your bath, set the low stand on the east or north side of your home, cover it with red cloth and spread a handful of rice in the middle. Carry the image in with both hands, veiled in the second cloth, calling out Ganpati Bappa Morya. Seat him on the rice and lift the veil. Choose the spot with care, as he is not moved again until the farewell."
   - ref: get-ready
+    instruction:
+      hi: "अब सामग्री थाली में सजाकर गणपति के सामने आसन पर बैठें। जल का लोटा, चम्मच और दोनों खाली कटोरियाँ अपनी बाईं ओर रखें। देख लें कि थाली, भोग या पंचामृत में तुलसी न हो।"
+      en: "Now lay out your offerings on the thali, the pooja plate, and sit on your mat before Ganesha. Keep the pot of water, the spoon and both empty bowls on your left. See that there is no tulsi on the plate or in any of the food."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -90,7 +95,7 @@ steps:
     title: { hi: "प्राण-प्रतिष्ठा करें", en: "Ask him to live in the image" }
     illustrationId: namaste
     instruction:
-      hi: "दाएँ हाथ में एक फूल लेकर उससे प्रतिमा के हृदय को हल्के से छुएँ। मंत्र चलने तक ऐसे ही रहें और भाव करें कि मिट्टी में प्राण आ रहे हैं। अब से ये आपके घर आए साक्षात गणेश हैं।"
+      hi: "दाएँ हाथ में एक फूल लेकर उससे प्रतिमा के हृदय को हल्के से छुएँ। मंत्र चलने तक ऐसे ही रहें और भाव करें कि मिट्टी में प्राण आ रहे हैं। अब से ये आपके घर आए साक्षात् गणेश जी हैं।"
       en: "Take a flower in your right hand and rest it lightly against the heart of the image. Keep it there through the mantra, and feel life entering the clay. From now on, this is Ganesha himself, staying in your home."
     mantraId: ganesh-prana-pratishtha
     pauseSec: 10
@@ -98,8 +103,8 @@ steps:
     title: { hi: "आसन, पाद्य, अर्घ्य और आचमन", en: "Welcome him with water" }
     illustrationId: water
     instruction:
-      hi: "आसन के रूप में चुटकी भर अक्षत चरणों के पास रखें। फिर खाली कटोरी उनके आगे करके उसमें एक-एक करके तीन चम्मच जल छोड़ें। पहला पैर धोने के लिए है, दूसरा हाथ धोने के लिए और तीसरा आचमन के लिए।"
-      en: "Put a pinch of rice by his feet, as the offer of a seat. Then hold the bowl before him and pour three spoonfuls of water into it, one at a time. The first is to wash his feet, the second his hands, and the third is for him to sip."
+      hi: "आसन के रूप में चुटकी भर अक्षत चरणों के पास रखें। फिर दूसरी, साफ़ कटोरी उनके आगे करके उसमें एक-एक करके तीन चम्मच जल छोड़ें। पहला चरण धोने के लिए है, दूसरा हाथ धोने के लिए और तीसरा आचमन के लिए।"
+      en: "Put a pinch of rice by his feet, as the offer of a seat. Then hold the second, clean bowl before him and pour three spoonfuls of water into it, one at a time. The first is to wash his feet, the second his hands, and the third is for him to sip."
     mantraId: ganesh-mantra
     repeatCount: 3
     pauseSec: 15
@@ -157,10 +162,9 @@ steps:
     title: { hi: "सिंदूर चढ़ाएँ", en: "Offer sindoor" }
     illustrationId: tilak
     instruction:
-      hi: "जन्मदिन पर गणेश जी का शृंगार सिंदूर से पूरा होता है। दाईं अनामिका से सूखा सिंदूर उनके माथे और सूँड़ पर लगाएँ। मोदक छूने से पहले हाथ धो लें।"
-      en: "His birthday finery is completed with sindoor, the vermilion powder. Dab it dry on his forehead and trunk with your right ring finger. Wash your hand before you touch the modaks."
+      hi: "जन्मदिन पर गणेश जी का शृंगार सिंदूर से पूरा होता है। दाईं अनामिका से सूखा सिंदूर उनके माथे और सूँड़ पर लगाएँ। आगे मोदक छूने हैं, इसलिए हाथ अच्छी तरह धोकर ही आगे बढ़ें।"
+      en: "His birthday finery is completed with sindoor, the vermilion powder. Dab it dry on his forehead and trunk with your right ring finger. You will soon touch the modaks, so wash your hand well before going on."
     mantraId: sindoor-offering
-    pauseSec: 20
   - ref: offer-dhoop
   - ref: offer-deep
   - id: offer-modaks
@@ -206,14 +210,14 @@ steps:
     title: { hi: "रोज़ की सेवा", en: "While he stays" }
     illustrationId: diya
     instruction:
-      hi: "आज की पूजा पूरी हुई। जब तक गणपति घर में हैं, सुबह और शाम पुराने फूल हटाकर नई दूर्वा, फूल और भोग चढ़ाएँ और आरती करें। सोने या बाहर जाने से पहले दीपक शांत कर दें। अगला चरण विदाई के दिन के लिए है, आज उसे केवल सुन लें।"
-      en: "Today's pooja is complete. While Ganesha stays, clear the old flowers each morning and evening, offer fresh durva, flowers and food, and sing the aarti. Put the lamp out before you sleep or go out. The next step is for the day he leaves, so today just listen to it."
+      hi: "आज की पूजा पूरी हुई। जब तक गणपति घर में हैं, सुबह और शाम पुराने फूल हटाकर नई दूर्वा, फूल और भोग चढ़ाएँ और आरती करें। सोने या बाहर जाने से पहले दीपक शांत कर दें। अगले चरण में विदाई का मंत्र है, इसलिए उसे विसर्जन के दिन ही चलाएँ।"
+      en: "Today's pooja is complete. While Ganesha stays, clear the old flowers each morning and evening, offer fresh durva, flowers and food, and sing the aarti. Put the lamp out before you sleep or go out. The next step has the mantra of farewell, so play it only on the day he leaves."
   - id: immerse-on-last-day
     title: { hi: "विदाई के दिन विसर्जन", en: "On the last day: immersion" }
     illustrationId: water
     instruction:
-      hi: "विदाई के दिन भोग और आरती के बाद, इस मंत्र के साथ प्रतिमा पर अक्षत छोड़कर उसे थोड़ा-सा खिसकाएँ। फिर अगले बरस जल्दी आने को कहते हुए उन्हें साफ़ जल के टब में धीरे से उतारें; छोटे बच्चों को टब के पास अकेला न छोड़ें। घुली मिट्टी और कलश का जल तुलसी को छोड़कर किसी पौधे में दें। विसर्जन केवल मिट्टी की इस प्रतिमा का होता है, घर के मंदिर के गणेश जी का नहीं।"
-      en: "On the day he leaves, after food and aarti, scatter rice on the image with this mantra and shift it slightly. Asking him to come early next year, lower him gently into a tub of clean water, and never leave small children alone near it. Give the dissolved clay and the kalash water to any plant but tulsi. Only this clay image is immersed, never the Ganesha of your home shrine."
+      hi: "विदाई के दिन भोग और आरती के बाद, इस मंत्र के साथ प्रतिमा पर अक्षत छोड़कर उसे थोड़ा-सा खिसकाएँ। फिर वस्त्र और माला उतार लें, और अगले बरस जल्दी आने को कहते हुए उन्हें साफ़ जल के टब में धीरे से उतारें; छोटे बच्चों को टब के पास अकेला न छोड़ें। घुली मिट्टी और कलश का जल तुलसी को छोड़कर किसी पौधे में दें। विसर्जन केवल मिट्टी की इस प्रतिमा का होता है, घर के मंदिर के गणेश जी का नहीं।"
+      en: "On the day he leaves, after food and aarti, scatter rice on the image with this mantra and shift it slightly. Take off the cloth and garland and, asking him to come early next year, lower him gently into a tub of clean water, and never leave small children alone near it. Give the dissolved clay and the kalash water to any plant but tulsi. Only this clay image is immersed, never the Ganesha of your home shrine."
     mantraId: visarjan-mantra
 provenance:
   note:

@@ -74,7 +74,7 @@ samagri:
     isEssential: true
     substitute: { hi: "जो भी मौसमी सब्ज़ियाँ मिलें", en: "Any seasonal vegetables, cooked together" }
   - id: kadhi-rice
-    name: { hi: "कढ़ी, और पके चावल या बाजरा", en: "Kadhi (yoghurt curry), with cooked rice or millet" }
+    name: { hi: "कढ़ी, और पका हुआ चावल या बाजरा", en: "Kadhi (yoghurt curry), with cooked rice or millet" }
     quantity: { hi: "1-1 डोंगा", en: "1 bowl each" }
     isEssential: true
     substitute: { hi: "खिचड़ी", en: "Khichdi (rice and lentils)" }
@@ -100,9 +100,12 @@ steps:
     title: { hi: "पर्वत सजाएँ", en: "Decorate the hill" }
     illustrationId: flowers
     instruction:
-      hi: "सींकों के सिरों पर रुई लगाकर उन्हें पेड़ों की तरह खड़ा करें, और आधे फूलों से गोवर्धन को सजाएँ। अब हाथ साबुन से अच्छी तरह धो लें। फिर पास में चौकी पर श्री कृष्ण को विराजमान करें।"
-      en: "Tip the sticks with cotton wool and stand them in the hill as trees, then decorate it with half the flowers. Now wash your hands well with soap. Seat Krishna on the low stand close by."
+      hi: "सींकों के सिरों पर रुई लगाकर उन्हें पेड़ों की तरह खड़ा करें, और आधे फूलों से गोवर्धन को सजाएँ। अब हाथ साबुन से अच्छी तरह धो लें।"
+      en: "Tip the sticks with cotton wool and stand them in the hill as trees, then decorate it with half the flowers. Now wash your hands well with soap."
   - ref: get-ready
+    instruction:
+      hi: "अब स्नान करके साफ़ कपड़े पहनें और गोवर्धन के पास चौकी पर श्री कृष्ण को विराजमान करें। पूजा की थाली, जल का लोटा और ढका हुआ भोग गोबर से हटाकर रखें। फिर परिवार के साथ गोवर्धन के सामने आसन पर बैठें।"
+      en: "Now bathe, put on clean clothes and seat Krishna on the low stand close to Govardhan. Set your plate of offerings, the pot of water and the covered food clear of the dung. Then sit on your mat before the hill, with your family."
   - ref: light-lamp
     instruction:
       hi: "दीपक में घी और बत्ती डालकर उसे तश्तरी पर गोवर्धन के सामने रखें। वह रुई लगी सींकों, बच्चों और परिक्रमा के रास्ते से दूर रहे। अब उसे जलाकर हाथ जोड़ें, और जलता छोड़कर कहीं न जाएँ।"
@@ -115,7 +118,7 @@ steps:
     title: { hi: "गोवर्धन की कथा सुनें", en: "Hear the story of the hill" }
     illustrationId: scripture
     instruction:
-      hi: "ब्रज के लोग हर साल इंद्र की पूजा करते थे, पर बालक कृष्ण ने कहा कि हमें तो गोवर्धन और गायें पालती हैं, इन्हें पूजो। रूठे इंद्र ने ऐसी वर्षा की कि ब्रज डूबने लगा। तब कान्हा ने पर्वत को छोटी उँगली पर उठा लिया और सात दिन सबको उसके नीचे आसरा दिया। इंद्र ने क्षमा माँगी, और तभी से यह पूजा होती आई है।"
+      hi: "ब्रज के लोग हर साल इंद्र की पूजा करते थे, पर बालक कृष्ण ने कहा कि हमारा पालन तो गोवर्धन और गायों से होता है, इन्हें पूजो। रूठे इंद्र ने ऐसी वर्षा की कि ब्रज डूबने लगा। तब कान्हा ने पर्वत को छोटी उँगली पर उठा लिया और सात दिन सबको उसके नीचे आसरा दिया। इंद्र ने क्षमा माँगी, और तभी से यह पूजा होती आई है।"
       en: "Every year the people of Braj worshipped Indra, god of rain, until young Krishna told them to thank the hill and the cows that fed them. In his anger, Indra sent a storm to drown the land. Krishna raised the hill on his little finger, and sheltered everyone beneath it for seven days. Indra begged his pardon, and Govardhan has been worshipped ever since."
     pauseSec: 5
   - id: worship-giridhari
@@ -206,9 +209,8 @@ steps:
     title: { hi: "गोवर्धन को आदर से समेटें", en: "Return the hill to the earth" }
     illustrationId: namaste
     instruction:
-      hi: "गोवर्धन को आज या अगली सुबह तक रहने दें, पर छोटे बच्चों और पालतू पशुओं से बचाकर। फिर प्रणाम करके समेटें और बगीचे की मिट्टी या खाद में मिला दें। उन्हें लाँघें नहीं और नाली में न बहाएँ।"
-      en: "Let Govardhan stay until evening or the next morning, out of reach of small children and pets. Then bow, gather him up and return him to garden soil or compost. Do not step over him or wash him down a drain."
-    pauseSec: 6
+      hi: "गोवर्धन को रात तक या अगली सुबह तक रहने दें, पर छोटे बच्चों और पालतू पशुओं से बचाकर। फिर प्रणाम करके समेटें और बगीचे की मिट्टी या खाद में मिला दें। उन्हें लाँघें नहीं और नाली में न बहाएँ।"
+      en: "Let Govardhan stay until night or the next morning, out of reach of small children and pets. Then bow, gather him up and return him to garden soil or compost. Do not step over him or wash him down a drain."
 provenance:
   note:
     hi: "आरंभ और समापन गीता प्रेस की पूजा-पुस्तकों पर आधारित हैं। गोबर के गोवर्धन, नाभि में दूध, अन्नकूट, औज़ारों का पूजन और परिक्रमा लोक-रीति हैं, जिन्हें इंटरनेट पर प्रकाशित विवरणों के अंशों से मिलाया गया है; उनका क्रम प्रचलित रीति पर ही आधारित है। गोवर्धन की प्रार्थना और आरती मिलाए गए संस्करणों में नहीं मिलीं।"

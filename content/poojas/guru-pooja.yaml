@@ -6,7 +6,7 @@ durationMin: 30
 timeOfDay: morning
 festivalId: guru-purnima
 overview:
-  hi: "आषाढ़ की पूर्णिमा पर वेदव्यास जी, गुरु-परंपरा और अपने गुरु के प्रति कृतज्ञता प्रकट की जाती है। यह पूजा घर में गुरु के चित्र या पादुका के सामने होती है। किसी से दीक्षा न ली हो तो व्यास जी, श्री कृष्ण या शिव जी को गुरु मानकर पूजें। यह उत्तर भारतीय घरों की सरल विधि है; आपके गुरु की बताई विधि हो तो वही पहले है।"
+  hi: "आषाढ़ की पूर्णिमा पर वेदव्यास जी, गुरु-परंपरा और अपने गुरु के प्रति कृतज्ञता प्रकट की जाती है। यह पूजा घर में गुरु के चित्र या पादुका के सामने होती है। किसी से दीक्षा न ली हो तो व्यास जी, श्री कृष्ण या शिव जी को गुरु मानकर पूजें। यह उत्तर भारतीय घरों की सरल विधि है; आपके गुरु की बताई विधि हो तो उसी को अपनाएँ।"
   en: "On the full moon of Ashadha we thank Vyasa, the sage who arranged the Vedas, the line of teachers after him, and our own guru. This pooja is done at home before the guru's picture or padukas (wooden sandals). If you have no guru, honour Vyasa, Krishna or Shiva as your teacher. It is a simple North Indian household form; any form that your guru has taught comes first."
 sankalpPurpose:
   original: "श्रीगुरुप्रीत्यर्थं श्रीवेदव्यासपूजनं श्रीगुरुपूजनं च करिष्ये॥"
@@ -40,6 +40,7 @@ samagri:
   - ref: water-pot
   - ref: spoon
   - ref: empty-bowl
+    quantity: { hi: "2", en: "2" }
   - ref: towel
   - ref: diya
   - ref: ghee
@@ -67,8 +68,8 @@ steps:
     title: { hi: "गुरु का आसन सजाएँ", en: "Prepare the guru's seat" }
     illustrationId: scripture
     instruction:
-      hi: "स्नान करके चौकी पर सफ़ेद कपड़ा बिछाएँ। उस पर गुरु का चित्र और ग्रंथ रखें, और पादुका हों तो थाली में चित्र के आगे रखें। सामग्री और जल पास लेकर, हो सके तो चौकी से नीचे, पूर्व या उत्तर की ओर मुँह करके बैठें।"
-      en: "After bathing, spread the white cloth on the low stand. Set your guru's picture and the scripture on it, with the sandals in front on their plate if you have them. Sit facing east or north, lower than the stand if you can, with the offerings and water beside you."
+      hi: "स्नान करके चौकी पर सफ़ेद कपड़ा बिछाएँ। उस पर गुरु का चित्र और ग्रंथ रखें, और पादुका हों तो थाली में चित्र के आगे रखें। सामग्री की थाली और जल पास रखकर पूर्व या उत्तर की ओर मुँह करके बैठें; हो सके तो आपका आसन चौकी से नीचा रहे।"
+      en: "After bathing, spread the white cloth on the low stand. Set your guru's picture and the scripture on it, with the padukas, the guru's sandals, in front on their plate if you have them. Sit on your mat facing east or north, lower than the stand if you can, with the plate of offerings and water beside you."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -102,8 +103,8 @@ steps:
     title: { hi: "चरण पखारें", en: "Wash the guru's feet" }
     illustrationId: water
     instruction:
-      hi: "दाएँ हाथ से पादुकाओं पर तीन चम्मच जल डालें, पहले दाईं पर, फिर बाईं पर, और अँगोछे से पोंछ दें। केवल चित्र हो तो जल चरणों को दिखाकर कटोरी में छोड़ें। उस जल की एक बूँद अपने सिर से लगाएँ।"
-      en: "With your right hand, pour three spoonfuls of water over the sandals, the right one first, and dry them with the towel. With only a picture, hold the water to the feet and pour it into the bowl. Touch a drop of it to your head."
+      hi: "दाएँ हाथ से पादुकाओं पर तीन चम्मच जल डालें, पहले दाईं पर, फिर बाईं पर, और अँगोछे से पोंछ दें। केवल चित्र हो तो जल चरणों को दिखाकर दूसरी, साफ़ कटोरी में छोड़ें। उस जल की एक बूँद अपने सिर से लगाएँ।"
+      en: "With your right hand, pour three spoonfuls of water over the sandals, the right one first, and dry them with the towel. With only a picture, hold the water to the feet and pour it into the second, clean bowl. Touch a drop of it to your head."
     mantraId: guru-akhanda-mandala-vandana
     pauseSec: 25
   - id: anoint-guru-feet
@@ -111,7 +112,7 @@ steps:
     illustrationId: tilak
     instruction:
       hi: "गुरु की पूजा चरणों से आरंभ होती है। दाईं अनामिका से पहले पादुका या चरणों पर, फिर चित्र में माथे पर चंदन लगाएँ।"
-      en: "A guru's worship begins at the feet. With your right ring finger, put sandal paste first on the sandals or feet, and then on the forehead in the picture."
+      en: "A guru's worship begins at the feet. With your right ring finger, put sandalwood paste first on the padukas or feet, and then on the forehead in the picture."
     mantraId: gandha-offering
     pauseSec: 12
   - ref: offer-akshat
@@ -166,7 +167,6 @@ steps:
       hi: "माता-पिता हमारे पहले गुरु हैं। मंत्र के बाद उनके और घर के बड़ों के चरण छुएँ; वे पास न हों तो मन से प्रणाम करें। आज अपने गुरु या किसी शिक्षक से मिलकर, या फ़ोन पर, आभार कहें।"
       en: "Our parents are our first gurus. After the mantra, touch their feet and those of your elders, or bow in your heart if they are not with you. Some time today, visit or ring your guru or an old teacher to say thank you."
     mantraId: guru-matridevo-bhava
-    pauseSec: 10
 provenance:
   note:
     hi: "उपचारों का क्रम गीता प्रेस के नित्यकर्म-पूजाप्रकाश की सामान्य पूजा पर आधारित है। ग्रंथ में व्यास जी का पूजन और गुरु-परंपरा का स्मरण स्तोत्रसंहिता की व्यास पूजा में भी है। पादुका पूजन, भेंट और बड़ों को प्रणाम प्रचलित रीति पर ही आधारित हैं। गुरु की आरती हर परंपरा की अपनी होती है, इसलिए यहाँ कपूर की आरती रखी गई है।"

@@ -6,8 +6,8 @@ durationMin: 45
 timeOfDay: morning
 festivalId: hanuman-jayanti
 overview:
-  hi: "उत्तर भारत में चैत्र पूर्णिमा की सुबह हनुमान जी का जन्मोत्सव मनाया जाता है; कुछ परिवार इसे कार्तिक में मनाते हैं। आज उन्हें सिंदूर का चोला, लाल वस्त्र, जनेऊ, ध्वजा, लड्डू और पान का बीड़ा चढ़ता है, और चालीसा का पाठ होता है। पूर्णिमा को तुलसी नहीं तोड़ते, इसलिए दल पहले से रख लें। व्रत इच्छा पर है; बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी और अस्वस्थ लोग इसे न रखें।"
-  en: "North India keeps Hanuman's birthday on the morning of the Chaitra full moon, though some families keep it in Kartik. He is given a chola (coat of sindoor), red cloth, a sacred thread, a flag, laddus and sweet betel, and his Chalisa is recited. Tulsi is not picked at full moon, so gather the leaves beforehand. Fasting is optional; children, the elderly, and anyone pregnant, breastfeeding, diabetic or unwell should not fast."
+  hi: "उत्तर भारत में चैत्र पूर्णिमा की सुबह हनुमान जी का जन्मोत्सव मनाया जाता है; कुछ परिवार इसे कार्तिक में मनाते हैं। आज उन्हें सिंदूर का चोला, लाल वस्त्र, जनेऊ, ध्वजा, लड्डू और पान का बीड़ा चढ़ता है, और चालीसा का पाठ होता है। पूर्णिमा को तुलसी नहीं तोड़ते, इसलिए दल पहले से रख लें। व्रत इच्छा पर है; बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी, अस्वस्थ और नियमित दवा लेने वाले लोग इसे न रखें।"
+  en: "North India keeps Hanuman's birthday on the morning of the Chaitra full moon, though some families keep it in Kartik. He is given a chola (coat of sindoor), red cloth, a sacred thread, a flag, laddus and sweet betel, and his Chalisa is recited. Tulsi is not picked at full moon, so gather the leaves beforehand. Fasting is optional; children, the elderly, and anyone pregnant, breastfeeding, diabetic, unwell or on regular medicine should not fast."
 sankalpPurpose:
   original: "श्रीरामभक्तिप्राप्त्यर्थं श्रीहनुमज्जन्मोत्सवे श्रीहनुमत्पूजनं करिष्ये॥"
   meaning:
@@ -41,6 +41,7 @@ samagri:
   - ref: wicks
   - ref: matches
   - ref: incense
+  - ref: chandan
   - ref: akshat
   - ref: panchamrit
   - id: orange-sindoor
@@ -71,7 +72,7 @@ samagri:
     isEssential: false
     substitute: { hi: "गेंदे की माला या खुले फूल", en: "A marigold garland or loose flowers" }
   - ref: tulsi
-    quantity: { hi: "2", en: "2" }
+    quantity: { hi: "2, पहले से रखे हुए", en: "2, gathered beforehand" }
   - id: flag
     name: { hi: "लाल या केसरिया ध्वजा", en: "Small red or saffron flag" }
     quantity: { hi: "1", en: "1" }
@@ -106,8 +107,8 @@ steps:
     title: { hi: "पहले सीता-राम को पूजें", en: "Worship Sita and Rama first" }
     illustrationId: flowers
     instruction:
-      hi: "अपने जन्मदिन पर भी हनुमान जी पहली पूजा अपने प्रभु की ही चाहते हैं। दाएँ हाथ से एक फूल श्री राम को और एक माता सीता को चढ़ाएँ।"
-      en: "Even on his birthday, Hanuman would have his Lord honoured first. With your right hand, offer one flower to Rama and one to Sita."
+      hi: "अपने जन्मदिन पर भी हनुमान जी पहली पूजा अपने प्रभु की ही चाहते हैं। दाईं अनामिका से श्री राम और माता सीता को चंदन लगाएँ, और दोनों को एक-एक फूल चढ़ाएँ।"
+      en: "Even on his birthday, Hanuman would have his Lord honoured first. With your right ring finger, mark Rama and Sita with sandal paste, and give each of them a flower."
     mantraId: ram-darbar-vandana
     pauseSec: 8
   - id: hear-birth-story
@@ -129,7 +130,7 @@ steps:
     title: { hi: "अभिषेक करें", en: "Give the birthday bath" }
     illustrationId: water
     instruction:
-      hi: "धातु या पत्थर की मूर्ति को स्नान के पात्र में रखकर तीन चम्मच पंचामृत, फिर साफ़ जल चढ़ाएँ। अँगोछे से पोंछकर वापस चौकी पर बैठाएँ। चित्र, मिट्टी की या पहले से सिंदूर चढ़ी मूर्ति हो तो दोनों चीज़ें उन्हें दिखाकर पात्र में छोड़ दें।"
+      hi: "धातु या पत्थर की मूर्ति को स्नान के पात्र में रखकर तीन चम्मच पंचामृत, फिर साफ़ जल चढ़ाएँ। अँगोछे से पोंछकर वापस चौकी पर बैठाएँ। चित्र, मिट्टी की या पहले से सिंदूर चढ़ी मूर्ति हो तो पंचामृत और जल उन्हें दिखाकर पात्र में छोड़ दें।"
       en: "Stand a metal or stone idol in the bathing dish and pour three spoonfuls of panchamrit, the sweet milk mixture, then clean water. Dry him and return him to his seat. For a picture, a clay idol or one already coated in sindoor, just show him each liquid and pour it into the dish."
     mantraId: panchamrit-snana-offering
   - id: offer-chola
@@ -159,8 +160,8 @@ steps:
     title: { hi: "तुलसी की माला पहनाएँ", en: "Offer the tulsi garland" }
     illustrationId: flowers
     instruction:
-      hi: "श्री राम को प्रिय तुलसी हनुमान जी को भी प्रिय है। दोनों हाथों से उन्हें माला पहनाएँ, फिर तीन लाल फूल चरणों में रखें।"
-      en: "Because Rama loves tulsi, Hanuman loves it too. Garland him with both hands, then put three red flowers at his feet."
+      hi: "श्री राम को प्रिय तुलसी हनुमान जी को भी प्रिय है। दोनों हाथों से उन्हें माला पहनाएँ, फिर थोड़े अक्षत और तीन लाल फूल चरणों में रखें।"
+      en: "Because Rama loves tulsi, Hanuman loves it too. Garland him with both hands, then put a little rice and three red flowers at his feet."
     mantraId: hanuman-goshpadikrita-vandana
     pauseSec: 15
   - id: offer-flag
@@ -185,7 +186,7 @@ steps:
     title: { hi: "पान का बीड़ा चढ़ाएँ", en: "Offer sweet betel" }
     illustrationId: thali
     instruction:
-      hi: "बीड़ा उठाने का अर्थ है किसी काम का भार लेना। दाएँ हाथ से मीठा पान हनुमान जी के आगे रखें, और मन का कोई कठिन काम उन्हें कह दें।"
+      hi: "बीड़ा उठाने का अर्थ है किसी काम का भार लेना। दाएँ हाथ से मीठा पान हनुमान जी के आगे रखें, और जो काम कठिन लग रहा हो, वह मन ही मन उनसे कह दें।"
       en: "In olden days, to pick up a folded betel leaf was to take on a task. Set the sweet betel before Hanuman with your right hand, and tell him of something you find hard."
     mantraId: tambula-offering
     pauseSec: 12

@@ -6,10 +6,10 @@ durationMin: 75
 timeOfDay: evening
 festivalId: hartalika-teej
 overview:
-  hi: "माँ पार्वती ने वन में बालू का शिवलिंग पूजकर शिव जी को पाया था; उसी की याद में सुहागिनें और विवाह की इच्छा रखने वाली युवतियाँ मिट्टी के शिव, पार्वती और गणेश पूजती हैं। सूर्यास्त के बाद सुहाग की पिटारी चढ़ती है, कथा और जागरण होता है, और अगली सुबह विसर्जन के बाद व्रत खुलता है। यह उत्तर प्रदेश, बिहार और मध्य प्रदेश की रीति है; कई परिवार पूजा सुबह करते हैं। व्रत प्रायः निर्जल होता है, पर बच्चियाँ, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल और मधुमेह या किसी और रोग वाली स्त्रियाँ इसे न रखें, केवल पूजा करें।"
-  en: "Parvati won Shiva by worshipping a Shivling of sand in the forest, and in her memory married women, and those who hope to marry, worship Shiva, Parvati and Ganesha made of clay. After sunset they offer her a bride's adornments, hear the story and keep vigil, ending the fast next morning once the images are immersed. This is the custom of Uttar Pradesh, Bihar and Madhya Pradesh; many families worship in the morning instead. The fast is usually without water, so children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should do only the pooja."
+  hi: "माँ पार्वती ने वन में बालू का शिवलिंग पूजकर शिव जी को पाया था; उसी की याद में सुहागिनें और विवाह की इच्छा रखने वाली युवतियाँ मिट्टी के शिव, पार्वती और गणेश पूजती हैं। सूर्यास्त के बाद सुहाग की पिटारी चढ़ती है, कथा और जागरण होता है, और अगली सुबह विसर्जन के बाद व्रत खुलता है। यह उत्तर प्रदेश, बिहार और मध्य प्रदेश की रीति है; कई परिवार पूजा सुबह करते हैं। व्रत प्रायः निर्जल होता है, पर बच्चियाँ, गर्भवती या दूध पिलाने वाली माताएँ, और दुर्बल, रोगी, मधुमेह वाली या नियमित दवा लेने वाली स्त्रियाँ इसे न रखें, केवल पूजा करें।"
+  en: "Parvati won Shiva by worshipping a Shivling of sand in the forest, and in her memory married women, and those who hope to marry, worship Shiva, Parvati and Ganesha made of clay. After sunset they offer her a bride's adornments, hear the story and keep vigil, ending the fast next morning once the images are immersed. This is the custom of Uttar Pradesh, Bihar and Madhya Pradesh; many families worship in the morning instead. The fast is usually without water, so children, anyone pregnant, nursing, frail or on regular medicine, and anyone with diabetes or another illness should do only the pooja."
 sankalpPurpose:
-  original: "उमामहेश्वरप्रीत्यर्थं सौभाग्यवृद्धये हरितालिकाव्रतनिमित्तं गौरीशङ्करपूजनं करिष्ये॥"
+  original: "सौभाग्यवृद्धये उमामहेश्वरप्रीतये च हरितालिकाव्रतनिमित्तं गौरीशङ्करपूजनं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प उमा-महेश्वर की प्रसन्नता और सौभाग्य की वृद्धि के लिए हरतालिका व्रत पर गौरी-शंकर का पूजन करने का है।"
     en: "For the Hartalika vow, I resolve to worship Gauri and Shankara, that they may be pleased and good fortune may grow."
@@ -58,6 +58,8 @@ samagri:
   - ref: panchamrit
     quantity: { hi: "2 बड़े चम्मच", en: "2 tbsp" }
   - ref: chandan
+  - ref: roli
+  - ref: haldi
   - ref: akshat
   - ref: sindoor
   - ref: janeu
@@ -109,7 +111,7 @@ steps:
     title: { hi: "मिट्टी के गौरी-शंकर बनाएँ", en: "Shape the clay images" }
     illustrationId: thali
     instruction:
-      hi: "सूर्यास्त से पहले मिट्टी को थोड़े जल से गूँध लें। परात में एक शिवलिंग, उसके बाईं ओर माँ पार्वती और पास में छोटे गणेश जी बनाएँ। माँ की सखी के लिए भी एक छोटी पिंडी रखें। मूर्ति गढ़ना न आए तो सबकी सादी पिंडियाँ ही बहुत हैं।"
+      hi: "सूर्यास्त से पहले मिट्टी को थोड़े जल से गूँध लें। परात में एक शिवलिंग, उसकी बाईं ओर माँ पार्वती और पास में छोटे गणेश जी बनाएँ। माँ की सखी के लिए भी एक छोटी पिंडी रखें। मूर्ति गढ़ना न आए तो सबकी सादी पिंडियाँ ही बहुत हैं।"
       en: "Before sunset, knead the clay with a little water. On the tray, shape a Shivling, a short rounded pillar, with Parvati on its left and a small Ganesha close by. Add a little mound for the friend who helped her. If you cannot model figures, a plain mound for each is enough."
   - id: build-canopy
     title: { hi: "मंडप और फुलेरा सजाएँ", en: "Make the flower canopy" }
@@ -120,8 +122,8 @@ steps:
   - ref: get-ready
     title: { hi: "शृंगार करके बैठें", en: "Dress for the festival and sit" }
     instruction:
-      hi: "नहाकर लाल, हरे या पीले वस्त्र पहनें और मन भर शृंगार करें। सूर्यास्त के बाद सामग्री की थाली और जल लेकर मंडप के सामने बैठें, मुँह पूर्व या उत्तर की ओर हो। व्रत में चक्कर या घबराहट हो तो उसी समय जल और कुछ आहार ले लें; पूजा तब भी पूरी होती है।"
-      en: "Bathe, dress in red, green or yellow, and put on your bangles and finery. After sunset, sit before the canopy facing east or north, with your offerings and water. If the fast makes you dizzy or faint, drink and eat something at once; your pooja is still complete."
+      hi: "नहाकर लाल, हरे या पीले वस्त्र पहनें और चाव से शृंगार करें। सूर्यास्त के बाद सामग्री की थाली और जल लेकर मंडप के सामने बैठें, मुँह पूर्व या उत्तर की ओर हो। गर्भवती, दूध पिलाने वाली, रोगी या नियमित दवा लेने वाली स्त्रियाँ और बच्चियाँ उपवास न करें। व्रत में चक्कर या घबराहट हो तो उसी समय जल और कुछ आहार ले लें; पूजा तब भी पूरी होती है।"
+      en: "Bathe, dress in red, green or yellow, and put on your bangles and finery. After sunset, sit before the canopy facing east or north, with your offerings and water. Children, and anyone pregnant, nursing, ill or on regular medicine, should not fast. If the fast makes you dizzy or faint, drink and eat something at once; your pooja is still complete."
   - ref: light-lamp
   - ref: achamana
     instruction:
@@ -182,8 +184,8 @@ steps:
     title: { hi: "माँ को सिंदूर चढ़ाएँ", en: "Offer sindoor to Parvati" }
     illustrationId: tilak
     instruction:
-      hi: "दाईं अनामिका से माँ पार्वती की माँग में सिंदूर भरें। थोड़ा सिंदूर उनके चरणों में भी रखें, कल सुबह इसी से सुहाग लिया जाएगा। फिर कटोरी के ऊपर उँगली धो लें।"
-      en: "With your right ring finger, put sindoor, the bridal vermilion, in the parting of Parvati's hair. Leave a little at her feet too, for you will receive it back tomorrow morning. Then rinse your finger over the bowl."
+      hi: "दाईं अनामिका से माँ पार्वती और उनकी सखी को हल्दी और रोली लगाएँ, फिर माँ की माँग में सिंदूर भरें। थोड़ा सिंदूर उनके चरणों में भी रखें, कल सुबह इसी से सुहाग लिया जाएगा। फिर कटोरी के ऊपर उँगली धो लें।"
+      en: "With your right ring finger, dot Parvati and her friend with turmeric and red roli, then put sindoor, the bridal vermilion, in the parting of Parvati's hair. Leave a little at her feet too, for you will receive it back tomorrow morning. Then rinse your finger over the bowl."
     mantraId: devi-sindoor-offering
     pauseSec: 20
   - id: offer-suhag-basket
@@ -238,8 +240,8 @@ steps:
     title: { hi: "रात्रि जागरण करें", en: "Keep the vigil" }
     illustrationId: diya
     instruction:
-      hi: "रात भजन और तीज के गीतों में बिताई जाती है; आरंभ शिव जी की इस आरती से करें। कई घरों में हर पहर, यानी लगभग तीन घंटे पर, एक फूल चढ़ाकर फिर आरती करते हैं। थकान हो तो दीपक शांत करके विश्राम कर लें। अगला चरण सुबह स्नान के बाद है।"
-      en: "The night is spent in hymns and Teej songs, so begin with this aarti to Shiva. Many families offer a flower and repeat the aarti about every three hours. If you are tired, put out the lamp and rest. The next step is in the morning, after your bath."
+      hi: "रात भजन और तीज के गीतों में बिताई जाती है; पहले मंडप से दूर रहकर दीपक घुमाते हुए शिव जी की आरती करें। कई घरों में हर पहर, यानी लगभग तीन घंटे पर, एक फूल चढ़ाकर फिर आरती करते हैं। थकान हो तो दीपक शांत करके विश्राम कर लें। अगला चरण सुबह स्नान के बाद है।"
+      en: "The night is spent in hymns and Teej songs, so begin with this aarti to Shiva, circling the lamp well clear of the canopy. Many families offer a flower and repeat the aarti about every three hours. If you are tired, put out the lamp and rest. The next step is in the morning, after your bath."
     textId: shiv-aarti
   - id: offer-morning-food
     title: { hi: "सुबह विदाई का भोग लगाएँ", en: "Make the morning offering" }
@@ -262,8 +264,8 @@ steps:
     title: { hi: "मूर्तियों का विसर्जन करें", en: "Immerse the images" }
     illustrationId: water
     instruction:
-      hi: "मूर्तियों और कलश पर अक्षत छोड़कर अगले वर्ष फिर आने की विनती करें। चुनरी, वस्त्र, सुहाग की वस्तुएँ और भोग अलग रख लें। मंत्र के बाद मूर्तियाँ दोनों हाथों से टब के जल में उतारें। घुली हुई मिट्टी और कलश का जल बाद में पौधों में डाल दें।"
-      en: "Scatter rice on the images and the kalash, and ask the deities to return next year. Set aside the scarf, clothes, adornments and food. After the mantra, lower the images into the tub with both hands. Later, give the dissolved clay and the kalash water to your plants."
+      hi: "मूर्तियों और कलश पर अक्षत छोड़कर अगले वर्ष फिर आने की विनती करें। चुनरी, वस्त्र, सुहाग की वस्तुएँ और भोग अलग रख लें। मंत्र के बाद मूर्तियाँ दोनों हाथों से टब के जल में उतारें; छोटे बच्चों को टब के पास अकेला न छोड़ें। घुली हुई मिट्टी और कलश का जल बाद में पौधों में डाल दें।"
+      en: "Scatter rice on the images and the kalash, and ask the deities to return next year. Set aside the scarf, clothes, adornments and food. After the mantra, lower the images into the tub of water with both hands, and never leave small children alone near it. Later, give the dissolved clay and the kalash water to your plants."
     mantraId: visarjan-mantra
   - id: give-bayna-and-break-fast
     title: { hi: "बायना देकर व्रत खोलें", en: "Give the gifts and end your fast" }
@@ -272,7 +274,6 @@ steps:
       hi: "सुहाग की वस्तुएँ और कुछ प्रसाद सास को या किसी बड़ी सुहागिन को देकर पैर छुएँ। धोती-अँगोछा और दक्षिणा दान के लिए रख दें। अब बैठकर घूँट-घूँट जल पिएँ और खीरे और गुझिया के प्रसाद से व्रत खोलें। उठने से पहले दीपक शांत कर दें।"
       en: "Give the adornments and some of the blessed food to your mother-in-law or an older married woman, and touch her feet. Keep Shiva's clothes and the coin for charity. Now sit down, sip water slowly, and end your fast with the cucumber and gujiya. Put out the lamp before you leave."
     mantraId: samarpana-mantra
-    pauseSec: 15
 provenance:
   note:
     hi: "मिट्टी की मूर्तियाँ, पहले गणेश-पूजा, सुहाग की वस्तुएँ, धोती-अँगोछा, कथा और सुबह का पारण जागरण और हिन्दुस्तान टाइम्स के विवरणों से मिलाए गए हैं। उपचारों का क्रम नित्यकर्म-पूजाप्रकाश (गीता प्रेस) का है। फुलेरा, सखी की पिंडी, सात नाम और सुहाग लेना केवल प्रचलित रीति से हैं।"

@@ -9,7 +9,7 @@ overview:
   hi: "फाल्गुन पूर्णिमा को भक्त प्रह्लाद की रक्षा की याद में मोहल्ले की होली पूजी और जलाई जाती है। जल, सूत और गुलरियाँ आग लगने से पहले चढ़ती हैं; कई परिवार यह भाग दिन में कर लेते हैं। दहन सूर्यास्त के बाद, भद्रा बीतने पर होता है, और उसमें नई फ़सल की बालियाँ भूनी जाती हैं। यह उत्तर भारतीय विधि है और जगह-जगह बदलती है; पास में होली न जलती हो तो, जहाँ अनुमति हो, खुले में धातु के कुंड में कुछ उपले जलाएँ, घर के भीतर या बालकनी में कभी नहीं।"
   en: "On the full moon of Phalguna, the neighbourhood pyre is worshipped and burnt in memory of the saving of the boy Prahlad. Water, thread and cow-dung garlands are offered before it is lit, and many families do this part by day. It is lit after sunset, once the inauspicious period called Bhadra is over, and the new grain is roasted in it. This North Indian practice varies by place; with no bonfire nearby, burn a few dung cakes in a metal fire bowl outdoors where that is allowed, never indoors or on a balcony."
 sankalpPurpose:
-  original: "सकुटुम्बक्षेमार्थं श्रीनृसिंहप्रीतये प्रह्लादस्मरणपूर्वकं होलिकापूजनं करिष्ये॥"
+  original: "सकुटुम्बस्य मम क्षेमाय श्रीनृसिंहप्रीतये च प्रह्लादस्मरणपूर्वकं होलिकापूजनं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प परिवार की कुशलता और भगवान नृसिंह की प्रसन्नता के लिए, प्रह्लाद का स्मरण करके होलिका का पूजन करने का है।"
     en: "Remembering Prahlad, I resolve to worship at the Holika pyre, for my family's well-being and to please Lord Narasimha."
@@ -65,6 +65,10 @@ samagri:
     isEssential: true
     substitute: { hi: "आहुति के लिए मुट्ठी भर गेहूँ या जौ", en: "A handful of wheat or barley grains to offer" }
   - ref: matches
+    quantity: { hi: "1 डिब्बी, अपनी होली जलानी हो तो", en: "1 box, if lighting your own fire" }
+    isEssential: false
+  - ref: camphor
+    quantity: { hi: "2 टिकिया, अपनी होली जलानी हो तो", en: "2 tablets, if lighting your own fire" }
   - id: water-bucket
     name: { hi: "पानी से भरी बाल्टी", en: "Bucket of water" }
     quantity: { hi: "1", en: "1" }
@@ -74,8 +78,8 @@ steps:
     title: { hi: "होली के पास जाएँ", en: "Go to the pyre" }
     illustrationId: thali
     instruction:
-      hi: "सूती कपड़े और जूते पहनकर, थाली और जल का लोटा लेकर होली जलने से पहले वहाँ पहुँचें। देख लें कि पानी की बाल्टी पास है। होली के सामने पूर्व या उत्तर की ओर मुँह करके बैठें।"
-      en: "Wear cotton clothes and shoes, and take your plate of offerings and pot of water to the pyre before it is lit. See that a bucket of water is at hand. Sit before the pyre, facing east or north."
+      hi: "सूती कपड़े और जूते पहनकर, थाली और जल का लोटा लेकर होली जलने से पहले वहाँ पहुँचें। देख लें कि पानी की बाल्टी पास है। पूजा के लिए जूते उतारकर, होली के सामने पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें।"
+      en: "Wear cotton clothes and shoes, and take your plate of offerings and pot of water to the pyre before it is lit. See that a bucket of water is at hand. Slip off your shoes for the worship, and sit on your mat before the pyre, facing east or north."
   - ref: achamana
   - ref: remember-ganesha
   - ref: sankalp
@@ -91,8 +95,8 @@ steps:
     title: { hi: "भक्त प्रह्लाद को याद करें", en: "Remember Prahlad" }
     illustrationId: namaste
     instruction:
-      hi: "होलिका बालक प्रह्लाद को गोद में लेकर आग में बैठी थी। वह स्वयं जल गई, पर हरि का नाम जपते प्रह्लाद बच गए। होली के बीच गड़ा डंडा प्रह्लाद का प्रतीक है; उसकी ओर एक फूल चढ़ाएँ।"
-      en: "Holika sat in the fire with the child Prahlad on her lap. She was burnt, but he, repeating Vishnu's name, was saved. The pole in the middle of the pyre stands for Prahlad; offer a flower towards it."
+      hi: "राजा हिरण्यकशिपु अपने बेटे प्रह्लाद की हरि-भक्ति न छुड़ा सका, तो उसकी बहन होलिका, न जलने के वरदान के भरोसे, बालक को गोद में लेकर आग में बैठ गई। वह स्वयं जल गई, पर हरि का नाम जपते प्रह्लाद बच गए। होली के बीच गड़ा डंडा प्रह्लाद का प्रतीक है; उसकी ओर एक फूल चढ़ाएँ। डंडा न हो तो फूल उनके नाम से होली के आगे रख दें।"
+      en: "When King Hiranyakashipu could not stop his son Prahlad from loving Vishnu, his sister Holika, trusting a boon against fire, sat in the flames with the boy on her lap. She was burnt, but he, repeating Vishnu's name, was saved. The pole in the middle of the pyre stands for Prahlad; offer a flower towards it. If there is no pole, lay the flower in front, in his name."
     mantraId: prahlad-smarana
     pauseSec: 8
   - id: worship-holika
@@ -114,8 +118,8 @@ steps:
     title: { hi: "गुलरी की माला चढ़ाएँ", en: "Offer the cow-dung garland" }
     illustrationId: mala
     instruction:
-      hi: "चार मालाएँ घर के लिए अलग रखें: पितरों, हनुमान जी, शीतला माता और परिवार के नाम की। पाँचवीं माला दोनों हाथों से होली पर चढ़ाएँ और बच्चों की कुशलता माँगें। फिर हाथ अच्छी तरह धो लें।"
-      en: "Set four strings aside to take home, in the names of the ancestors, Hanuman, Mother Sheetala and your family. Lay the fifth on the pyre with both hands, praying for the children's well-being. Then wash your hands well."
+      hi: "गुलरी की चार मालाएँ घर के लिए अलग रखें: पितरों, हनुमान जी, शीतला माता और परिवार के नाम की। पाँचवीं माला दोनों हाथों से होली पर चढ़ाएँ और बच्चों की कुशलता माँगें। फिर हाथ अच्छी तरह धो लें।"
+      en: "Set four strings of dung cakes aside to take home, in the names of the ancestors, Hanuman, Mother Sheetala and your family. Lay the fifth on the pyre with both hands, praying for the children's well-being. Then wash your hands well."
   - id: offer-gujiya-coconut
     title: { hi: "गुझिया और नारियल चढ़ाएँ", en: "Offer sweets and the coconut" }
     illustrationId: prasad
@@ -138,13 +142,12 @@ steps:
       en: "Holding the pot in both hands, slowly pour half the water on the ground beside the pyre. Keep saying the Lord's name, as Prahlad did. Save the other half for after it is lit."
     mantraId: vishnu-mantra
     repeatCount: 3
-    pauseSec: 12
   - id: wait-for-lighting
     title: { hi: "होली जलने की प्रतीक्षा करें", en: "Wait for the lighting" }
     illustrationId: havan-kund
     instruction:
-      hi: "बच्चों का हाथ पकड़कर दूर, धुएँ से उलटी ओर खड़े हों। शुभ समय पर आयोजक होली जलाएँगे; प्रह्लाद का डंडा निकालना भी उन्हीं पर छोड़ दें। अपनी छोटी होली हो तो कोई बड़ा कपूर से जलाए, पेट्रोल या मिट्टी के तेल से कभी नहीं। आग जल जाए, तब आगे बढ़ें।"
-      en: "Hold children by the hand and stand well back, out of the smoke. The organisers will light the pyre at the proper time; leave it to them to pull out Prahlad's pole. For your own small fire, an adult should use camphor, never petrol or paraffin. Go on once it is burning."
+      hi: "जूते पहनकर आसन और थाली उठा लें, और बच्चों का हाथ पकड़कर दूर, धुएँ से बचकर खड़े हों। शुभ समय पर आयोजक होली जलाएँगे; प्रह्लाद का डंडा निकालना भी उन्हीं पर छोड़ दें। अपनी छोटी होली हो तो कोई बड़ा कपूर और माचिस से जलाए, पेट्रोल या मिट्टी के तेल से कभी नहीं। आग जल जाए, तब आगे बढ़ें।"
+      en: "Put your shoes on, pick up your mat and plate, and stand well back out of the smoke, holding children by the hand. The organisers will light the pyre at the proper time; leave it to them to pull out Prahlad's pole. For your own small fire, an adult should use camphor and a match, never petrol or paraffin. Go on once it is burning."
   - id: pray-to-fire
     title: { hi: "अग्नि को प्रणाम करें", en: "Bow to the fire" }
     illustrationId: havan-kund
@@ -152,7 +155,6 @@ steps:
       hi: "दूर से ही हाथ जोड़कर बोलें, भक्त प्रह्लाद की जय। बीते वर्ष का कोई बैर या बुरी आदत याद करें और मन ही मन उसे इस आग को सौंप दें।"
       en: "From where you stand, join your palms and call out, Bhakt Prahlad ki jai. Think of one grudge or bad habit from the past year, and in your mind give it to this fire."
     mantraId: havan-agni-prarthana
-    pauseSec: 20
   - id: circle-fire
     title: { hi: "जलती होली की परिक्रमा करें", en: "Walk around the fire" }
     illustrationId: water
@@ -176,14 +178,12 @@ steps:
       hi: "भुने दाने, गुझिया और बताशे परिवार और पड़ोसियों में बाँटें। बड़ों के चरणों पर गुलाल रखकर आशीर्वाद लें, और बाकी सबको पूछकर गुलाल का टीका लगाएँ। सबको होली की शुभकामना दें।"
       en: "Share the roasted grain and sweets with family and neighbours. Put a little colour on your elders' feet and take their blessing, and mark the foreheads of others who would like it. Wish everyone a happy Holi."
     mantraId: samarpana-mantra
-    pauseSec: 60
   - id: collect-ash
     title: { hi: "होली की भस्म लें", en: "Take the ash next morning" }
     illustrationId: tilak
     instruction:
       hi: "अपनी जलाई आग को छोड़ने से पहले पानी से पूरी तरह बुझाएँ, और जलते अंगारे घर न ले जाएँ। कल सुबह किनारे से चम्मच भर राख लें; भीतर वह तब भी गरम हो सकती है। पूरी ठंडी होने पर उसका छोटा-सा टीका माथे पर लगाएँ।"
       en: "If the fire is your own, drench it before you leave, and never carry live embers home. Tomorrow morning, take a little ash from the edge with a spoon, as it may still be hot underneath. When it is quite cold, put a small mark of it on your forehead."
-    pauseSec: 10
 provenance:
   note:
     hi: "सामग्री, गुलरी की चार मालाएँ, सूत की परिक्रमा, जल और बालियाँ चढ़ाना वेबसाइटों पर छपे कई विवरणों से मिलाए गए हैं। नृसिंह-पूजन और भस्म प्रचलित रीति से हैं। होलिका-पूजन का मंत्र मिलाए गए किसी संस्करण में नहीं मिला; प्रह्लाद, अग्नि और अन्न के श्लोक अर्थ देखकर चुने गए हैं।"

@@ -6,8 +6,8 @@ durationMin: 60
 timeOfDay: midnight
 festivalId: janmashtami
 overview:
-  hi: "श्री कृष्ण का जन्म आधी रात को हुआ था, इसलिए यह पूजा उससे लगभग बीस मिनट पहले आरंभ करें। खीरे का डंठल काटकर जन्म कराया जाता है, फिर लड्डू गोपाल का अभिषेक और शृंगार करके माखन-मिश्री का भोग लगाते और झूला झुलाते हैं। यह उत्तर भारतीय रीति है; कोई परिवार व्रत इसी प्रसाद से खोलता है, कोई अगली सुबह। बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी और अस्वस्थ लोग व्रत न रखें।"
-  en: "Krishna was born at midnight, so begin about twenty minutes before it. His birth is enacted by cutting the stalk of a cucumber; then the baby is bathed, dressed, fed butter and sugar, and rocked in his swing. This is North Indian practice; some families end the day's fast with this food, others next morning. Children, the elderly, and anyone pregnant, breastfeeding, diabetic or unwell should not fast."
+  hi: "श्री कृष्ण का जन्म आधी रात को हुआ था, इसलिए यह पूजा उससे लगभग बीस मिनट पहले आरंभ करें। खीरे का डंठल काटकर जन्म कराया जाता है, फिर लड्डू गोपाल का अभिषेक और शृंगार करके माखन-मिश्री का भोग लगाते और झूला झुलाते हैं। यह उत्तर भारतीय रीति है; कोई परिवार व्रत इसी प्रसाद से खोलता है, कोई अगली सुबह। बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी, अस्वस्थ और नियमित दवा लेने वाले लोग व्रत न रखें।"
+  en: "Krishna was born at midnight, so begin about twenty minutes before it. His birth is enacted by cutting the stalk of a cucumber; then the baby is bathed, dressed, fed butter and sugar, and rocked in his swing. This is North Indian practice; some families end the day's fast with this food, others next morning. Children, the elderly, and anyone pregnant, breastfeeding, diabetic, unwell or on regular medicine should not fast."
 sankalpPurpose:
   original: "श्रीकृष्णप्रीत्यर्थं श्रीकृष्णजन्माष्टम्यां देवकीसहितस्य श्रीबालकृष्णस्य पूजनं करिष्ये॥"
   meaning:
@@ -62,6 +62,7 @@ samagri:
     quantity: { hi: "2", en: "2" }
   - ref: spoon
   - ref: empty-bowl
+    quantity: { hi: "2", en: "2" }
   - ref: towel
   - ref: bell
   - ref: diya
@@ -75,7 +76,7 @@ samagri:
   - ref: flowers
     quantity: { hi: "15", en: "15" }
   - ref: tulsi
-    quantity: { hi: "7", en: "7" }
+    quantity: { hi: "7, दिन में तोड़े हुए", en: "7, picked by day" }
   - ref: milk
     quantity: { hi: "2 कटोरी", en: "2 cups" }
   - ref: curd
@@ -146,16 +147,16 @@ steps:
     title: { hi: "जन्म का अर्घ्य दें", en: "Welcome him with water" }
     illustrationId: water
     instruction:
-      hi: "दाईं हथेली में एक चम्मच जल, ज़रा-सा चंदन और एक फूल लें। माता देवकी की गोद में लेटे कान्हा का ध्यान करें, और मंत्र के बाद यह अर्घ्य उनके सामने खाली कटोरी में छोड़ दें।"
-      en: "Cup a spoonful of water, a touch of sandal paste and a flower in your right palm. Think of the baby in Devaki's lap, and after the mantra pour this welcome into the small bowl before him."
+      hi: "दाईं हथेली में एक चम्मच जल, ज़रा-सा चंदन और एक फूल लें। माता देवकी की गोद में लेटे कान्हा का ध्यान करें, और मंत्र के बाद यह अर्घ्य उनके सामने दूसरी, साफ़ कटोरी में छोड़ दें।"
+      en: "Cup a spoonful of water, a touch of sandal paste and a flower in your right palm. Think of the baby in Devaki's lap, and after the mantra pour this welcome into the second, clean bowl before him."
     mantraId: krishna-janma-arghya
     pauseSec: 8
   - id: bathe-in-milk
     title: { hi: "दूध से स्नान कराएँ", en: "Bathe him in milk" }
     illustrationId: water
     instruction:
-      hi: "अब पाँच अमृतों से अभिषेक होगा; हर चीज़ आधी से अधिक भोग के लिए बचा लें। पहले दाएँ हाथ से गोपाल जी पर चम्मच से दूध चढ़ाएँ। घर के सब लोग एक-एक चम्मच चढ़ा सकते हैं।"
-      en: "Now he is bathed in five nectars; save more than half of each for the food offering. Begin with the milk, spooning it over him with your right hand. Everyone present may pour a spoonful."
+      hi: "अब पाँच अमृतों से अभिषेक होगा; हर चीज़ आधी से अधिक भोग के लिए बचा लें। पहले दाएँ हाथ से गोपाल जी पर चम्मच से दूध चढ़ाएँ। घर के सब लोग एक-एक चम्मच चढ़ा सकते हैं। चित्र हो तो उसे बाहर रखकर हर स्नान उसके आगे पात्र में अर्पित करें।"
+      en: "Now he is bathed in five nectars; save more than half of each for the food offering. Begin with the milk, spooning it over him with your right hand. Everyone present may pour a spoonful. If you have a picture, stand it outside the dish and pour every bath into the dish before it."
     mantraId: milk-snana-offering
     pauseSec: 25
   - id: bathe-in-curd
@@ -170,7 +171,7 @@ steps:
     title: { hi: "घी से स्नान कराएँ", en: "Bathe him in ghee" }
     illustrationId: water
     instruction:
-      hi: "तीसरा स्नान घी का है। आधा चम्मच सादा घी चढ़ाएँ; दीपक का गरम घी न लें।"
+      hi: "तीसरा स्नान घी का है। अलग रखे घी में से आधा चम्मच चढ़ाएँ; दीपक का गरम घी न लें।"
       en: "The third bath is of ghee. Give him half a spoonful of fresh ghee, never the hot ghee from the lamp."
     mantraId: ghee-snana-offering
     pauseSec: 8
@@ -233,7 +234,7 @@ steps:
     title: { hi: "माखन-मिश्री और पंजीरी का भोग", en: "Offer butter and panjiri" }
     illustrationId: prasad
     instruction:
-      hi: "बचे दूध, दही, शहद और चीनी को ज़रा-से घी के साथ कटोरे में मिलाकर पंचामृत बना लें। उसे माखन-मिश्री, धनिये की पंजीरी और फलों के साथ सामने रखें, और चारों पर तुलसी दल रखें। चारों ओर थोड़ा जल छिड़ककर आँखें बंद करें और माखनचोर को जी भरकर खाने दें।"
+      hi: "बचे दूध, दही, शहद और चीनी को ज़रा-से घी के साथ कटोरे में मिलाकर पंचामृत बना लें। उसे माखन-मिश्री, धनिये की पंजीरी और फलों के साथ सामने रखें, और हर एक पर तुलसी दल रखें। चारों ओर थोड़ा जल छिड़ककर आँखें बंद करें और माखनचोर को जी भरकर खाने दें।"
       en: "Stir the remaining milk, yoghurt, honey and sugar together with a drop of ghee to make panchamrit. Set it before him with the butter, the coriander sweet and the fruit, and put a tulsi leaf on each. Sprinkle a little water around them, close your eyes, and let the butter thief eat his fill."
     mantraId: vishnu-naivedya
   - ref: offer-tambula
@@ -260,13 +261,13 @@ steps:
     title: { hi: "चंद्रमा को अर्घ्य दें", en: "Offer water to the moon" }
     illustrationId: water
     instruction:
-      hi: "श्री कृष्ण चंद्रवंश में जन्मे, इसलिए कई घरों में आज चंद्रमा को भी अर्घ्य देते हैं। वह इसी समय के आसपास पूर्व में उगता है; दिखना आवश्यक नहीं। यहीं पूर्व की ओर मुँह करके लोटे से थोड़ा जल कटोरी में छोड़ें।"
-      en: "Krishna was born in the line of the moon, so many homes greet the moon tonight as well. It rises in the east at about this hour, but you need not see it. Face east where you are, and pour a little water from the pot into the bowl."
+      hi: "श्री कृष्ण चंद्रवंश में जन्मे, इसलिए कई घरों में आज चंद्रमा को भी अर्घ्य देते हैं। वह इसी समय के आसपास पूर्व में उगता है; दिखना आवश्यक नहीं। यहीं पूर्व की ओर मुँह करके लोटे से थोड़ा जल अर्घ्य वाली कटोरी में छोड़ें।"
+      en: "Krishna was born in the line of the moon, so many homes greet the moon tonight as well. It rises in the east at about this hour, but you need not see it. Face east where you are, and pour a little water from the pot into the second bowl."
     mantraId: chandra-rohini-arghya
   - ref: share-prasad
     instruction:
-      hi: "पूजा श्री कृष्ण को समर्पित करके भोग का पंचामृत, पंजीरी, माखन और खीरा बाँटें; आपकी रीति हो तो व्रत इसी से खोलें। एक साल से छोटे बच्चे को शहद वाला पंचामृत न दें। स्नान का जल सुबह बाहर मिट्टी में डाल दें। सोने से पहले लाला को सुलाएँ और दीपक शांत कर दें।"
-      en: "Dedicate the pooja to Krishna and share the offered panchamrit, sweets and cucumber, ending your fast now if that is your custom. A baby under one must have no panchamrit, because of the honey. Pour the bath water on to soil in the morning. Before you sleep, tuck Krishna in and put out the lamp."
+      hi: "पूजा श्री कृष्ण को समर्पित करके भोग का पंचामृत, पंजीरी, माखन और खीरा बाँटें; आपकी रीति हो तो व्रत इसी से खोलें। एक साल से छोटे बच्चे को शहद वाला पंचामृत न दें। स्नान का जल माथे से लगाएँ और बाकी सुबह बाहर मिट्टी में डाल दें। सोने से पहले लाला को सुलाएँ और दीपक शांत कर दें।"
+      en: "Dedicate the pooja to Krishna and share the offered panchamrit, sweets and cucumber, ending your fast now if that is your custom. A baby under one must have no panchamrit, because of the honey. Touch the bath water to your forehead, and pour the rest on to soil in the morning. Before you sleep, tuck Krishna in and put out the lamp."
 provenance:
   note:
     hi: "पाँचों स्नान और उपचारों का क्रम गीता प्रेस की शालग्राम पूजा पर आधारित है। श्री कृष्ण और चंद्रमा के अर्घ्य तथा परिवार का पूजन स्तोत्रसंहिता की जन्माष्टमी पूजा में हैं। खीरा, माखन-मिश्री और पंजीरी लोक-रीति हैं, जिन्हें हिंदी समाचार-लेखों के अंशों से मिलाया गया है; झूला और बधाई प्रचलित रीति पर ही आधारित हैं।"

@@ -7,7 +7,7 @@ timeOfDay: morning
 festivalId: durga-ashtami
 overview:
   hi: "नवरात्र की अष्टमी या नवमी को दो से दस वर्ष की कन्याओं को माँ दुर्गा का रूप मानकर उनके पैर धोए जाते हैं और हलवा, पूरी और काले चने खिलाए जाते हैं। रीति नौ कन्याओं और एक बालक की है, जिसे लांगुरा या बटुक कहते हैं, पर एक कन्या का पूजन भी पूरा माना जाता है। बच्चों को उनके माता-पिता से पूछकर बुलाएँ और भोजन बिना प्याज़-लहसुन के पहले ही बना लें। यह उत्तर भारतीय घरों की विधि है; दिन अपने परिवार की रीति से चुनें।"
-  en: "On the eighth or ninth day of Navratri, girls aged two to ten are honoured as Durga herself: their feet are washed and they are fed halwa, puri and black gram. Custom asks for nine girls and one boy, called the langura, but honouring even one girl is complete. Invite them through their parents, and cook beforehand, without onion or garlic. This is North Indian household practice; keep whichever day your family keeps."
+  en: "On the eighth or ninth day of Navratri, girls aged two to ten are honoured as Durga herself: their feet are washed and they are fed halwa, puri and black chickpeas. Custom asks for nine girls and one boy, called the langura, but the rite is held complete with even one girl. Invite them through their parents, and cook beforehand, without onion or garlic. This is North Indian household practice; keep whichever day your family keeps."
 sankalpPurpose:
   original: "श्रीदुर्गाप्रीत्यर्थं नवरात्रपूजाङ्गत्वेन कुमारीपूजनं करिष्ये॥"
   meaning:
@@ -30,6 +30,7 @@ samagri:
   - ref: matches
   - ref: roli
   - ref: akshat
+    quantity: { hi: "4 बड़े चम्मच", en: "4 tbsp" }
   - ref: kalava
   - ref: flowers
     quantity: { hi: "15", en: "15" }
@@ -55,10 +56,10 @@ samagri:
     quantity: { hi: "25", en: "25" }
     isEssential: true
   - id: black-gram
-    name: { hi: "सूखे छौंके काले चने", en: "Black gram (kala chana), cooked dry" }
+    name: { hi: "सूखे छौंके काले चने", en: "Black chickpeas (kala chana), cooked dry" }
     quantity: { hi: "4 कटोरी", en: "4 cups" }
     isEssential: true
-    substitute: { hi: "काबुली चने", en: "Chickpeas" }
+    substitute: { hi: "काबुली चने", en: "Ordinary chickpeas" }
   - id: plates
     name: { hi: "थालियाँ और पानी के गिलास", en: "Plates and cups of water" }
     quantity: { hi: "हर बच्चे के लिए 1, और 1 भोग के लिए", en: "1 per child, and 1 for the offering" }
@@ -81,24 +82,28 @@ samagri:
     quantity: { hi: "हर बच्चे के लिए, श्रद्धा के अनुसार", en: "For each child, as you wish" }
 steps:
   - ref: get-ready
+    instruction:
+      hi: "स्नान करके हलवा, पूरी और चने बना लें, पर चखें नहीं। बच्चों के लिए दरी बिछाकर पास में परात, गुनगुना पानी और अँगोछे रख दें। फिर पूजा की थाली और जल का लोटा लेकर माँ दुर्गा की मूर्ति या चित्र के सामने आसन पर बैठें। आपके यहाँ आज हवन होता हो, तो वह कन्याओं के आने से पहले कर लें।"
+      en: "Bathe, and cook the halwa, puris and chickpeas without tasting them. Spread the rug for the children, with the basin, lukewarm water and towels nearby. Then sit on your mat before Durga's idol or picture, with your plate of offerings and pot of water. If your family holds a fire offering today, do that before the girls arrive."
   - ref: light-lamp
   - ref: achamana
+  - ref: pavitrikarana
   - ref: remember-ganesha
   - ref: sankalp
   - id: worship-durga
     title: { hi: "पहले माँ दुर्गा को पूजें", en: "Worship Durga first" }
     illustrationId: flowers
     instruction:
-      hi: "अष्टमी को माँ महागौरी और नवमी को सिद्धिदात्री के रूप में पूजी जाती हैं। दाईं अनामिका से उन्हें रोली लगाएँ, फिर अक्षत, दो फूल और नारियल चरणों में रखें।"
+      hi: "माँ अष्टमी को महागौरी और नवमी को सिद्धिदात्री के रूप में पूजी जाती हैं। दाईं अनामिका से उन्हें रोली लगाएँ, फिर अक्षत, दो फूल और नारियल चरणों में रखें।"
       en: "On the eighth day the Mother is worshipped as Mahagauri, and on the ninth as Siddhidatri. Mark her forehead with roli, the red powder, using your right ring finger. Lay rice, two flowers and the coconut at her feet."
     mantraId: sarva-mangala-mantra
     pauseSec: 15
   - id: offer-halwa-puri
-    title: { hi: "हलवा, पूरी और चने का भोग", en: "Offer halwa, puri and gram" }
+    title: { hi: "हलवा, पूरी और चने का भोग", en: "Offer halwa, puri and chickpeas" }
     illustrationId: prasad
     instruction:
       hi: "पहली थाली माँ की है। दो पूरियों पर थोड़ा हलवा और चने रखकर उनके सामने रखें और दाएँ हाथ से चारों ओर जल फेरें। अब रसोई का सारा भोजन प्रसाद है।"
-      en: "The first plate is the Mother's. Put a little halwa and gram on two puris, set them before her, and circle the plate with water from your right hand. All the food you have cooked is now prasad, her blessing."
+      en: "The first plate is the Mother's. Put a little halwa and a few chickpeas on two puris, set them before her, and circle the plate with water from your right hand. All the food you have cooked is now prasad, her blessing."
     mantraId: naivedya-offering
     pauseSec: 30
   - id: welcome-girls
@@ -136,7 +141,6 @@ steps:
       hi: "दोनों हाथों से हर कन्या के सिर या कंधों पर लाल चुनरी ओढ़ाएँ, जैसे माँ को ओढ़ाते हैं। उसे गले में न बाँधें।"
       en: "With both hands, lay a red scarf over each girl's head or shoulders, just as you would for the Goddess. Do not tie it round her neck."
     mantraId: durga-vastra-offering
-    pauseSec: 45
   - id: honour-nine-forms
     title: { hi: "कन्याओं में नवदुर्गा को पूजें", en: "Honour the nine Durgas in them" }
     illustrationId: flowers
@@ -144,19 +148,19 @@ steps:
       hi: "मंत्र में माँ के नौ नाम आएँगे। हर कन्या के हाथ में एक फूल दें और भाव रखें कि वही रूप आपके सामने बैठा है। कन्याएँ कम हों तो बचे नामों के फूल माँ को चढ़ा दें।"
       en: "The mantra names the Mother's nine forms. Give each girl a flower, seeing one of those forms seated before you. If there are fewer than nine girls, offer the remaining flowers to Durga's image."
     mantraId: durga-navadurga-smarana
-    pauseSec: 15
   - ref: sing-aarti
     title: { hi: "माँ और कन्याओं की आरती", en: "Sing the aarti" }
     instruction:
       hi: "दीपक शांत किया था तो फिर जला लें। तश्तरी समेत उसे पहले माँ के आगे घुमाएँ, फिर दो कदम दूर से कन्याओं की ओर; लौ चुनरियों के पास न जाए। घंटी किसी बच्चे को बजाने दें। आरती के बाद दीपक बच्चों की पहुँच से दूर रखें।"
       en: "Relight the lamp if you put it out. Holding it by the saucer, circle it before the Mother, and then towards the girls from two paces away, never near their scarves. Let a child ring the bell. Afterwards, set the lamp out of the children's reach."
     textId: ambe-aarti
+    pauseSec: null
   - id: serve-meal
     title: { hi: "भोजन कराएँ", en: "Serve the meal" }
     illustrationId: prasad
     instruction:
       hi: "पहले माता-पिता से पूछ लें कि किसी को गेहूँ, दूध, चने या मेवे से एलर्जी तो नहीं। हर थाली में पूरी, हलवा और चने परोसें; छोटे बच्चों के चने मसल दें और साबुत मेवे न दें। वे जितना चाहें उतना खाएँ, बचा हुआ साथ ले जा सकते हैं। सब खा चुकें, तब आगे बढ़ें।"
-      en: "First ask the parents about allergies to wheat, milk, gram or nuts. Serve puri, halwa and gram on each plate, mashing the gram and leaving out whole nuts for little ones. Let them eat only what they want and take the rest home. Go on when everyone has finished."
+      en: "First ask the parents about allergies to wheat, milk, chickpeas or nuts. Serve puri, halwa and chickpeas on each plate, mashing the chickpeas and leaving out whole nuts for little ones. Let them eat only what they want and take the rest home. Go on when everyone has finished."
     mantraId: devi-kshudha-stuti
   - id: give-gifts
     title: { hi: "दक्षिणा और उपहार दें", en: "Give the gifts" }
@@ -172,15 +176,14 @@ steps:
       hi: "हर कन्या के हाथ में थोड़े अक्षत दें। उनके चरण छूकर सिर झुकाएँ और कहें कि वे अक्षत आपके सिर पर या आँचल में डाल दें। यही माँ का आशीर्वाद है।"
       en: "Put a few grains of rice in each girl's hand. Touch her feet, bow, and ask her to drop the rice on your head or into your scarf. This is the Mother's own blessing."
     mantraId: devi-stri-rupa-stuti
-    pauseSec: 40
   - ref: kshama-prarthana
     mantraId: kshama-prarthana-devi
   - id: see-girls-off
     title: { hi: "विदा करके प्रसाद लें", en: "See them off, then eat" }
     illustrationId: kids
     instruction:
-      hi: "दीपक के पास कोई न रुके तो उसे शांत कर दें। माँ का जयकारा लगाते हुए बच्चों को द्वार तक पहुँचाएँ और उनके अपने बड़ों को सौंपें। फिर परिवार के साथ प्रसाद लें। आपका नवरात्र का व्रत आज पूरा होता हो तो इसी से खोलें।"
-      en: "Put out the lamp if no one is staying beside it. Walk the children to the door with a cheer for the Mother, and hand each one over to their own adult. Then share the prasad with your family. If your Navratri fast ends today, break it with this food."
+      hi: "दीपक के पास कोई न रुके तो उसे शांत कर दें। माँ का जयकारा लगाते हुए बच्चों को द्वार तक पहुँचाएँ और उनके अपने बड़ों को सौंपें। फिर नारियल फोड़कर परिवार के साथ प्रसाद लें। आपका नवरात्र का व्रत आज पूरा होता हो तो इसी से खोलें।"
+      en: "Put out the lamp if no one is staying beside it. Walk the children to the door with a cheer for the Mother, and hand each one over to their own adult. Then break the coconut and share the prasad with your family. If your Navratri fast ends today, break it with this food."
     mantraId: samarpana-mantra
 provenance:
   note:

@@ -11,7 +11,7 @@ overview:
 sankalpPurpose:
   original: "सुखसौभाग्यसुस्थिरश्रीप्राप्तये करकचतुर्थीव्रताङ्गत्वेन सपरिवारगौरीपूजनं चन्द्रार्घ्यदानं च करिष्ये॥"
   meaning:
-    hi: "मेरा संकल्प सुख, सौभाग्य और स्थिर समृद्धि की कामना से करवा चौथ के व्रत में परिवार सहित माँ गौरी का पूजन करने और चंद्रमा को अर्घ्य देने का है।"
+    hi: "मेरा संकल्प सुख, सौभाग्य और स्थिर समृद्धि की कामना से करवा चौथ के व्रत में शिव-परिवार सहित माँ गौरी का पूजन करने और चंद्रमा को अर्घ्य देने का है।"
     en: "As part of the Karwa Chauth vow, I resolve to worship Gauri with her family and offer water to the moon, seeking happiness, a blessed marriage and lasting prosperity."
 samagri:
   - id: karwa-chauth-picture
@@ -49,7 +49,7 @@ samagri:
     isEssential: true
   - id: pua-puri
     name: { hi: "पुए या मठरी, पूरी और हलवा", en: "Pua fritters or mathri, puris and halwa" }
-    quantity: { hi: "8-8, और 1 कटोरी हलवा", en: "8 each, and a bowl of halwa" }
+    quantity: { hi: "10 पुए या मठरी, 8 पूरी और 1 कटोरी हलवा", en: "10 fritters or mathri, 8 puris and a bowl of halwa" }
     isEssential: true
     substitute: { hi: "कोई भी मिठाई और मेवे", en: "Any sweets and dried fruit" }
   - id: bayna-gift
@@ -66,6 +66,7 @@ samagri:
   - ref: thali
     quantity: { hi: "2", en: "2" }
   - ref: water-pot
+    quantity: { hi: "2, एक करवे भरने के लिए", en: "2, one to fill the karwas" }
   - ref: spoon
   - ref: empty-bowl
   - ref: bell
@@ -91,26 +92,26 @@ samagri:
 steps:
   - ref: get-ready
     instruction:
-      hi: "शृंगार करके सिर पर चुनरी लें और सामग्री के साथ पूर्व की ओर मुँह करके बैठें। जल का लोटा बाईं ओर रखें। दिन भर के व्रत से चक्कर या घबराहट हो तो अभी पानी पीकर कुछ खा लें; पूजा उसके बाद भी होती है।"
-      en: "Dress in your festive clothes, cover your head, and sit facing east with your offerings, the pot of water on your left. If the day's fast has left you dizzy or faint, drink and eat something now. You can still do the pooja."
+      hi: "शृंगार करके सिर ढकें और सामग्री की थाली के साथ पूर्व की ओर मुँह करके आसन पर बैठें। जल के लोटे बाईं ओर रखें। गर्भवती हों, शिशु को दूध पिलाती हों, कोई रोग हो या चक्कर आ रहा हो, तो चाँद की राह न देखें, अभी कुछ खा-पी लें। पूजा तब भी पूरी होती है।"
+      en: "Dress in your festive clothes, cover your head, and sit on your mat facing east with your plate of offerings, the pots of water on your left. If you are pregnant, nursing, have an illness or feel dizzy, do not wait for the moon, but drink and eat something now. You can still do the pooja."
   - id: arrange-altar
     title: { hi: "चौथ माता की चौकी लगाएँ", en: "Set up the altar" }
     illustrationId: thali
     instruction:
       hi: "चौकी पर लाल कपड़ा बिछाकर करवा चौथ का चित्र टिकाएँ। उसके आगे थोड़े अक्षत पर मिट्टी की गौर बैठाएँ। आज माँ पार्वती ही चौथ माता के रूप में पूजी जाती हैं।"
       en: "Spread the red cloth on the low stand and prop up the Karwa Chauth picture. In front of it, seat the clay Gauri on a little rice. She is Parvati, worshipped today as Chauth Mata."
-    pauseSec: 35
   - id: fill-karwas
     title: { hi: "करवे भरें", en: "Fill the karwas" }
     illustrationId: kalash
     instruction:
-      hi: "दोनों करवों में जल भरकर एक-एक सिक्का डालें और गले में कलावा बाँधें। ढक्कनों में गेहूँ और बताशे रखें और टोंटी में सींकें लगाएँ। दोनों को चौकी के आगे रखें; एक आपका है और एक गौर माता का।"
-      en: "Fill both karwas, the spouted pots, with water, drop a coin in each and tie red thread round their necks. Heap wheat and sugar drops on the lids, and stand the reeds in the spouts. Set them before the altar: one is yours, and one is Gauri's."
+      hi: "दोनों करवों में जल भरकर एक-एक सिक्का डालें और गले में कलावा बाँधें। गेहूँ के तेरह दाने कथा के लिए बचाकर बाकी गेहूँ और बताशे ढक्कनों में रखें और टोंटी में सींकें लगाएँ। दोनों करवे चौकी के आगे रखें; एक आपका है और एक गौर माता का।"
+      en: "Fill both karwas, the spouted pots, with water, drop a coin in each and tie red thread round their necks. Keep thirteen grains of wheat for the story, heap the rest on the lids with the sugar drops, and stand the reeds in the spouts. Set them before the altar: one is yours, and one is Gauri's."
   - ref: light-lamp
   - ref: achamana
     instruction:
       hi: "बाएँ हाथ से चम्मच भर जल दाईं हथेली में लें। निर्जल व्रत हो तो जल पिएँ नहीं, पहले तीन नामों पर उसे कटोरी में छोड़ती जाएँ; व्रत न हो तो तीन बार पी लें। चौथे नाम पर हाथ धो लें।"
       en: "With your left hand, spoon a little water into your right palm. If you are fasting without water, do not sip it, but let it fall into the bowl at each of the first three names; otherwise sip three times. At the fourth name, rinse your hand."
+  - ref: pavitrikarana
   - ref: sankalp
   - id: worship-ganesha
     title: { hi: "गणेश जी को पूजें", en: "Worship Ganesha" }
@@ -157,8 +158,8 @@ steps:
     title: { hi: "पुए-पूरी का भोग लगाएँ", en: "Offer the festive food" }
     illustrationId: prasad
     instruction:
-      hi: "दूसरी थाली में पुए या मठरी, पूरी, हलवा और फल सजाकर माँ के आगे रखें। दाएँ हाथ से चारों ओर जल फेरकर हाथ जोड़ें। इसमें से दो पुए चंद्रमा के लिए और व्रत खोलने के लिए अलग रख लें।"
-      en: "Arrange the fritters or mathri, the puris, halwa and fruit on the second plate, and set it before Gauri. Circle it with water from your right hand and join your palms. Put two pieces aside, for the moon and for breaking your fast."
+      hi: "पहले दो पुए अलग रख लें, एक चंद्रमा के लिए और एक व्रत खोलने के लिए। बाकी पुए या मठरी, पूरी, हलवा और फल दूसरी थाली में सजाकर माँ के आगे रखें। दाएँ हाथ से चारों ओर जल फेरकर हाथ जोड़ें।"
+      en: "First put two fritters aside, one for the moon and one for breaking your fast. Arrange the other fritters or mathri, the puris, halwa and fruit on the second plate, and set it before Gauri. Circle it with water from your right hand and join your palms."
     mantraId: naivedya-offering
     pauseSec: 30
   - id: hear-katha
@@ -189,7 +190,6 @@ steps:
     instruction:
       hi: "अपना करवा दोनों हाथों से दूसरी सुहागिन को दें और उसका लें। कहें: करवा ले, करवा ले, सदा सुहागिन करवा ले। ऐसा सात बार करें। अकेली हों तो इसी तरह गौर माता के करवे से अपना करवा बदलें।"
       en: "With both hands, give your karwa to another married woman and take hers. Say: karwa le, karwa le, sada suhagin karwa le, which means, take the karwa and be ever blessed in marriage. Do this seven times. If you are alone, exchange yours with Gauri's in the same way."
-    mantraId: karwa-daan-mantra
   - ref: sing-aarti
     title: { hi: "माँ गौरी की आरती", en: "Sing Gauri's aarti" }
     textId: parvati-aarti
@@ -209,13 +209,13 @@ steps:
     instruction:
       hi: "भोग की थाली में एक करवा, वस्त्र और कुछ धन रखें; यह बायना है। दाएँ हाथ में जल और अक्षत लेकर उस पर घुमाएँ और कटोरी में छोड़ दें। बायना सास या किसी बड़ी स्त्री को देकर चरण छुएँ। वे दूर हों तो उनके नाम से रख दें और बात करके आशीर्वाद लें।"
       en: "Add one karwa, the clothes and some money to the plate of food; this gift is the bayna. Circle a little water and rice over it with your right hand, and drop them in the bowl. Give it to your mother-in-law or another elder woman and touch her feet. If she is far away, set it aside in her name and call for her blessing."
-    mantraId: dakshina-offering
+    mantraId: karwa-daan-mantra
   - id: wait-for-moon
     title: { hi: "चाँद की प्रतीक्षा करें", en: "Wait for the moon" }
     illustrationId: diya
     instruction:
-      hi: "बचे हुए करवे के जल में थोड़ा दूध मिलाएँ। थाली में करवा, छलनी, दीपक, माचिस, रोली, अक्षत, अलग रखे पुए और पानी का गिलास सजा लें; दीपक अभी शांत कर दें। चाँद निकलने पर थाली लेकर खुली, सुरक्षित जगह जाएँ, तब आगे बढ़ें। बादल हों तो चंद्रोदय के समय के बाद पूर्व की ओर मुँह करके पूजा कर लें।"
-      en: "Put out the lamp for now, and add a little milk to the remaining karwa. Set the lamp and the karwa on your plate with the sieve, matches, roli, rice, the food you kept aside and a glass of water. When the moon rises, carry it to a safe, open place and go on. If clouds hide the moon, wait until the time of moonrise has passed and face east."
+      hi: "दीपक अभी शांत कर दें, और बचे हुए करवे का ढक्कन हटाकर उसके जल में थोड़ा दूध मिलाएँ। थाली में करवा, छलनी, दीपक, माचिस, रोली, अक्षत, अलग रखे पुए और पानी का गिलास सजा लें। चाँद निकलने पर थाली लेकर खुली, सुरक्षित जगह जाएँ, तब आगे बढ़ें। बादल हों तो चंद्रोदय के समय के बाद पूर्व की ओर मुँह करके पूजा कर लें।"
+      en: "Put out the lamp for now, then take the lid off the remaining karwa and add a little milk. Set the lamp and the karwa on your plate with the sieve, matches, roli, rice, the food you kept aside and a glass of water. When the moon rises, carry it to a safe, open place and go on. If clouds hide the moon, wait until the time of moonrise has passed and face east."
   - id: worship-moon
     title: { hi: "छलनी से चाँद देखें", en: "See the moon through the sieve" }
     illustrationId: diya
@@ -227,17 +227,15 @@ steps:
     title: { hi: "चंद्रमा को अर्घ्य दें", en: "Offer water to the moon" }
     illustrationId: water
     instruction:
-      hi: "पल्लू में बँधे गेहूँ के दाने हाथ में लें और करवा दोनों हाथों से उठाएँ। चाँद को देखते हुए, दानों के साथ जल की पतली धार धरती पर या गमले में छोड़ें। पति की लंबी आयु की प्रार्थना करके अपनी जगह पर दाईं ओर से एक बार घूमें।"
-      en: "Untie the thirteen grains, hold them in your hand, and lift the karwa with both hands. Looking at the moon, pour a thin stream onto the ground or into a plant pot, letting the grains fall with it. Pray for your husband's long life, and turn once to your right on the spot."
+      hi: "पल्लू में बँधे गेहूँ के दाने हाथ में लें और करवा दोनों हाथों से उठाएँ। चाँद को देखते हुए, दानों के साथ जल की पतली धार धरती पर या गमले में छोड़ें। पति की लंबी आयु की प्रार्थना करके, पल्लू दीपक से बचाते हुए, अपनी जगह पर दाईं ओर से एक बार घूमें।"
+      en: "Untie the thirteen grains, hold them in your hand, and lift the karwa with both hands. Looking at the moon, pour a thin stream onto the ground or into a plant pot, letting the grains fall with it. Pray for your husband's long life, and turn once to your right on the spot, keeping your clothes clear of the lamp."
     mantraId: chandra-chaturthi-arghya
-    pauseSec: 30
   - id: see-husband
     title: { hi: "छलनी से पति को देखें", en: "See your husband through the sieve" }
     illustrationId: namaste
     instruction:
-      hi: "उसी छलनी से एक बार फिर चाँद को, और तब पति का मुख देखें। उनके माथे पर रोली का तिलक करें। वे दूर हों तो उनका चित्र देखें या वीडियो कॉल पर दर्शन कर लें।"
-      en: "Look once more at the moon through the sieve, and then turn it to your husband's face. Mark his forehead with roli. If he is away, look at his photograph or see him on a video call."
-    pauseSec: 35
+      hi: "उसी छलनी से एक बार फिर चाँद को, और तब पति का मुख देखें। उनके माथे पर रोली का तिलक करें; रीति हो तो हाथ भर दूर से उनकी आरती भी उतारें। वे दूर हों तो उनका चित्र देखें या वीडियो कॉल पर दर्शन कर लें।"
+      en: "Look once more at the moon through the sieve, and then turn it to your husband's face. Mark his forehead with roli and, if it is your custom, circle the lamp before him at arm's length. If he is away, look at his photograph or see him on a video call."
   - id: break-fast
     title: { hi: "व्रत खोलें", en: "Break your fast" }
     illustrationId: prasad
@@ -245,7 +243,6 @@ steps:
       hi: "पति के हाथ से, या वे दूर हों तो स्वयं, पहला घूँट जल और मीठे का पहला कौर लें। दीपक शांत करके भीतर आएँ, बड़ों को प्रणाम करें और धीरे-धीरे हल्का भोजन करें। कल सुबह मिट्टी की गौर पर अक्षत छोड़कर उन्हें किसी गमले में विसर्जित कर दें।"
       en: "Take your first sip of water and first sweet bite from your husband's hand, or by yourself if he is away. Put out the lamp, go in and greet your elders, and eat a light meal slowly. Tomorrow morning, bid the clay Gauri farewell with a pinch of rice and return her to the soil of a plant pot."
     mantraId: samarpana-mantra
-    pauseSec: 30
 provenance:
   note:
     hi: "सरगी, गौरी और शिव-परिवार का पूजन, कथा, थाली फेरना, बायना, छलनी और अर्घ्य वेबसाइटों पर छपे कई विवरणों से मिलाए गए हैं। करवा बदलना, तेरह दाने, सुहाग लेना और गणेश जी की कहानी प्रचलित रीति से हैं; गिनती, बोल और क्रम घर-घर में बदलते हैं। गौरी-प्रार्थना और करवा-दान के मंत्र मिलाए गए किसी संस्करण में नहीं मिले।"

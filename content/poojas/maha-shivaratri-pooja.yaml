@@ -6,8 +6,8 @@ durationMin: 60
 timeOfDay: midnight
 festivalId: maha-shivaratri
 overview:
-  hi: "महाशिवरात्रि पर दिन में व्रत रखकर रात में शिवलिंग का दूध, दही, घी, शहद और शक्कर से अभिषेक होता है, बेलपत्र चढ़ते हैं और जागरण किया जाता है। यह उत्तर भारतीय घरों की विधि आधी रात की मुख्य पूजा के लिए है; कुछ परिवार इसे शाम को करते हैं और कुछ रात के चारों पहर। शिवलिंग पर केतकी नहीं चढ़ती, और रीति से हल्दी, सिंदूर और तुलसी भी नहीं। व्रत में जल, दूध और फल ले सकते हैं; बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें।"
-  en: "On Shiva's great night, devotees who have fasted all day bathe the Shivling, his rounded emblem, in milk, yoghurt, ghee, honey and sugar, offer bilva leaves and keep vigil. This North Indian household form is for the main pooja at midnight; some families do it in the evening, and some in all four watches of the night. Ketaki (screw pine) is never put on the Shivling, nor by custom turmeric, vermilion or tulsi. The fast allows water, milk and fruit, but children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not keep it."
+  hi: "महाशिवरात्रि पर दिन में व्रत रखकर रात में शिवलिंग का दूध, दही, घी, शहद और शक्कर से अभिषेक होता है, बेलपत्र चढ़ते हैं और जागरण किया जाता है। यह उत्तर भारतीय घरों की विधि आधी रात की मुख्य पूजा के लिए है; कुछ परिवार इसे शाम को करते हैं और कुछ रात के चारों पहर। शिवलिंग पर केतकी नहीं चढ़ती, और रीति से हल्दी, सिंदूर और तुलसी भी नहीं। व्रत में जल, दूध और फल ले सकते हैं; बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग, नियमित दवा लेने वाले और मधुमेह या किसी और रोग वाले लोग व्रत न रखें।"
+  en: "On Shiva's great night, devotees who have fasted all day bathe the Shivling, his rounded emblem, in milk, yoghurt, ghee, honey and sugar, offer bilva leaves and keep vigil. This North Indian household form is for the main pooja at midnight; some families do it in the evening, and some in all four watches of the night. Ketaki (screw pine) is never put on the Shivling, nor by custom turmeric, vermilion or tulsi. The fast allows water, milk and fruit, but children, anyone pregnant, nursing, frail or on regular medicine, and anyone with diabetes or another illness should not keep it."
 sankalpPurpose:
   original: "महाशिवरात्रौ श्रीसाम्बसदाशिवप्रीत्यर्थं पञ्चामृताभिषेकपूर्वकं शिवपूजनं करिष्ये॥"
   meaning:
@@ -29,7 +29,7 @@ samagri:
     isEssential: true
   - id: abhishek-pot
     name: { hi: "अभिषेक के लिए जल का बड़ा लोटा", en: "Large pot of water for the bath" }
-    quantity: { hi: "1", en: "1" }
+    quantity: { hi: "1, लगभग 2 लीटर", en: "1, about 2 litres" }
     isEssential: true
   - ref: chowki
   - ref: asana
@@ -66,7 +66,7 @@ samagri:
   - ref: bilva
     quantity: { hi: "11, पहले से तोड़े हुए", en: "11, picked beforehand" }
   - ref: flowers
-    quantity: { hi: "11 सफ़ेद", en: "11 white" }
+    quantity: { hi: "21 सफ़ेद, केतकी नहीं", en: "21 white, not ketaki (screw pine)" }
   - id: dhatura
     name: { hi: "धतूरा और आक के फूल (विषैले)", en: "Dhatura fruit and aak flowers (poisonous)" }
     quantity: { hi: "1 फल, 5 फूल", en: "1 fruit, 5 flowers" }
@@ -164,7 +164,6 @@ steps:
       hi: "शिवलिंग और अपने हाथ अँगोछे से पोंछ लें। परात एक ओर करके शिवलिंग को चौकी पर रखें, जलहरी उत्तर की ओर ही रहे। वस्त्र के रूप में कलावे का टुकड़ा चढ़ाएँ, फिर जनेऊ पहनाएँ।"
       en: "Dry the Shivling and your hands with the towel. Move the tray aside and set the Shivling on the stand, its spout still to the north. Lay the length of red thread round it as clothing, then loop the white sacred thread over it."
     mantraId: janeu-offering
-    pauseSec: 45
   - id: apply-bhasma
     title: { hi: "चंदन और भस्म लगाएँ", en: "Apply sandal and sacred ash" }
     illustrationId: tilak
@@ -200,10 +199,18 @@ steps:
     title: { hi: "माँ पार्वती को चुनरी चढ़ाएँ", en: "Adorn Parvati" }
     illustrationId: tilak
     instruction:
-      hi: "यह शिव-पार्वती के विवाह की रात भी मानी जाती है। चित्र में माँ को दाईं अनामिका से सिंदूर लगाएँ और दीपक से बचाकर चुनरी ओढ़ाएँ। फिर कटोरी के ऊपर उँगली धो लें।"
-      en: "This is also kept as the wedding night of Shiva and Parvati. With your right ring finger, mark her brow in the picture with sindoor, the bridal vermilion, and drape the red scarf on it, clear of the lamp. Then rinse your finger over the bowl."
+      hi: "यह शिव-पार्वती के विवाह की रात भी मानी जाती है। चित्र में माँ को दाईं अनामिका से सिंदूर लगाएँ और दीपक से बचाकर चुनरी ओढ़ाएँ। सिंदूर शिवलिंग पर न लगे। फिर कटोरी के ऊपर उँगली धो लें।"
+      en: "This is also held to be the night on which Shiva and Parvati were married. With your right ring finger, mark Parvati's brow in the picture with sindoor, the bridal vermilion, and drape the red scarf on it, clear of the lamp. Put no sindoor on the Shivling. Then rinse your finger over the bowl."
     mantraId: devi-sindoor-offering
     pauseSec: 25
+  - id: honour-shiva-family
+    title: { hi: "गणेश, कार्तिकेय और नंदी को पूजें", en: "Honour Ganesha, Kartikeya and Nandi" }
+    illustrationId: flowers
+    instruction:
+      hi: "शिव जी के साथ उनका परिवार भी पूजा जाता है। दाएँ हाथ से चित्र के आगे एक फूल गणेश जी के और एक कार्तिकेय जी के नाम का रखें। तीसरा फूल नंदी के लिए शिवलिंग के सामने रख दें।"
+      en: "Shiva's family is honoured along with him. With your right hand, lay one flower before the picture for Ganesha and one for his brother Kartikeya. Put a third in front of the Shivling, for Nandi."
+    mantraId: shiv-parvati-vandana
+    pauseSec: 10
   - ref: offer-dhoop
   - ref: offer-deep
   - id: offer-ber
@@ -220,7 +227,7 @@ steps:
     title: { hi: "शिवरात्रि का अर्घ्य दें", en: "Give the Shivaratri arghya" }
     illustrationId: water
     instruction:
-      hi: "अंजलि में थोड़ा जल, अक्षत और एक फूल लें। यह अर्घ्य आज के व्रत और पूजा को शिव जी को सौंपने के लिए है। मंत्र पूरा होने पर इसे अभिषेक की परात में छोड़ दें।"
+      hi: "अंजलि में थोड़ा जल, अक्षत और एक फूल लें। इस अर्घ्य के साथ आज का व्रत और पूजन शिव जी को सौंपा जाता है। मंत्र पूरा होने पर इसे अभिषेक की परात में छोड़ दें।"
       en: "Hold a little water, some rice and one flower in your cupped hands. This is the arghya, the water offering that places today's vow in Shiva's keeping. When the mantra ends, let it fall into the bathing tray."
     mantraId: shivaratri-arghya
     pauseSec: 10
@@ -254,7 +261,11 @@ steps:
     instruction:
       hi: "हाथ जोड़कर, दीपक से बचते हुए, चौकी के चारों ओर घड़ी की दिशा में चलें। जलहरी के पास पहुँचकर रुक जाएँ और उसे लाँघे बिना लौट आएँ। चौकी दीवार से लगी हो तो अपनी जगह पर ही आधा घूमकर लौटें।"
       en: "With joined palms, and keeping clear of the lamp, walk clockwise round the stand. Stop when you reach the line of the spout, and come back without crossing it. If the stand is against a wall, make a half turn on the spot and back."
-    pauseSec: 20
+    pauseSec: null
+  - ref: pushpanjali
+    instruction:
+      hi: "बचे हुए फूल अंजलि में लेकर हृदय के पास रखें। मंत्र पूरा होने पर उन्हें शिवलिंग पर चढ़ाएँ और बैठ जाएँ।"
+      en: "Hold the remaining flowers in your cupped hands, near your heart. When the mantra ends, lay them on the Shivling and sit down."
   - ref: kshama-prarthana
     mantraId: shiv-kshama
   - ref: share-prasad
@@ -276,8 +287,7 @@ steps:
       en: "After sunrise, bathe and pour water on the Shivling. Empty the tray at the root of a tree, and wrap and dispose of the dhatura and aak where no child or animal can reach them. Wash your hands, set aside food for someone in need, and end your fast with a simple meal."
     mantraId: shiv-panchakshara-mantra
     repeatCount: 3
-    pauseSec: 5
 provenance:
   note:
-    hi: "पाँच स्नानों और उपचारों का क्रम गीता प्रेस के नित्यकर्म-पूजाप्रकाश की शिव-पूजा से है, और अष्टमूर्ति के मंत्र उसी के पार्थिव-पूजन से। चार पहर और अगली सुबह का पारण एनडीटीवी और एएनएम न्यूज़ के लेखों से मिलाए गए हैं। बेर, पार्वती जी की चुनरी और शिवरात्रि का अर्घ्य प्रचलित रीति से हैं।"
-    en: "The order of the five baths and the offerings follows the Shiva pooja of Nitya Karma Puja Prakash (Gita Press), and the eight forms come from its worship of a clay Shivling. The four watches and the next morning's meal were compared with articles from NDTV and ANM News. The ber fruit, Parvati's scarf and the Shivaratri arghya rest on common practice."
+    hi: "पाँच स्नानों और उपचारों का क्रम गीता प्रेस के नित्यकर्म-पूजाप्रकाश की शिव-पूजा से है, और अष्टमूर्ति के मंत्र उसी के पार्थिव-पूजन से। चार पहर और अगली सुबह का पारण एनडीटीवी और एएनएम न्यूज़ के लेखों से मिलाए गए हैं। बेर, पार्वती जी की चुनरी, शिव-परिवार के फूल और शिवरात्रि का अर्घ्य प्रचलित रीति से हैं।"
+    en: "The order of the five baths and the offerings follows the Shiva pooja of Nitya Karma Puja Prakash (Gita Press), and the eight forms come from its worship of a clay Shivling. The four watches and the next morning's meal were compared with articles from NDTV and ANM News. The ber fruit, Parvati's scarf, the flowers for Shiva's family and the Shivaratri arghya rest on common practice."

@@ -6,8 +6,8 @@ durationMin: 35
 timeOfDay: morning
 festivalId: makar-sankranti
 overview:
-  hi: "सूर्य के मकर राशि में आने का यह पर्व स्नान, अर्घ्य और दान का है, और इन तीनों में तिल रहता है। सूर्यदेव को तिल-गुड़ और खिचड़ी का भोग लगता है, फिर घर का हर सदस्य दान की वस्तुओं को हाथ लगाता है। स्नान के बाद भोग की खिचड़ी बना लें; उसका समय इसमें नहीं गिना गया है। उत्तर प्रदेश में खिचड़ी, बिहार में दही-चूड़ा और राजस्थान में चौदह वस्तुएँ बाँटने की रीति है; अपने घर की रीति निभाएँ।"
-  en: "The sun's entry into Capricorn is kept with a bath, an offering of water and a gift to those in need, with sesame in all three. Surya is offered sesame sweets and khichdi, rice cooked with lentils, and everyone in the home touches what is to be given away. Cook the khichdi after your bath, allowing extra time for it. Uttar Pradesh favours khichdi, Bihar yoghurt with flattened rice, and Rajasthan gifts in sets of fourteen; follow your own family."
+  hi: "सूर्य के मकर राशि में आने का यह पर्व स्नान, अर्घ्य और दान का है, और इन तीनों में तिल रहता है; संक्रांति सूर्यास्त के बाद लगे तो ये प्रायः अगली सुबह किए जाते हैं। सूर्यदेव को तिल-गुड़ और खिचड़ी का भोग लगता है, फिर घर का हर सदस्य दान की वस्तुओं को हाथ लगाता है। स्नान के बाद भोग की खिचड़ी बना लें; उसका समय इसमें नहीं गिना गया है। उत्तर प्रदेश में खिचड़ी, बिहार में दही-चूड़ा और राजस्थान में चौदह वस्तुएँ बाँटने की रीति है; अपने घर की रीति निभाएँ।"
+  en: "The sun's entry into Capricorn is kept with a bath, an offering of water and a gift to those in need, with sesame in all three; if it falls after sunset, these are usually done next morning. Surya is offered sesame sweets and khichdi, rice cooked with lentils, and everyone in the home touches what is to be given away. Cook the khichdi after your bath, allowing extra time for it. Uttar Pradesh favours khichdi, Bihar yoghurt with flattened rice, and Rajasthan gifts in sets of fourteen; follow your own family."
 sankalpPurpose:
   original: "मकरसङ्क्रान्तिपर्वणि श्रीसूर्यनारायणप्रीत्यर्थं सूर्यपूजनं यथाशक्ति तिलान्नवस्त्रदानं च करिष्ये॥"
   meaning:
@@ -94,16 +94,16 @@ steps:
     title: { hi: "तिल मिला अर्घ्य दें", en: "Offer sesame water to the sun" }
     illustrationId: kalash
     instruction:
-      hi: "ताँबे के लोटे में चुटकी भर तिल, रोली, अक्षत और एक फूल डालें। खुली जगह में सूर्य की दिशा में खड़े हों, पर नज़र नीची रखें। हर मंत्र पर दोनों हाथों से थोड़ा जल चौड़े बर्तन में छोड़ें, कुल तीन बार।"
-      en: "Put a pinch each of sesame, red roli powder and rice in the copper pot, with one flower. Stand in the open, turned towards the sun but with your eyes lowered. With both hands, pour some into the basin at each mantra, three times in all."
+      hi: "ताँबे के लोटे में चुटकी भर तिल, रोली, अक्षत और एक फूल डालें। खुली जगह में चौड़ा बर्तन आगे रखकर सूर्य की दिशा में खड़े हों; नज़र नीची रखें, सूर्य को सीधे न देखें। हर मंत्र पर दोनों हाथों से थोड़ा जल उस बर्तन में छोड़ें, कुल तीन बार। यह जल बाद में किसी पौधे में डाल दें।"
+      en: "Put a pinch each of sesame, red roli powder and rice in the copper pot, with one flower. Stand in the open with the basin before you, turned towards the sun, but keep your eyes lowered and never look at it. With both hands, pour some into the basin at each mantra, three times in all. Later, give this water to a plant."
     mantraId: surya-arghya-mantra
     repeatCount: 3
   - id: prepare-lotus-seat
-    title: { hi: "अष्टदल पर सूर्यदेव को बैठाएँ", en: "Seat Surya on a lotus of rice" }
+    title: { hi: "अष्टदल पर सूर्यदेव को विराजमान करें", en: "Seat Surya on a lotus of rice" }
     illustrationId: thali
     instruction:
-      hi: "चौकी पर लाल कपड़ा बिछाएँ, आधे अक्षत से आठ पंखुड़ियों का कमल बनाएँ और उस पर सूर्यदेव का चित्र रखें। भोग, दान की वस्तुएँ और पूजा की थाली पास रख लें। फिर परिवार के साथ पूर्व की ओर मुँह करके बैठें।"
-      en: "Spread the red cloth on the low stand, shape an eight-petalled lotus with half the akshat, the unbroken rice, and stand Surya's picture on it. Bring the food, the things you will give away and your plate of offerings. Then sit with your family, facing east."
+      hi: "भोग की खिचड़ी न बनी हो तो पहले बना लें। चौकी पर लाल कपड़ा बिछाएँ, आधे अक्षत से आठ पंखुड़ियों का कमल बनाएँ और उस पर सूर्यदेव का चित्र रखें। भोग, दान की वस्तुएँ, जल का लोटा और पूजा की थाली पास रख लें। फिर परिवार के साथ पूर्व की ओर मुँह करके बैठें।"
+      en: "If the khichdi is not yet cooked, make it now. Spread the red cloth on the low stand, shape an eight-petalled lotus with half the akshat, the unbroken rice, and stand Surya's picture on it. Bring the food, the things you will give away, the water pot and your plate of offerings. Then sit with your family, facing east."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -149,13 +149,12 @@ steps:
     instruction:
       hi: "दूसरी थाली में कच्चे चावल और उड़द की दाल रखें; यह दान की खिचड़ी है। साथ में बचे तिल, गुड़, नमक, दो लड्डू और एक सिक्का रखें और कंबल पास रख दें। अब घर का हर सदस्य, बच्चे भी, इन्हें दाएँ हाथ से छू ले।"
       en: "On the second plate put the uncooked rice and urad dal, the makings of someone else's khichdi. Add the remaining sesame, the jaggery, the salt, two laddus and a coin, and lay the blanket beside it. Now let everyone, children too, touch these with the right hand."
-    pauseSec: 60
   - id: dedicate-daan
     title: { hi: "दान मनसें", en: "Dedicate the gift" }
     illustrationId: water
     instruction:
-      hi: "दाईं हथेली में थोड़ा जल और अक्षत लें। हाथ को दान की थाली के चारों ओर एक बार घुमाकर जल खाली कटोरी में छोड़ दें। अब ये वस्तुएँ आपकी नहीं रहीं; इन्हें आज ही किसी ज़रूरतमंद को या मंदिर में आदर से दे आएँ।"
-      en: "Take a little water and rice in your right palm. Circle your hand once around the gifts and let the water fall into the empty bowl. They are no longer yours, so take them today to someone in need, a temple or a food bank."
+      hi: "दाईं हथेली में थोड़ा जल और अक्षत लें। हाथ को दान की थाली के चारों ओर एक बार घुमाकर जल कटोरी में छोड़ दें। अब ये वस्तुएँ आपकी नहीं रहीं; इन्हें आज ही किसी ज़रूरतमंद को या मंदिर में आदर से दे आएँ।"
+      en: "Take a little water and rice in your right palm. Circle your hand once around the gifts and let the water fall into the bowl. They are no longer yours, so take them today to someone in need, a temple or a food bank."
     mantraId: surya-adideva-pranama
     pauseSec: 12
   - ref: sing-aarti
@@ -173,7 +172,6 @@ steps:
     instruction:
       hi: "बचे हुए चार लड्डू और एक सिक्का सास को या घर के किसी बड़े को देकर पैर छुएँ। कई परिवारों में सुहागिनें आज एक जैसी चौदह वस्तुएँ भी बाँटती हैं। आपके यहाँ यह रीति हो तो उन पर रोली-अक्षत छिड़ककर बाँटने के लिए रख लें।"
       en: "Give the last four laddus and a coin to your mother-in-law or another elder, and touch their feet; this gift is called bayna. In many families married women also hand out fourteen matching gifts today. If yours does, sprinkle them with roli and rice and set them ready."
-    pauseSec: 40
   - ref: share-prasad
     instruction:
       hi: "मंत्र के साथ पूजा समर्पित करें। भोग की खिचड़ी घर की खिचड़ी में मिला दें और तिल के लड्डू मीठे बोल के साथ सबको बाँटें; जिन्हें तिल से एलर्जी हो, उन्हें केवल खिचड़ी दें। दान देने निकलें तो पहले दीपक शांत कर दें।"

@@ -66,7 +66,7 @@ samagri:
     isEssential: true
     substitute: { hi: "मुरमुरे", en: "Puffed rice" }
   - id: soaked-gram
-    name: { hi: "रात भर भीगे चने या मोठ", en: "Gram or moth beans, soaked overnight" }
+    name: { hi: "रात भर भीगे चने या मोठ", en: "Gram (black chickpeas) or moth beans, soaked overnight" }
     quantity: { hi: "आधी कटोरी", en: "Half a cup" }
     isEssential: false
     substitute: { hi: "भीगे साबुत मूँग", en: "Soaked mung beans" }
@@ -93,7 +93,7 @@ steps:
     title: { hi: "नाग देवता की चौकी लगाएँ", en: "Prepare the naga's seat" }
     illustrationId: thali
     instruction:
-      hi: "पूजा के स्थान पर चौकी पर लाल कपड़ा बिछाकर शिव जी का चित्र रखें। उनके आगे गहरी तश्तरी में नाग की मूर्ति रखें। सामग्री की थाली और जल लेकर पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें।"
+      hi: "पूजा की चौकी पर लाल कपड़ा बिछाकर शिव जी का चित्र रखें। उनके आगे गहरी तश्तरी में नाग की मूर्ति रखें। सामग्री की थाली और जल लेकर पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें।"
       en: "At your place of worship, spread the red cloth on the low stand and set Shiva's picture on it. Put the naga image in the deep saucer in front of him. Sit on your mat facing east or north, with your offerings and water at hand."
   - ref: light-lamp
   - ref: achamana
@@ -171,31 +171,34 @@ steps:
     illustrationId: scripture
     instruction:
       hi: "भीगे चने के कुछ दाने हाथ में लें। अब उस छोटी बहू की कथा सुनें जिसने एक नाग को भाई बनाया। कथा के बाद दाने नाग देवता को चढ़ाएँ और अपने भाई-बहनों की कुशल माँगें।"
-      en: "Hold a few of the soaked gram in your hand. Now hear of the young wife who took a serpent as her brother. Afterwards, offer the gram to the naga and pray for your own brothers and sisters."
+      en: "Hold a little of the soaked gram in your hand. Now hear of the young wife who took a serpent as her brother. Afterwards, offer the gram to the naga and pray for your own brothers and sisters."
     textId: nag-panchami-katha
     pauseSec: 8
   - ref: sing-aarti
     title: { hi: "नागों के स्वामी शिव जी की आरती", en: "Sing the aarti of Shiva, lord of the nagas" }
     textId: shiv-aarti
-  - ref: kshama-prarthana
-  - ref: visarjan
-    instruction:
-      hi: "नाग की मूर्ति पर चुटकी भर अक्षत छोड़कर बुलाए हुए नाग देवताओं को विदा करें। आटे का नाग बाद में किसी पेड़ के नीचे रख दें और धातु की मूर्ति सँभालकर रख लें। शिव जी और घर के मंदिर में रहने वाली मूर्ति को विदा नहीं किया जाता।"
-      en: "Scatter a pinch of rice on the image to bid farewell to the nagas you invited. Later, leave a dough serpent under a tree, or put a metal one safely away. Shiva, and any image that lives in your shrine, are not sent away."
   - id: worship-door-nagas
     title: { hi: "द्वार के नागों को पूजें", en: "Honour the nagas at the door" }
     illustrationId: thali
     instruction:
-      hi: "दीपक के पास किसी बड़े को छोड़ें या उसे शांत कर दें, फिर थाली लेकर द्वार पर जाएँ। दोनों ओर के नागों को हल्दी लगाएँ और नीचे दूब, एक-एक फूल और दूध-लावा का दोना रखें; दोने शाम से पहले उठा लें। यह मंत्र साँपों से शांति से लौट जाने की विनती है। यह उपचार नहीं है; साँप काटे तो तुरंत अस्पताल जाएँ।"
-      en: "Leave an adult with the lamp or put it out, then take your plate to the door. Dot the drawings on both sides with turmeric, and below each set some grass, a flower and a cup of milk and rice, to be cleared before evening. This mantra asks snakes to go their way in peace. It is no treatment; a snakebite needs a hospital at once."
+      hi: "दीपक के पास किसी बड़े को छोड़ें या उसे शांत कर दें, फिर थाली और दोनों दोने लेकर द्वार पर जाएँ। दोनों ओर के नागों को हल्दी लगाएँ और नीचे दूब, एक-एक फूल और दूध-लावा का दोना रखें; दोने शाम से पहले उठा लें। यह मंत्र साँपों से शांति से लौट जाने की विनती है। यह उपचार नहीं है; साँप काटे तो तुरंत अस्पताल जाएँ।"
+      en: "Leave an adult with the lamp or put it out, then take your plate and the two cups to the door. Dot the drawings on both sides with turmeric, and below each set some grass, a flower and a cup of milk and popped rice, to be cleared before evening. This mantra asks snakes to go their way in peace. It is no treatment; a snakebite needs a hospital at once."
     mantraId: nag-astika
+  - ref: kshama-prarthana
+    instruction:
+      hi: "चौकी के पास लौटकर हाथ जोड़ें। पूजा की भूल-चूक के लिए क्षमा माँगें, और उन जीवों से भी जिन्हें अनजाने में आपसे कष्ट पहुँचा हो।"
+      en: "Come back to the stand and join your palms. Ask forgiveness for any slip in the pooja, and of any creature that you have harmed without knowing."
+    pauseSec: null
+  - ref: visarjan
+    instruction:
+      hi: "नाग की मूर्ति पर चुटकी भर अक्षत छोड़कर बुलाए हुए नाग देवताओं को विदा करें। आटे का नाग बाद में किसी पेड़ के नीचे रख दें और धातु की मूर्ति सँभालकर रख लें। शिव जी और घर के मंदिर में रहने वाली मूर्ति को विदा नहीं किया जाता।"
+      en: "Scatter a pinch of rice on the image to bid farewell to the nagas you invited. Later, leave a dough serpent under a tree, or put a metal one safely away. Shiva, and any image that lives in your shrine, are not sent away."
   - id: give-bayna
     title: { hi: "बायना निकालें", en: "Give an elder the bayna" }
     illustrationId: namaste
     instruction:
       hi: "बचे हुए भीगे चनों पर सिक्का रखें। यह बायना सास को या घर के किसी बड़े को देकर पैर छुएँ। वे पास न हों तो इसे दान के लिए रख दें।"
       en: "Put the coin with the remaining soaked gram. Give this bayna, a gift of respect, to your mother-in-law or another elder, and touch their feet. If no elder is near, set it aside for charity."
-    pauseSec: 30
   - ref: share-prasad
     instruction:
       hi: "मंत्र के साथ पूजा समर्पित करें और खीर और बचा हुआ लावा सबको बाँटें। आज खुदाई, जुताई और पेड़ काटने का काम न करें, ताकि धरती में रहने वाले जीव सुरक्षित रहें। दीपक अभी जल रहा हो तो उसे अकेला न छोड़ें।"

@@ -6,8 +6,8 @@ durationMin: 50
 timeOfDay: morning
 festivalId: sharad-navratri
 overview:
-  hi: "चैत्र और शारदीय, दोनों नवरात्रों के पहले दिन सुबह जौ बोकर कलश स्थापित किया जाता है और उसमें नौ दिनों के लिए माँ दुर्गा को बुलाया जाता है। ऐसी जगह चुनें जहाँ कलश पूरे नवरात्र बिना हिले रह सके। कोई नौ दिन व्रत रखता है, कोई पहले और अंतिम दिन; बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, और दुर्बल, रोगी या मधुमेह वाले लोग उपवास न करें। यह उत्तर भारतीय घरों की विधि है, जिसे परिवार स्वयं कर सकता है; पूरी सप्तशती के पाठ के लिए प्रायः पंडित जी को बुलाते हैं।"
-  en: "On the first morning of either Navratri, in spring or autumn, barley is sown and a kalash (pot of water) is set up, into which Durga is invited for nine days. Choose a place where it can stand unmoved throughout. Some fast all nine days and some the first and last; children and anyone pregnant, nursing, frail, diabetic or unwell should not fast. A family can do this North Indian household rite alone, though a priest is often called for a full reading of the Durga Saptashati."
+  hi: "चैत्र और शारदीय, दोनों नवरात्रों के पहले दिन सुबह जौ बोकर कलश स्थापित किया जाता है और उसमें नौ दिनों के लिए माँ दुर्गा को बुलाया जाता है। ऐसी जगह चुनें जहाँ कलश पूरे नवरात्र बिना हिले रह सके। कोई नौ दिन व्रत रखता है, कोई पहले और अंतिम दिन; बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, और दुर्बल, रोगी, मधुमेह वाले या नियमित दवा लेने वाले लोग उपवास न करें। यह उत्तर भारतीय घरों की विधि है, जिसे परिवार स्वयं कर सकता है; पूरी सप्तशती के पाठ के लिए प्रायः पंडित जी को बुलाते हैं।"
+  en: "On the first morning of either Navratri, in spring or autumn, barley is sown and a kalash (pot of water) is set up, into which Durga is invited for nine days. Choose a place where it can stand unmoved throughout. Some fast all nine days and some the first and last; children and anyone pregnant, nursing, frail, diabetic, unwell or on regular medicine should not fast. A family can do this North Indian household rite alone, though a priest is often called for a full reading of the Durga Saptashati."
 sankalpPurpose:
   original: "श्रीदुर्गाप्रीत्यर्थं नवरात्रपर्वणि यवारोपणं कलशस्थापनं श्रीदुर्गापूजनं च करिष्ये॥"
   meaning:
@@ -28,6 +28,7 @@ samagri:
   - ref: towel
   - ref: bell
   - ref: diya
+    quantity: { hi: "1; अखंड ज्योति रखें तो 2", en: "1, or 2 with a nine-day flame" }
   - ref: ghee
     quantity: { hi: "आधी कटोरी; अखंड ज्योति के लिए लगभग 1 किलो", en: "Half a cup; about 1 kg for a nine-day flame" }
   - ref: wicks
@@ -94,7 +95,6 @@ steps:
     instruction:
       hi: "चौकी पर लाल कपड़ा बिछाकर माँ दुर्गा को विराजमान करें। उनके आगे मिट्टी का चौड़ा पात्र रखें। जगह अभी ठीक कर लें, क्योंकि स्थापना के बाद इसे नवरात्र भर हिलाया नहीं जाता।"
       en: "Spread the red cloth on the low stand and seat Durga on it. Put the wide clay dish in front of her. Settle its position now, because it will not be moved again until Navratri ends."
-    pauseSec: 40
   - ref: light-lamp
     instruction:
       hi: "दीपक में घी और बत्ती डालकर उसे धातु की तश्तरी पर, अपनी दाईं ओर, चुनरी, पर्दों और बच्चों से दूर रखें और जलाएँ। नौ दिन की अखंड ज्योति तभी रखें जब कोई बड़ा हर समय जागकर उसे देख सके। नहीं तो सुबह-शाम पूजा के समय दीपक जलाना पर्याप्त है।"
@@ -103,11 +103,14 @@ steps:
   - ref: pavitrikarana
   - ref: remember-ganesha
   - ref: sankalp
+    instruction:
+      hi: "व्रत रखना हो तो उसके दिन अभी तय कर लें; बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, और दुर्बल, रोगी या नियमित दवा लेने वाले लोग उपवास न करें। दाईं हथेली में एक चम्मच जल, थोड़े अक्षत और एक फूल लें। आरंभ के शब्द सुनकर स्क्रीन पर लिखा संकल्प पढ़ें, या अपने शब्दों में कहें। फिर सब कटोरी में छोड़ दें।"
+      en: "If you mean to fast, settle the days now; children, and anyone pregnant, nursing, frail, ill or on regular medicine, should not. Hold a spoonful of water, a few grains of rice and a flower in your right palm. After the opening words, read the sankalp, your vow, on the screen, or say it in your own words. Then let everything slip into the bowl."
   - id: spread-soil
     title: { hi: "मिट्टी की वेदी बनाएँ", en: "Spread the soil" }
     illustrationId: kalash
     instruction:
-      hi: "दाएँ हाथ से धरती को छूकर प्रणाम करें। फिर पात्र में दो उँगल मोटी मिट्टी बिछाकर बराबर कर दें। थोड़ी मिट्टी ऊपर डालने के लिए बचा लें।"
+      hi: "दाएँ हाथ से धरती को छूकर प्रणाम करें। फिर पात्र में दो अंगुल मोटी मिट्टी बिछाकर बराबर कर दें। थोड़ी मिट्टी ऊपर डालने के लिए बचा लें।"
       en: "Touch the ground with your right hand and bow to the earth. Then spread soil in the dish, two fingers deep, and level it. Keep a little back to cover the seed."
     mantraId: kalash-bhumi-sparsha
     pauseSec: 30
@@ -186,8 +189,8 @@ steps:
     title: { hi: "शृंगार चढ़ाएँ", en: "Offer her adornments" }
     illustrationId: thali
     instruction:
-      hi: "माँ को फूलमाला पहनाएँ। चूड़ी, बिंदी, सिंदूर और मेहंदी दोनों हाथों से उनके चरणों के पास रखें। नवरात्र के बाद यह शृंगार किसी सुहागिन को दे दिया जाता है।"
-      en: "Put the garland on her. With both hands, lay the bangles, bindi, sindoor and henna by her feet. After Navratri these are given to a married woman."
+      hi: "माँ को फूलमाला पहनाएँ; दूब और तुलसी उन्हें नहीं चढ़तीं। चूड़ी, बिंदी, सिंदूर और मेहंदी दोनों हाथों से उनके चरणों के पास रखें। नवरात्र के बाद यह शृंगार किसी सुहागिन को दे दिया जाता है।"
+      en: "Put the garland on her; durva grass and tulsi are not offered to Durga. With both hands, lay the bangles, bindi, sindoor and henna by her feet. After Navratri these are given to a married woman."
     mantraId: devi-abhushana-offering
     pauseSec: 20
   - id: remember-nine-forms
@@ -227,14 +230,18 @@ steps:
       hi: "आरती के लिए खड़े हों। दाएँ हाथ में तश्तरी समेत दीपक और बाएँ में घंटी लेकर, बाल और कपड़े बचाते हुए दीपक घड़ी की दिशा में घुमाएँ, फिर वापस रख दें। दीपक अखंड ज्योति का हो तो उसे न उठाएँ; दूसरा दीपक लें या हाथ जोड़कर गाएँ।"
       en: "Stand for the aarti, the song offered with light. With the bell in your left hand, circle the lamp clockwise by its saucer, clear of hair and clothes, and put it back at the end. If it is your unbroken flame, do not lift it; use a second lamp, or sing with joined palms."
     textId: ambe-aarti
+  - ref: pushpanjali
+    mantraId: sarva-mangala-mantra
+  - ref: pradakshina
   - ref: kshama-prarthana
     mantraId: kshama-prarthana-devi
+  - ref: raksha-sutra
   - id: care-for-nine-days
     title: { hi: "नौ दिन की सेवा", en: "Care for her through the nine days" }
     illustrationId: kalash
     instruction:
-      hi: "आज माँ को विदा नहीं करना है। रोज़ सुबह-शाम दीपक, भोग और आरती करें और जौ पर थोड़ा जल छिड़कें। अष्टमी या नवमी को कन्या-पूजन करें। नवरात्र पूरा होने पर अक्षत छोड़कर कलश उठाएँ, उसका जल घर में छिड़कें और नारियल व जवारे प्रसाद में बाँटें।"
-      en: "There is no farewell today. Each morning and evening, offer the lamp, food and aarti, and sprinkle a little water on the barley. On the eighth or ninth day, honour young girls in Kanya Pooja. When Navratri ends, scatter rice on the pot and lift it, sprinkle its water through the home, and share the coconut and the barley shoots."
+      hi: "आज माँ को विदा नहीं करना है। रोज़ सुबह-शाम दीपक, भोग और आरती करें और जौ पर थोड़ा जल छिड़कें। अष्टमी या नवमी को कन्या-पूजन करें। नवरात्र पूरा होने पर अक्षत छोड़कर कलश उठाएँ, उसका जल घर में छिड़कें और नारियल व जवारे प्रसाद में बाँटें; शारदीय नवरात्र हो तो कुछ जवारे दशहरे के लिए रख लें।"
+      en: "There is no farewell today. Each morning and evening, offer the lamp, food and aarti, and sprinkle a little water on the barley. On the eighth or ninth day, honour young girls in Kanya Pooja. When Navratri ends, scatter rice on the pot and lift it, sprinkle its water through the home, and share the coconut and the barley shoots; in autumn, keep some shoots for Dussehra."
     mantraId: durga-abhaya-prarthana
     pauseSec: 8
   - ref: share-prasad

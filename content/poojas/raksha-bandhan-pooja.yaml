@@ -43,7 +43,7 @@ samagri:
   - ref: asana
     quantity: { hi: "2", en: "2" }
   - id: head-cloth
-    name: { hi: "सिर ढकने का रुमाल", en: "Handkerchief to cover his head" }
+    name: { hi: "सिर ढकने का रूमाल", en: "Handkerchief to cover his head" }
     quantity: { hi: "हर भाई के लिए 1", en: "1 for each brother" }
     isEssential: false
   - ref: coconut
@@ -59,8 +59,8 @@ steps:
     title: { hi: "राखी की थाली सजाएँ", en: "Prepare the rakhi plate" }
     illustrationId: thali
     instruction:
-      hi: "नहा-धोकर थाली में राखियाँ, अक्षत, फूल और मिठाई सजाएँ, और दीपक के लिए एक किनारा खाली रखें। रोली में दो बूँद जल मिला लें। थाली, नारियल और जल का लोटा लेकर घर के मंदिर के सामने बैठें।"
-      en: "After your bath, arrange the rakhis, unbroken rice, flowers and sweets on the plate, leaving one side clear for the lamp. Wet the roli, the red tilak powder, with two drops of water. Sit before your home shrine with the plate, the coconut and the water pot."
+      hi: "नहा-धोकर थाली में राखियाँ, अक्षत, फूल और मिठाई सजाएँ, और दीपक के लिए एक किनारा खाली रखें। रोली में दो बूँद जल मिला लें। थाली, नारियल और जल का लोटा लेकर भगवान की मूर्ति या चित्र के सामने आसन पर बैठें।"
+      en: "After your bath, arrange the rakhis, unbroken rice, flowers and sweets on the plate, leaving one side clear for the lamp. Wet the roli, the red tilak powder, with two drops of water. Sit on your mat before the deity's idol or picture with the plate, the coconut and the water pot."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -78,14 +78,14 @@ steps:
     title: { hi: "पहली राखी भगवान को", en: "Give God the first rakhi" }
     illustrationId: flowers
     instruction:
-      hi: "भगवान को रोली का तिलक करके पहली राखी उनके दाएँ हाथ पर या चरणों में रखें। मिठाई का एक टुकड़ा भोग में रख दें। आपके यहाँ द्वार पर श्रवण कुमार या सोन पूजने की रीति हो, तो वह भी अभी कर लें।"
-      en: "Mark the deity with roli and lay the first rakhi on the right hand or at the feet. Offer one piece of the sweets. If your family honours Shravan Kumar with a drawing beside the door, this is the time for that too."
+      hi: "भगवान को रोली का तिलक करके पहली राखी उनके दाएँ हाथ पर या चरणों में रखें। एक फूल चढ़ाकर मिठाई का एक टुकड़ा भोग में रख दें। आपके यहाँ द्वार पर श्रवण कुमार या सोन पूजने की रीति हो, तो वह भी अभी कर लें।"
+      en: "Mark the deity with roli and lay the first rakhi on the right hand or at the feet. Offer a flower and one piece of the sweets. If your family honours Shravan Kumar with a drawing beside the door, this is the time for that too."
     mantraId: naivedya-offering
   - id: seat-brother
     title: { hi: "भाई को बिठाएँ", en: "Seat your brother" }
     illustrationId: namaste
     instruction:
-      hi: "भाई को आसन पर पूर्व की ओर मुँह करके बिठाएँ और उसके सिर पर रुमाल रखें। बाकी राखियाँ थाली में लेकर उसके सामने बैठें। भाई दूर हो तो वीडियो पर जुड़ें; वहाँ कोई और आपकी ओर से राखी बाँध दे।"
+      hi: "भाई को आसन पर पूर्व की ओर मुँह करके बिठाएँ और उसके सिर पर रूमाल रखें। बाकी राखियाँ थाली में लेकर उसके सामने बैठें। भाई दूर हो तो वीडियो पर जुड़ें; वहाँ कोई और आपकी ओर से राखी बाँध दे।"
       en: "Seat your brother on a mat facing east, and cover his head with the handkerchief. Put the other rakhis back on the plate and sit facing him. If he is far away, join by video and let someone there tie it for you."
   - id: apply-tilak
     title: { hi: "तिलक करें", en: "Mark his forehead" }
@@ -106,10 +106,9 @@ steps:
     title: { hi: "राखी बाँधें", en: "Tie the rakhi" }
     illustrationId: thali
     instruction:
-      hi: "अब मंत्र के साथ भाई की दाईं कलाई पर राखी बाँधें। तीन गाँठें लगाएँ और इतनी ढीली रखें कि एक उँगली निकल सके। भाई बहुत छोटा हो तो बिना मोती की राखी लें और सोने से पहले उतार दें।"
+      hi: "अब मंत्र के साथ भाई की दाईं कलाई पर राखी बाँधें। तीन गाँठें लगाएँ, पर राखी इतनी ढीली रहे कि नीचे से एक उँगली निकल सके। भाई बहुत छोटा हो तो बिना मोती की राखी लें और सोने से पहले उतार दें।"
       en: "Now, with the mantra, tie the rakhi on his right wrist. Make three knots, leaving room for a finger underneath. For a baby or toddler, use one without beads and take it off before he sleeps."
     mantraId: raksha-sutra-mantra
-    pauseSec: 30
   - id: circle-lamp
     title: { hi: "भाई की आरती उतारें", en: "Circle the lamp before him" }
     illustrationId: diya
@@ -134,12 +133,12 @@ steps:
     title: { hi: "वचन और उपहार", en: "The promise and the gift" }
     illustrationId: namaste
     instruction:
-      hi: "अब भाई बहन को उपहार दे, और दोनों सुख-दुख में साथ निभाने का वचन दें। जो छोटा है वह बड़े को प्रणाम करे; कई घरों में भाई ही बहन के पैर छूता है। फिर दोनों घर के बड़ों का आशीर्वाद लें।"
+      hi: "अब भाई आपको उपहार दे, और आप दोनों सुख-दुख में साथ निभाने का वचन दें। जो छोटा है वह बड़े को प्रणाम करे; कई घरों में भाई ही बहन के पैर छूता है। फिर दोनों घर के बड़ों का आशीर्वाद लें।"
       en: "Now your brother gives his gift, and you each promise to stand by the other in good times and bad. The younger bows to the elder, though in many homes it is always the brother who touches his sister's feet. Then seek your elders' blessing together."
     mantraId: samjnana-prarthana
   - ref: kshama-prarthana
   - ref: share-prasad
 provenance:
   note:
-    hi: "पहली राखी भगवान को, पूर्व की ओर मुख, सिर पर रुमाल, तिलक, तीन गाँठें, आरती और मिठाई का क्रम हिंदी समाचार वेबसाइटों में छपी विधियों से मिलाया गया है। हाथ में नारियल, लुंबा और श्रवण-पूजन प्रचलित रीति हैं। इस पर्व का अपना मंत्र ‘येन बद्धो बली राजा’ है; बाकी सामान्य मंगल-प्रार्थनाएँ हैं जो यहाँ के लिए चुनी गई हैं।"
+    hi: "पहली राखी भगवान को, पूर्व की ओर मुख, सिर पर रूमाल, तिलक, तीन गाँठें, आरती और मिठाई का क्रम हिंदी समाचार वेबसाइटों में छपी विधियों से मिलाया गया है। हाथ में नारियल, लुंबा और श्रवण-पूजन प्रचलित रीति हैं। इस पर्व का अपना मंत्र ‘येन बद्धो बली राजा’ है; बाकी सामान्य मंगल-प्रार्थनाएँ हैं जो यहाँ के लिए चुनी गई हैं।"
     en: "The first rakhi for God, facing east, the covered head, tilak, three knots, lamp and sweets were checked against descriptions on Hindi news websites. Holding the coconut, the lumba and the honouring of Shravan Kumar rest on common practice. The festival's own mantra is the one about King Bali; the others are general prayers chosen for these steps."

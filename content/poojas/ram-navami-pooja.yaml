@@ -6,8 +6,8 @@ durationMin: 45
 timeOfDay: midday
 festivalId: ram-navami
 overview:
-  hi: "श्री राम का जन्म चैत्र शुक्ल नवमी की दोपहर को हुआ था, इसलिए यह पूजा मध्याह्न से लगभग पंद्रह मिनट पहले आरंभ करें। जन्म की घड़ी में जयकार और स्तुति होती है, फिर रामलला को नहलाकर, सजाकर पालने में झुलाते हैं। यह उत्तर भारतीय रीति है; कई परिवार आज नवरात्रि का हवन और कन्या पूजन भी करते हैं। कुछ लोग दोपहर तक या पूरे दिन व्रत रखते हैं, पर बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी और अस्वस्थ लोग व्रत न रखें।"
-  en: "Rama was born at noon on the ninth bright day of Chaitra, so begin about fifteen minutes before midday. His birth is greeted with bells and a hymn, and then Ram Lalla, the infant Rama, is bathed, dressed and rocked in a cradle. This is North Indian practice; many families also hold the Navratri fire offering and Kanya Pooja today. Some fast until noon or all day, but children, the elderly, and anyone pregnant, breastfeeding, diabetic or unwell should not."
+  hi: "श्री राम का जन्म चैत्र शुक्ल नवमी की दोपहर को हुआ था, इसलिए यह पूजा मध्याह्न से लगभग पंद्रह मिनट पहले आरंभ करें। जन्म की घड़ी में जयकार और स्तुति होती है, फिर रामलला को नहलाकर, सजाकर पालने में झुलाते हैं। यह उत्तर भारतीय रीति है; कई परिवार आज नवरात्रि का हवन और कन्या पूजन भी करते हैं। कुछ लोग दोपहर तक या पूरे दिन व्रत रखते हैं, पर बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी, अस्वस्थ और नियमित दवा लेने वाले लोग व्रत न रखें।"
+  en: "Rama was born at noon on the ninth bright day of Chaitra, so begin about fifteen minutes before midday. His birth is greeted with bells and a hymn, and then Ram Lalla, the infant Rama, is bathed, dressed and rocked in a cradle. This is North Indian practice; many families also hold the Navratri fire offering and Kanya Pooja today. Some fast until noon or all day, but children, the elderly, and anyone pregnant, breastfeeding, diabetic, unwell or on regular medicine should not."
 sankalpPurpose:
   original: "श्रीसीतारामप्रीत्यर्थं श्रीरामजन्मोत्सवे सपरिवारस्य श्रीरामचन्द्रस्य पूजनं करिष्ये॥"
   meaning:
@@ -48,6 +48,7 @@ samagri:
   - ref: water-pot
   - ref: spoon
   - ref: empty-bowl
+    quantity: { hi: "2", en: "2" }
   - ref: towel
   - ref: bell
   - ref: diya
@@ -91,6 +92,14 @@ steps:
   - ref: remember-ganesha
   - ref: sankalp
   - ref: kalash-sthapana
+  - id: hear-birth-story
+    title: { hi: "राम जन्म की कथा सुनें", en: "Hear how Rama was born" }
+    illustrationId: scripture
+    instruction:
+      hi: "अयोध्या के राजा दशरथ के कोई पुत्र न था, और उधर रावण से दुखी धरती और देवता भगवान को पुकार रहे थे। गुरु वसिष्ठ ने शृंगी ऋषि से यज्ञ कराया, तो अग्निदेव खीर लेकर प्रकट हुए और राजा ने वह तीनों रानियों में बाँट दी। चैत्र शुक्ल नवमी की दोपहर को कौसल्या जी की गोद में श्री राम आए। कैकेयी ने भरत को, और सुमित्रा ने लक्ष्मण और शत्रुघ्न को जन्म दिया।"
+      en: "King Dasharatha of Ayodhya had no son, while the earth and the gods, oppressed by Ravana, were calling on Vishnu. The king's guru Vasishtha had the sage Shringi hold a fire rite, and the fire god rose with a bowl of kheer for the three queens. At noon on the ninth bright day of Chaitra, Rama was born to Kausalya. Kaikeyi bore Bharata, and Sumitra bore Lakshmana and Shatrughna."
+    mantraId: ram-ramabhadraya-vandana
+    pauseSec: 5
   - id: honour-kausalya
     title: { hi: "कौसल्या और दशरथ को प्रणाम करें", en: "Honour Rama's parents" }
     illustrationId: flowers
@@ -125,8 +134,8 @@ steps:
     title: { hi: "जन्म का अर्घ्य दें", en: "Offer the water of welcome" }
     illustrationId: water
     instruction:
-      hi: "दाईं हथेली में एक चम्मच जल, एक फूल और एक तुलसी दल लें। मंत्र पूरा होने पर उसे रामलला के सामने कटोरी में छोड़ दें। यह अर्घ्य चारों भाइयों के स्वागत में है।"
-      en: "Hold a spoonful of water, a flower and a tulsi leaf in your right palm. When the mantra ends, let them run into the bowl before Rama. This welcomes him and his three brothers."
+      hi: "दाईं हथेली में एक चम्मच जल, एक फूल और एक तुलसी दल लें। मंत्र पूरा होने पर उसे रामलला के सामने दूसरी, साफ़ कटोरी में छोड़ दें। यह अर्घ्य चारों भाइयों के स्वागत में है।"
+      en: "Hold a spoonful of water, a flower and a tulsi leaf in your right palm. When the mantra ends, let them run into the second, clean bowl before Rama. This welcomes him and his three brothers."
     mantraId: ram-janma-arghya
     pauseSec: 10
   - id: bathe-in-panchamrit
@@ -141,7 +150,7 @@ steps:
     title: { hi: "शुद्ध जल से स्नान कराएँ", en: "Rinse him with water" }
     illustrationId: water
     instruction:
-      hi: "अब लोटे से थोड़ा-थोड़ा जल डालकर मूर्ति से सारा पंचामृत धो दें। नवजात शिशु की तरह हल्के हाथ से अँगोछे से पोंछें। चित्र को केवल पोंछ दें।"
+      hi: "अब लोटे से थोड़ा-थोड़ा जल डालकर मूर्ति से सारा पंचामृत धो दें। फिर अँगोछे से इतने हल्के हाथ पोंछें, जैसे नवजात शिशु को पोंछते हैं। चित्र को केवल पोंछ दें।"
       en: "Now trickle water over the idol until all the milk is washed away. Dry him with the towel as tenderly as a newborn. A picture needs only wiping."
     mantraId: jala-snana-offering
     pauseSec: 25
@@ -185,7 +194,7 @@ steps:
     title: { hi: "पालना झुलाएँ", en: "Rock the cradle" }
     illustrationId: kids
     instruction:
-      hi: "पालना दीपक से दूर रखकर उसे धीरे-धीरे झुलाएँ। घर के सब लोग, बच्चे भी, बारी-बारी से झुलाएँ। मंत्र के बाद कोई सोहर या बधाई आती हो तो गाएँ।"
+      hi: "पालना दीपक से दूर रखकर उसे धीरे-धीरे झुलाएँ। घर के सब लोग, बच्चे भी, बारी-बारी से झुलाएँ। मंत्र के बाद कोई सोहर या बधाई-गीत आता हो तो गाएँ।"
       en: "With the cradle well away from the lamp, rock it gently. Let everyone have a turn, the children too. After the mantra, sing a sohar, a song for a new baby, if your family knows one."
     mantraId: ram-rameti-mantra
     repeatCount: 3
@@ -206,5 +215,5 @@ steps:
       en: "Dedicate the pooja to Rama, then share the offered panchamrit and food; a fast kept until noon ends with this. Panchamrit contains honey, so give none to a baby under one. Pour the bath water on to soil outside, and do not leave the lamp burning alone."
 provenance:
   note:
-    hi: "आरंभ, कलश और उपचारों का क्रम गीता प्रेस की पूजा-पुस्तकों पर आधारित है। दोपहर का जन्मोत्सव, जन्म-स्तुति, पालना और पंजीरी उत्तर भारत की प्रचलित रीति पर ही आधारित हैं। जन्म के अर्घ्य का मंत्र मिलाए गए संस्करणों में नहीं मिला।"
-    en: "The opening, the kalash and the order of offerings are based on the Gita Press manuals. The noon celebration, birth hymn, cradle and panjiri rest on common North Indian practice alone. The mantra for the water of welcome was not found in the editions compared."
+    hi: "आरंभ, कलश और उपचारों का क्रम गीता प्रेस की पूजा-पुस्तकों पर आधारित है। दोपहर का जन्मोत्सव, कथा का सार, जन्म-स्तुति, पालना और पंजीरी उत्तर भारत की प्रचलित रीति पर ही आधारित हैं। जन्म के अर्घ्य का मंत्र मिलाए गए संस्करणों में नहीं मिला।"
+    en: "The opening, the kalash and the order of offerings are based on the Gita Press manuals. The noon celebration, the story in brief, birth hymn, cradle and panjiri rest on common North Indian practice alone. The mantra for the water of welcome was not found in the editions compared."

@@ -9,7 +9,7 @@ overview:
   hi: "वसंत पंचमी की सुबह पीले वस्त्र पहनकर विद्या, वाणी और संगीत की देवी सरस्वती की पूजा की जाती है। माँ को पीले फूल, आम का बौर, ऋतु का पहला गुलाल और मीठे पीले चावल चढ़ते हैं, और उनके साथ पुस्तक, कलम और वाद्य भी पूजे जाते हैं। बच्चों को साथ बैठाएँ। यह उत्तर भारतीय घरों की विधि है; बिहार और बंगाल में पुस्तकें प्रायः अगले दिन तक माँ के पास ही रहती हैं।"
   en: "On the morning of Vasant Panchami, families dress in yellow to worship Saraswati, goddess of learning, speech and music. She receives yellow flowers, mango blossom, the season's first gulal (coloured powder) and sweet yellow rice, and books, pens and instruments are honoured with her. Bring the children. This is North Indian household practice; in Bihar and Bengal the books often stay with her until the next day."
 sankalpPurpose:
-  original: "विद्याबुद्धिप्राप्त्यर्थं श्रीसरस्वतीप्रीतये पुस्तकलेखनीसहितायाः श्रीसरस्वत्याः पूजनं करिष्ये॥"
+  original: "विद्याबुद्धिप्राप्तये श्रीसरस्वतीप्रीतये च पुस्तकलेखनीसहितायाः श्रीसरस्वत्याः पूजनं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प विद्या, बुद्धि और माँ सरस्वती की प्रसन्नता के लिए पुस्तक और लेखनी सहित उनका पूजन करने का है।"
     en: "I resolve to worship Saraswati, along with book and pen, seeking learning, understanding and her favour."
@@ -34,6 +34,7 @@ samagri:
   - ref: kalash
   - ref: rice
   - ref: supari
+    quantity: { hi: "1", en: "1" }
   - ref: coins
   - ref: mango-leaves
   - ref: coconut
@@ -82,13 +83,15 @@ samagri:
     substitute: { hi: "केले", en: "Bananas" }
 steps:
   - ref: get-ready
+    instruction:
+      hi: "स्नान करके, हो सके तो पीले कपड़े पहनें और सामग्री थाली में सजा लें। बच्चों से कहें कि अपनी एक-एक पुस्तक और कलम ले आएँ। फिर पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें और जल का लोटा बाईं ओर रखें।"
+      en: "Bathe, dress in yellow if you can, and lay out your offerings on the thali, the pooja plate. Ask each child to bring a book and a pen. Then sit on your mat facing east or north, with the pot of water on your left."
   - id: arrange-altar
     title: { hi: "माँ के पास पुस्तकें सजाएँ", en: "Lay your books beside her" }
     illustrationId: scripture
     instruction:
       hi: "चौकी पर पीला कपड़ा बिछाकर माँ सरस्वती को विराजमान करें। उनके एक ओर पुस्तकें और कलम, दूसरी ओर वाद्य रखें। दीपक की जगह कागज़ और कपड़े से दूर रहे।"
       en: "Spread the yellow cloth on the low stand and seat Saraswati on it. Lay the books and pens on one side of her, and any instrument on the other. Leave a place for the lamp well away from paper and cloth."
-    pauseSec: 45
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -121,6 +124,8 @@ steps:
     pauseSec: 20
   - ref: offer-gandha
     mantraId: gandha-offering-devi
+  - ref: offer-akshat
+    mantraId: akshat-offering-devi
   - id: offer-gulal
     title: { hi: "हल्दी और गुलाल चढ़ाएँ", en: "Offer turmeric and gulal" }
     illustrationId: tilak
@@ -172,6 +177,7 @@ steps:
       en: "Set the sweet yellow rice and the ber fruit before her, and circle them with a little water from your right hand. In many homes, children eat no ber until she has had the first of the season."
     mantraId: naivedya-offering
     pauseSec: 20
+  - ref: offer-dakshina
   - id: write-first-words
     title: { hi: "माँ का नाम लिखें", en: "Write her name" }
     illustrationId: kids
@@ -179,7 +185,6 @@ steps:
       hi: "पूजी हुई कलम से कोरे कागज़ पर ओम् और माँ सरस्वती का नाम लिखें। छोटे बच्चे का हाथ पकड़कर उससे एक अक्षर लिखवाएँ। कागज़ पुस्तकों पर रख दें।"
       en: "With the pen you have honoured, write Om and Saraswati's name on the blank paper, in any script. Guide a small child's hand to write one letter. Lay the paper on the books."
     mantraId: saraswati-vidya-mantra
-    pauseSec: 50
   - id: chant-saraswati-mantra
     title: { hi: "सरस्वती मंत्र जपें", en: "Chant Saraswati's mantra" }
     illustrationId: mala
@@ -194,9 +199,13 @@ steps:
     textId: saraswati-aarti
   - ref: pushpanjali
     mantraId: saraswati-ashta-tanu-prarthana
+  - ref: pradakshina
   - ref: kshama-prarthana
     mantraId: kshama-prarthana-devi
   - ref: visarjan
+    instruction:
+      hi: "दाएँ हाथ से केवल कलश पर चुटकी भर अक्षत छोड़ें और उसमें बुलाए देवताओं को विदा करें; उसका जल बाद में किसी पौधे में डाल दें। घर की मूर्ति या चित्र में विराजी माँ सरस्वती को विदा नहीं किया जाता, उनसे सदा साथ रहने की विनती करें।"
+      en: "With your right hand, scatter a pinch of rice on the kalash alone, to bid farewell to the deities invited into it; later, give its water to a plant. Saraswati, in your household idol or picture, is not sent away, so ask her to stay with you always."
   - id: receive-books
     title: { hi: "पुस्तक माथे से लगाएँ", en: "Receive your book" }
     illustrationId: scripture

@@ -6,8 +6,8 @@ durationMin: 55
 timeOfDay: evening
 festivalId: tulsi-vivah
 overview:
-  hi: "चार महीने की नींद से जागे भगवान विष्णु का विवाह संध्या को, गन्ने के मंडप में, घर की तुलसी से कराया जाता है। परिवार कन्या-पक्ष बनकर हल्दी, जयमाला, कन्यादान और फेरों की रस्में करता है; कहीं यह देवउठनी एकादशी को होता है, कहीं द्वादशी से पूर्णिमा तक। यह उत्तर भारतीय घरेलू विधि बिना पंडित के हो सकती है; हवन सहित पूरा विवाह कराना हो तो पंडित जी को बुलाएँ। कन्यादान करने वाले प्रायः तब तक व्रत रखते हैं, पर बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी और अस्वस्थ लोग न रखें।"
-  en: "When Vishnu wakes from his four months' sleep, he is married at dusk to the household's tulsi, under a canopy of sugarcane. You are the bride's family; some hold the wedding on Dev Uthani Ekadashi, others from the next day up to the full moon. This North Indian home form needs no priest, though a full wedding with a fire offering does. Those giving the bride away often fast until then, but children, the elderly, and anyone pregnant, breastfeeding, diabetic or unwell should not."
+  hi: "चार महीने की नींद से जागे भगवान विष्णु का विवाह संध्या को, गन्ने के मंडप में, घर की तुलसी से कराया जाता है। परिवार कन्या-पक्ष बनकर हल्दी, जयमाला, कन्यादान और फेरों की रस्में करता है; कहीं यह देवउठनी एकादशी को होता है, कहीं द्वादशी से पूर्णिमा तक। यह उत्तर भारतीय घरेलू विधि बिना पंडित के हो सकती है; हवन सहित पूरा विवाह कराना हो तो पंडित जी को बुलाएँ। कन्यादान करने वाले प्रायः तब तक व्रत रखते हैं, पर बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी, अस्वस्थ और नियमित दवा लेने वाले लोग व्रत न रखें।"
+  en: "When Vishnu wakes from his four months' sleep, he is married at dusk to the household's tulsi, under a canopy of sugarcane. You are the bride's family; some hold the wedding on Dev Uthani Ekadashi, others from the next day up to the full moon. This North Indian home form needs no priest, though a full wedding with a fire offering does. Those giving the bride away often fast until then, but children, the elderly, and anyone pregnant, breastfeeding, diabetic, unwell or on regular medicine should not."
 sankalpPurpose:
   original: "श्रीविष्णुप्रीत्यर्थं श्रीविष्णुना सह श्रीतुलस्याः विवाहोत्सवं करिष्ये॥"
   meaning:
@@ -34,7 +34,7 @@ samagri:
     isEssential: false
     substitute: { hi: "रोली और रंगोली के रंग", en: "Roli and coloured chalk" }
   - id: chunari
-    name: { hi: "हल्की लाल चुनरी", en: "Light red chunari (bridal scarf)" }
+    name: { hi: "हल्की लाल चुनरी", en: "Light red chunri (bridal scarf)" }
     quantity: { hi: "1", en: "1" }
     isEssential: true
     substitute: { hi: "कोई नया लाल कपड़ा", en: "Any new red cloth" }
@@ -72,6 +72,7 @@ samagri:
   - ref: matches
   - ref: incense
   - ref: chandan
+  - ref: roli
   - ref: haldi
   - ref: sindoor
     quantity: { hi: "1 चुटकी", en: "1 pinch" }
@@ -106,8 +107,8 @@ steps:
     title: { hi: "गमला और चौक सजाएँ", en: "Decorate the bride's place" }
     illustrationId: flowers
     instruction:
-      hi: "तुलसी का गमला ऐसी जगह रखें जहाँ चारों ओर घूम सकें। उसे पोंछकर गीले गेरू से रँगें और सामने आटे से छोटा-सा चौक पूरें। पास में चौकी रखकर उस पर पीला कपड़ा बिछाएँ।"
-      en: "Stand Tulsi's pot where you can walk all round it. Wipe it, paint it with moistened red ochre, and draw a small pattern in flour before it. Put the low stand beside her and cover it with the yellow cloth."
+      hi: "स्नान करके तुलसी का गमला ऐसी जगह रखें जहाँ चारों ओर घूम सकें। उसे पोंछकर गीले गेरू से रँगें और सामने आटे से छोटा-सा चौक पूरें। पास में चौकी रखकर उस पर पीला कपड़ा बिछाएँ।"
+      en: "After your bath, stand Tulsi's pot where you can walk all round it. Wipe it, paint it with moistened red ochre, and draw a small pattern in flour before it. Put the low stand beside her and cover it with the yellow cloth."
   - id: build-canopy
     title: { hi: "गन्ने का मंडप बनाएँ", en: "Raise the sugarcane canopy" }
     illustrationId: kalash
@@ -115,6 +116,9 @@ steps:
       hi: "चारों गन्ने गमले के चारों ओर खड़े करें और ऊपर से मिलाकर कलावे से कसकर बाँध दें। देख लें कि मंडप हिले नहीं। दूल्हे शालग्राम जी को अभी छोटी थाली में, मंडप के बाहर अपने पास रखें।"
       en: "Stand the four canes around the pot, lean their tops together and tie them tightly with red thread. Check that the canopy is steady. For now, keep the groom, the Shaligram stone or idol, on the small plate beside you."
   - ref: get-ready
+    instruction:
+      hi: "हाथ धोकर उत्सव के कपड़े पहनें और घर के सब लोगों को बुला लें। सामग्री थाली में सजाकर मंडप के सामने आसन पर बैठें, और जल का लोटा अपनी बाईं ओर रखें।"
+      en: "Wash your hands, dress as for a wedding and call the household together. Lay out your offerings on the thali, the pooja plate, and sit on your mat before the canopy, with the pot of water on your left."
   - ref: light-lamp
     instruction:
       hi: "दीपक में घी और बत्ती डालकर उसे तश्तरी पर, मंडप के बाहर रखें। गन्ने के पत्ते, चुनरी, बच्चे और फेरों का रास्ता उससे दूर रहें। अब उसे जलाएँ; यह विवाह का साक्षी है, इसे अकेला न छोड़ें।"
@@ -132,6 +136,13 @@ steps:
       en: "Before the wedding, the Lord is roused from his four months' sleep. Ring the bell, clap, and call together, Utho Dev, baitho Dev, which means rise, Lord, and sit up. If you have already woken him, this is the groom's call to get ready."
     mantraId: vishnu-prabodhana
     pauseSec: 10
+  - id: hear-vrinda-story
+    title: { hi: "वृंदा की कथा सुनें", en: "Hear the story of Vrinda" }
+    illustrationId: scripture
+    instruction:
+      hi: "वृंदा के पतिव्रत के बल से उसके पति, दैत्य जलंधर, को कोई हरा नहीं पाता था। लोकों की रक्षा के लिए भगवान विष्णु ने जलंधर का रूप धरकर उसका व्रत भंग किया, और दैत्य मारा गया। छल जानकर वृंदा ने उन्हें पत्थर हो जाने का शाप दिया और देह त्याग दी; भगवान ने शाप स्वीकार किया और शालग्राम बने। वृंदा की भस्म से तुलसी उगीं, और भगवान ने वचन दिया कि तुम सदा मेरे साथ पूजी जाओगी और तुम्हारे बिना मैं भोग नहीं लूँगा।"
+      en: "No one could defeat the demon Jalandhara, so strong was the faithfulness of his wife Vrinda. To save the worlds, Vishnu came to her in her husband's form, her vow was broken, and the demon fell. Learning of the deceit, she cursed Vishnu to turn to stone and gave up her life; he accepted the curse and became the Shaligram. From her ashes grew the tulsi, and he promised that she would always be worshipped with him, and that he would take no food without her."
+    pauseSec: 6
   - id: apply-haldi
     title: { hi: "हल्दी चढ़ाएँ", en: "Anoint the couple with turmeric" }
     illustrationId: tilak
@@ -158,8 +169,8 @@ steps:
     title: { hi: "तुलसी जी का शृंगार करें", en: "Dress the bride" }
     illustrationId: flowers
     instruction:
-      hi: "तुलसी जी को लाल चुनरी इतने हल्के से ओढ़ाएँ कि कोई टहनी न टूटे। गमले पर बिंदी लगाएँ। चूड़ियाँ, मेहंदी और बिछिया उनकी जड़ के पास सजा दें।"
-      en: "Drape the red scarf over Tulsi, so lightly that no twig breaks. Put the bindi on her pot. Arrange the bangles, henna and toe rings near her stem."
+      hi: "तुलसी जी को लाल चुनरी इतने हल्के से ओढ़ाएँ कि कोई टहनी न टूटे। गमले पर रोली का तिलक करके अक्षत और बिंदी लगाएँ। चूड़ियाँ, मेहंदी और बिछिया उनकी जड़ के पास सजा दें।"
+      en: "Drape the red scarf over Tulsi, so lightly that no twig breaks. Mark her pot with red roli and a few grains of rice, and put the bindi on it. Arrange the bangles, henna and toe rings near her stem."
     mantraId: tulsi-namaskara
   - id: welcome-groom
     title: { hi: "बारात का स्वागत करें", en: "Bring in the groom" }
@@ -214,7 +225,7 @@ steps:
     instruction:
       hi: "एक फूल शालग्राम जी से छुआकर उस पर ज़रा-सा सिंदूर लें। वर की ओर से उसे तुलसी जी की चुनरी पर लगाएँ और फूल वहीं गमले में रख दें। सिंदूर पत्तों और भोग में न लगे।"
       en: "Touch a flower to the groom, and pick up a trace of sindoor, the bride's vermilion, on it. On his behalf, touch it to Tulsi's scarf, then leave the flower in her pot. Keep the powder off her leaves and the food."
-    mantraId: sindoor-offering
+    mantraId: devi-sindoor-offering
     pauseSec: 15
   - ref: offer-dhoop
   - ref: offer-deep
@@ -257,5 +268,5 @@ steps:
       en: "Dedicate the celebration to God, congratulate one another and share the blessed food. Anyone keeping the Ekadashi fast takes only fruit, and a baby under one must have no panchamrit, as it contains honey. Do not leave the lamp burning by the canopy."
 provenance:
   note:
-    hi: "गन्ने का मंडप, वर का स्वागत और कन्यादान के श्लोक स्तोत्रसंहिता की तुलसी विवाह विधि में हैं। शृंगार, हल्दी और सात फेरे वेबदुनिया, एबीपी और अन्य लेखों के अंशों से मिलाए गए हैं; रस्मों का क्रम प्रचलित रीति पर ही आधारित है। शालग्राम पर चावल की जगह तिल गीता प्रेस के अनुसार हैं। पूरे मंगलाष्टक की जगह यहाँ मंगल के दो श्लोक हैं।"
-    en: "The sugarcane canopy, the groom's welcome and the verses for giving the bride are in StotraSamhita's Tulsi wedding. The adornment, turmeric and seven rounds were compared with excerpts from Webdunia, ABP and other articles; their order rests on common practice alone. Sesame in place of rice on a Shaligram follows Gita Press. Two verses of blessing stand in for the eight that a priest would sing."
+    hi: "गन्ने का मंडप, वर का स्वागत और कन्यादान के श्लोक स्तोत्रसंहिता की तुलसी विवाह विधि में हैं। शृंगार, हल्दी और सात फेरे वेबदुनिया, एबीपी और अन्य लेखों के अंशों से मिलाए गए हैं; रस्मों का क्रम प्रचलित रीति पर ही आधारित है। शालग्राम पर चावल की जगह तिल गीता प्रेस के अनुसार हैं। पूरे मंगलाष्टक की जगह यहाँ मंगल के दो श्लोक हैं। वृंदा की कथा लोक में कही जाने वाली कथा का सार है।"
+    en: "The sugarcane canopy, the groom's welcome and the verses for giving the bride are in StotraSamhita's Tulsi wedding. The adornment, turmeric and seven rounds were compared with excerpts from Webdunia, ABP and other articles; their order rests on common practice alone. Sesame in place of rice on a Shaligram follows Gita Press. Two verses of blessing stand in for the eight that a priest would sing. Vrinda's story sums up the tale as it is popularly told."
