@@ -89,4 +89,9 @@ module.exports = defineConfig([
     files: ['src/panchang/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*'] }] },
   },
+  {
+    // The city generator is a separate package, whose dependencies the app's install omits.
+    files: ['scripts/cities/*.mjs'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^geo-tz/'] }] },
+  },
 ]);
