@@ -18,11 +18,11 @@
   isEssential: false
   substitute: { hi: "तह किया हुआ साफ़ कंबल", en: "A clean folded blanket" }
 - id: thali
-  name: { hi: "पूजा की थाली", en: "Thali (metal plate)" }
+  name: { hi: "पूजा की थाली (धातु की)", en: "Thali (metal plate)" }
   quantity: { hi: "1", en: "1" }
   isEssential: true
 - id: water-pot
-  name: { hi: "जल का लोटा", en: "Pot of drinking water" }
+  name: { hi: "पीने के जल का लोटा", en: "Pot of drinking water" }
   quantity: { hi: "1", en: "1" }
   isEssential: true
 - id: spoon
@@ -43,7 +43,7 @@
   isEssential: false
   substitute: { hi: "हल्की ताली", en: "Soft clapping" }
 - id: gangajal
-  name: { hi: "गंगाजल", en: "Ganga water" }
+  name: { hi: "गंगाजल", en: "Gangajal (Ganga water)" }
   quantity: { hi: "1 चम्मच", en: "1 tsp" }
   isEssential: false
   substitute: { hi: "पीने का साफ़ जल", en: "Clean drinking water" }
@@ -133,7 +133,7 @@
   name: { hi: "दूर्वा (दूब)", en: "Durva grass" }
   quantity: { hi: "21 तिनके", en: "21 shoots" }
   isEssential: false
-  substitute: { hi: "अक्षत", en: "Unsprayed Bermuda grass, or akshat" }
+  substitute: { hi: "बगीचे की बिना दवा छिड़की दूब, या अक्षत", en: "Unsprayed Bermuda grass, or akshat" }
 - id: tulsi
   name: { hi: "तुलसी दल", en: "Tulsi leaves" }
   quantity: { hi: "5", en: "5" }
@@ -200,7 +200,7 @@
   quantity: { hi: "2", en: "2" }
   isEssential: false
 - id: sweets
-  name: { hi: "मिठाई", en: "Sweets (without egg)" }
+  name: { hi: "मिठाई (बिना अंडे की)", en: "Sweets (without egg)" }
   quantity: { hi: "5 टुकड़े", en: "5 pieces" }
   isEssential: true
   substitute: { hi: "गुड़, मिश्री या किशमिश", en: "Jaggery, rock sugar or raisins" }

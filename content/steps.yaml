@@ -6,15 +6,15 @@
   title: { hi: "तैयार होकर बैठें", en: "Get ready and sit" }
   illustrationId: thali
   instruction:
-    hi: "स्नान करके साफ़ कपड़े पहनें, और सामग्री थाली में सजाकर पास रख लें। पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें और जल का लोटा अपनी बाईं ओर रखें। नीचे बैठना कठिन हो तो कुर्सी पर बैठ सकते हैं।"
-    en: "Bathe, put on clean clothes, and lay out your offerings on the thali, the pooja plate. Sit on your mat facing east or north, with the pot of water on your left. If the floor is hard for you, a chair is fine."
+    hi: "स्नान करके साफ़ कपड़े पहनें, और सामग्री थाली में सजाकर पास रख लें। पूजा के स्थान के सामने, पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें और जल का लोटा अपनी बाईं ओर रखें। घर की रीति हो तो सिर ढक लें। नीचे बैठना कठिन हो तो कुर्सी पर बैठ सकते हैं।"
+    en: "Bathe, put on clean clothes, and lay out your offerings on the thali, the pooja plate. Sit on your mat before the place of worship, facing east or north, with the pot of water on your left. Cover your head if that is your family's custom. If sitting on the floor is difficult, a chair is fine."
 
 # Samagri: diya, ghee, wicks, matches
 - id: light-lamp
   title: { hi: "दीपक जलाएँ", en: "Light the lamp" }
   illustrationId: diya
   instruction:
-    hi: "दीपक में घी और बत्ती डालकर उसे तश्तरी पर, सामने अपनी दाईं ओर रखें। पर्दे, ढीले कपड़े और बच्चे उससे दूर रहें। अब बत्ती जलाकर हाथ जोड़ें। यह दीपक पूरी पूजा में जलेगा, इसे जलता छोड़कर कहीं न जाएँ।"
+    hi: "दीपक में घी और बत्ती डालकर उसे तश्तरी पर, सामने अपनी दाईं ओर रखें। पर्दों, ढीले कपड़ों और बच्चों को उससे दूर रखें। अब बत्ती जलाकर हाथ जोड़ें। यह दीपक पूरी पूजा में जलेगा, इसे जलता छोड़कर कहीं न जाएँ।"
     en: "Put ghee and a wick in the lamp, and stand it on its saucer in front of you, to your right. Keep curtains, loose clothes and children clear of it. Now light the wick and join your palms. This lamp burns through the whole pooja, so never leave it unattended."
   mantraId: lamp-lighting
 
@@ -24,7 +24,7 @@
   illustrationId: water
   instruction:
     hi: "अब भीतर की शुद्धि के लिए आचमन करें। बाएँ हाथ से चम्मच पकड़कर दाईं हथेली में थोड़ा जल लें। केशव, नारायण और माधव, हर नाम पर नया जल लेकर एक-एक बार पिएँ। चौथे नाम, हृषीकेश, पर खाली कटोरी के ऊपर हाथ धो लें।"
-    en: "Now we sip water, to be pure within. With your left hand, spoon a little water into your right palm. Take one fresh sip for each of the first three names: Keshava, Narayana and Madhava. At the fourth name, rinse your hand over the empty bowl."
+    en: "Now we sip water, to be pure within. With your left hand, spoon a little water into your right palm. Take one fresh sip for each of the first three names: Keshava, Narayana and Madhava. At the fourth name, Hrishikesha, rinse your hand over the empty bowl."
   mantraId: achamana-mantra
   pauseSec: 20
 
@@ -77,17 +77,27 @@
     hi: "संकल्प में हम भगवान को बताते हैं कि यह पूजा कौन, कब और किसलिए कर रहा है। दाईं हथेली में एक चम्मच जल, थोड़े अक्षत और एक फूल लें। आरंभ के शब्द सुनकर स्क्रीन पर लिखा संकल्प पढ़ें, या अपने शब्दों में कहें। फिर हाथ का जल, अक्षत और फूल कटोरी में छोड़ दें।"
     en: "The sankalp is your vow: it says who is worshipping, when and why. Hold a spoonful of water, a few grains of rice and a flower in your right palm. After the opening words, read the vow on the screen, or say it in your own words. Then let everything slip from your hand into the bowl."
   mantraId: sankalp-opening
-  pauseSec: 30
+  pauseSec: 60
 
 # Samagri: kalash, rice, supari, coins, mango-leaves, coconut, kalava
 - id: kalash-sthapana
   title: { hi: "कलश स्थापित करें", en: "Set up the kalash" }
   illustrationId: kalash
   instruction:
-    hi: "जल से भरे कलश के गले में कलावा बाँधें और उसे पूजा के स्थान पर मुट्ठी भर चावल के ऊपर रखें। उसमें एक सुपारी और एक सिक्का डालें। मुख पर आम के पाँच पत्ते सजाकर ऊपर नारियल रख दें। भाव रखें कि सब देवता और पवित्र नदियाँ इस जल में पधार रही हैं।"
+    hi: "जल से भरे कलश के गले में कलावा बाँधें और उसे पूजा के स्थान पर मुट्ठी भर चावल के ऊपर रखें। उसमें एक सुपारी और एक सिक्का डालें। मुख पर आम के पाँच पत्ते सजाकर ऊपर नारियल रख दें। भाव रखें कि सब देवताओं और पवित्र नदियों का इस जल में वास हो रहा है।"
     en: "Tie red thread round the neck of the kalash, the ceremonial pot of water, and stand it on a handful of rice at the place of worship. Drop in one betel nut and one coin. Arrange five mango leaves around its mouth and rest the coconut on them. The mantra invites the gods and the holy rivers into this water."
   mantraId: kalash-avahana
   pauseSec: 60
+
+# Samagri: roli, akshat, flowers. Follows kalash-sthapana.
+- id: worship-kalash
+  title: { hi: "कलश का पूजन करें", en: "Worship the kalash" }
+  illustrationId: kalash
+  instruction:
+    hi: "दाईं अनामिका पर गीली रोली लेकर कलश पर स्वस्तिक या ॐ बनाएँ और नारियल को तिलक करें। फिर अक्षत और एक फूल चढ़ाकर जल के देवता वरुण को हाथ जोड़ें।"
+    en: "With wet roli on your right ring finger, draw Om or a swastika, the Hindu sign of well-being, on the kalash, and put a dot on the coconut. Offer rice and a flower, and join your palms to Varuna, lord of the waters."
+  mantraId: kalash-prarthana
+  pauseSec: 15
 
 # Samagri: bell
 - id: ring-bell
@@ -153,7 +163,7 @@
   title: { hi: "भोग लगाएँ", en: "Offer food (naivedya)" }
   illustrationId: prasad
   instruction:
-    hi: "भोग की मिठाई सामने रखें, वह पहले से चखी हुई न हो। दाएँ हाथ में एक चम्मच जल लेकर उसके चारों ओर एक बार छिड़कें। फिर हाथ जोड़कर भोग स्वीकार करने की विनती करें और कुछ पल आँखें बंद रखें।"
+    hi: "भोग की मिठाई सामने रखें; वह जूठी या चखी हुई न हो। दाएँ हाथ में एक चम्मच जल लेकर उसके चारों ओर एक बार छिड़कें। फिर हाथ जोड़कर भोग स्वीकार करने की विनती करें और कुछ पल आँखें बंद रखें।"
     en: "Set the sweets, which no one should have tasted, before the deity. With your right hand, sprinkle a spoonful of water once around them. Then join your palms, ask that the food be accepted, and close your eyes for a few moments."
   mantraId: naivedya-offering
   pauseSec: 20
@@ -197,13 +207,22 @@
     en: "Please stand for the aarti, the song offered with light. Hold the lamp by its saucer in your right hand and the bell in your left, keeping hair and clothes clear of the flame. Sing along and ring the bell as you move the lamp in slow clockwise circles. When the song ends, put the lamp back in its place."
   pauseSec: 10
 
+# Samagri: diya. Follows the last aarti; camphor-aarti already includes this action.
+- id: receive-aarti
+  title: { hi: "आरती लें", en: "Receive the light" }
+  illustrationId: diya
+  instruction:
+    hi: "दीपक को उसकी जगह पर रखकर सब लोग आरती लें। आस्तीन समेटकर दोनों हथेलियाँ लौ से काफ़ी ऊपर फेरें, फिर आँखों और सिर से लगाएँ। छोटे बच्चों को लौ के पास न लाएँ, अपना हाथ उनके सिर पर फेर दें।"
+    en: "With the lamp back in its place, everyone receives its blessing. Holding your sleeves clear, pass both palms well above the flame, then touch them to your eyes and head. Keep small children back, and stroke their heads with your own hand instead."
+  pauseSec: 15
+
 # Samagri: camphor, camphor-holder, matches, thali. Goddess: camphor-offering-devi
 - id: camphor-aarti
   title: { hi: "कपूर से आरती करें", en: "Offer the camphor flame" }
   illustrationId: diya
   instruction:
-    hi: "कपूरदानी में कपूर की एक टिकिया जलाएँ; वह एकदम से जलता है, इसलिए चेहरा और कपड़े दूर रखें। दाएँ हाथ से हत्था पकड़कर घड़ी की दिशा में चरणों पर चार, नाभि पर दो, मुख पर एक और पूरे स्वरूप पर सात बार घुमाएँ। फिर उसे थाली के खाली भाग में रखें और अपने आप बुझने दें। लौ से काफ़ी ऊपर हथेलियाँ फेरकर माथे से लगाएँ।"
-    en: "Light one camphor tablet in its holder, keeping your face and clothes back, as it catches at once. Holding the handle in your right hand, circle it clockwise four times at the deity's feet, twice at the navel, once at the face and seven times around the whole form. Set it on a clear part of the metal plate to burn out. Pass your palms well above the flame and touch them to your forehead."
+    hi: "कपूरदानी में कपूर की एक टिकिया जलाएँ; वह एकदम से जलता है, इसलिए चेहरा और कपड़े दूर रखें। दाएँ हाथ से हत्था पकड़कर उसे घड़ी की दिशा में चरणों के आगे चार, नाभि के आगे दो, मुख के आगे एक और पूरे स्वरूप के आगे सात बार घुमाएँ। फिर उसे थाली के खाली भाग में रखें और लौ से काफ़ी ऊपर हथेलियाँ फेरकर माथे से लगाएँ। कपूर को अपने आप शांत होने दें।"
+    en: "Light one camphor tablet in its holder, keeping your face and clothes back, as it catches at once. Holding the handle in your right hand, circle it clockwise four times at the deity's feet, twice at the navel, once at the face and seven times around the whole form. Set it on a clear part of the metal plate, pass your palms well above the flame and touch them to your forehead. Let the camphor burn out by itself."
   mantraId: camphor-offering
 
 # Samagri: flowers

@@ -52,7 +52,7 @@ samagri:
     substitute: { hi: "बिना रंग या रसायन की सूखी पतली लकड़ी", en: "Dry, untreated hardwood kindling" }
   - id: havan-herbs
     name: { hi: "हवन सामग्री", en: "Havan samagri (herb mix)" }
-    quantity: { hi: "250 ग्राम", en: "250 g" }
+    quantity: { hi: "100 ग्राम; 51 या अधिक आहुतियों के लिए 250 ग्राम", en: "100 g; 250 g for 51 ahutis or more" }
     isEssential: true
     substitute: { hi: "तिल, चावल, जौ और चीनी की दुगुनी मात्रा", en: "Double the sesame, rice, barley and sugar" }
   - ref: black-sesame
@@ -71,7 +71,10 @@ samagri:
     name: { hi: "सूखे नारियल का छोटा गोला", en: "Small dry coconut (copra)" }
     quantity: { hi: "आधा", en: "Half" }
     isEssential: true
-    substitute: { hi: "एक साबुत सुपारी", en: "One whole betel nut" }
+    substitute: { hi: "केवल सुपारी, घी लगाकर", en: "The betel nut alone, smeared with ghee" }
+  - ref: supari
+    quantity: { hi: "1", en: "1" }
+  - ref: clove-cardamom
   - id: kusha
     name: { hi: "कुश", en: "Kusha grass" }
     quantity: { hi: "12 तिनके", en: "12 blades" }
@@ -99,6 +102,10 @@ samagri:
     name: { hi: "थोड़े जल वाला प्याला", en: "Cup with a little water" }
     quantity: { hi: "1", en: "1" }
     isEssential: true
+  - id: ash-saucer
+    name: { hi: "भस्म के लिए धातु की तश्तरी", en: "Metal saucer for the ash" }
+    quantity: { hi: "1", en: "1" }
+    isEssential: true
   - ref: bell
   - ref: diya
   - ref: wicks
@@ -108,6 +115,7 @@ samagri:
   - ref: kalava
   - ref: sweets
   - ref: coins
+    quantity: { hi: "1", en: "1" }
 steps:
   - id: choose-safe-place
     title: { hi: "खुली, सुरक्षित जगह पर कुंड रखें", en: "Set the kund in a safe, airy place" }
@@ -119,19 +127,22 @@ steps:
     title: { hi: "अग्नि सुरक्षा: ढक्कन और रेत पास रखें", en: "Fire safety: keep a lid and sand at hand" }
     illustrationId: havan-kund
     instruction:
-      hi: "धातु का ढक्कन, रेत की बाल्टी, और हो तो अग्निशामक, हाथ की पहुँच में रखें। बाल और ढीले कपड़े बाँध लें, और बच्चों, पालतू पशुओं, गर्भवती स्त्रियों तथा साँस के रोगियों को आग और धुएँ से दूर रखें। जलते घी पर पानी कभी न डालें; लपट बढ़े तो ढक्कन या रेत से ढक दें। आग कुंड से बाहर फैले तो सबको लेकर दूर हट जाएँ और दमकल बुलाएँ।"
-      en: "Keep the metal lid, the bucket of sand, and an extinguisher if you have one, within reach. Tie back hair and loose clothes, and keep children, pets, and anyone pregnant or with breathing trouble well clear of the fire and smoke. Never put water on burning ghee; if the flames rise, smother them with the lid or sand. If fire spreads beyond the kund, get everyone away and call the emergency services."
+      hi: "धातु का ढक्कन, रेत की बाल्टी, और हो तो अग्निशामक, हाथ की पहुँच में रखें। बाल और ढीले कपड़े बाँध लें, और बच्चों, पालतू पशुओं, गर्भवती स्त्रियों तथा साँस के रोगियों को आग और धुएँ से दूर रखें। जलते घी पर पानी कभी न डालें; लपट बढ़े तो ढक्कन या रेत से ढक दें। कोई जल जाए तो उस अंग पर बीस मिनट नल का ठंडा पानी बहाएँ। आग कुंड से बाहर फैले तो सबको लेकर दूर हट जाएँ और दमकल बुलाएँ।"
+      en: "Keep the metal lid, the bucket of sand, and an extinguisher if you have one, within reach. Tie back hair and loose clothes, and keep children, pets, and anyone pregnant or with breathing trouble well clear of the fire and smoke. Never put water on burning ghee; if the flames rise, smother them with the lid or sand. Cool any burn to the skin under running water for twenty minutes. If fire spreads beyond the kund, get everyone away and call the emergency services."
   - id: mix-offering
     title: { hi: "हवन सामग्री मिलाएँ", en: "Mix the offering" }
     illustrationId: thali
     instruction:
-      hi: "एक थाली में हवन सामग्री, तिल, चावल, जौ और चीनी डालें; अक्षत अलग रहने दें। उसमें एक चम्मच घी डालकर दाएँ हाथ से अच्छी तरह मिला लें। आहुतियाँ इसी मिश्रण से दी जाएँगी।"
-      en: "Tip the havan herbs, sesame, rice, barley and sugar onto one metal plate, keeping the akshat, the rice for worship, apart. Add a spoonful of ghee and mix well with your right hand. This is the mixture that you will offer into the fire."
+      hi: "स्नान करके सूती कपड़े पहनें, नायलॉन जैसे कपड़े नहीं। फिर एक थाली में हवन सामग्री, तिल, चावल, जौ और चीनी डालें; अक्षत अलग रहने दें। उसमें एक चम्मच घी डालकर दाएँ हाथ से अच्छी तरह मिला लें। आहुतियाँ इसी मिश्रण से दी जाएँगी।"
+      en: "Bathe, and dress in cotton rather than synthetics. Then tip the havan herbs, sesame, rice, barley and sugar onto one metal plate, keeping the akshat, the rice for worship, apart. Add a spoonful of ghee and mix well with your right hand. This is the mixture that you will offer into the fire."
   - ref: get-ready
     instruction:
-      hi: "स्नान करके सूती कपड़े पहनें और कुंड से एक हाथ दूर, पूर्व की ओर मुँह करके आसन पर बैठें। भगवान का चित्र एक ओर चौकी पर, आँच से दूर रखें। घी, करछी, मिश्रण और जल का प्याला दाईं ओर रखें; लोटा और पूजा की थाली बाईं ओर। फ़ोन ऐसी जगह रखें जहाँ आँच न लगे और आवाज़ सुनाई दे।"
-      en: "Bathe, dress in cotton, and sit on your mat facing east, an arm's length from the kund. Stand the picture on the low table to one side, away from the heat. Keep the ghee, ladle, mixture and cup of water on your right, and the water pot and the plate of other items on your left. Put your phone where it stays cool and you can hear it."
+      hi: "भगवान का चित्र एक ओर चौकी पर, आँच से दूर पर हाथ की पहुँच में रखें। कुंड से एक हाथ दूर, पूर्व की ओर मुँह करके आसन पर बैठें। घी, करछी, चिमटा, मिश्रण और जल का प्याला दाईं ओर रखें; लोटा और बाकी सामग्री की थाली बाईं ओर। फ़ोन ऐसी जगह रखें जहाँ आँच न लगे और आवाज़ सुनाई दे।"
+      en: "Stand the picture on the low table to one side, away from the heat but within your reach. Sit on your mat facing east, an arm's length from the kund. Keep the ghee, ladle, tongs, mixture and cup of water on your right, and the water pot and the plate of other items on your left. Put your phone where it stays cool and you can hear it."
   - ref: light-lamp
+    instruction:
+      hi: "दीपक में दो चम्मच घी और बत्ती डालें। उसे तश्तरी समेत चौकी पर, चित्र से थोड़ा हटाकर रखें; कपूर, लकड़ी, घी का कटोरा और कपड़े उससे दूर रहें। अब बत्ती जलाकर हाथ जोड़ें। यह दीपक पूरे हवन में जलेगा।"
+      en: "Put two spoonfuls of ghee and a wick in the lamp. Stand it on its saucer on the low table, a little away from the picture and well clear of the camphor, the wood, the bowl of ghee and your clothes. Now light the wick and join your palms. This lamp burns through the whole havan."
   - ref: achamana
   - ref: pavitrikarana
   - ref: own-tilak
@@ -165,8 +176,8 @@ steps:
     title: { hi: "समिधा सजाएँ", en: "Stack the wood" }
     illustrationId: havan-kund
     instruction:
-      hi: "कुंड में छह से आठ पतली लकड़ियाँ आड़ी-खड़ी करके चौकोर सजाएँ, ताकि बीच में हवा की जगह रहे। ढेर कुंड के किनारे से नीचा रखें। बीच में कपूर की दो टिकियाँ रखें और लकड़ियों पर एक करछी घी डालें। बाकी लकड़ी और कपूर कुंड से दूर रख दें।"
-      en: "Lay six to eight thin sticks criss-cross in the kund, in a square with room for air in the middle. Keep the pile below the rim. Put two camphor tablets in the centre and drizzle one ladle of ghee over the wood. Move the spare wood and camphor well away."
+      hi: "कुंड में छह से आठ पतली लकड़ियाँ आड़ी-खड़ी करके चौकोर सजाएँ, ताकि बीच में हवा की जगह रहे। ढेर कुंड के किनारे से नीचा रखें। बीच में कपूर की दो टिकियाँ रखें और लकड़ियों पर एक करछी घी डालें। बाकी लकड़ी और कपूर को कुंड से और बच्चों से दूर रख दें।"
+      en: "Lay six to eight thin sticks criss-cross in the kund, in a square with room for air in the middle. Keep the pile below the rim. Put two camphor tablets in the centre and drizzle one ladle of ghee over the wood. Move the spare wood and camphor well away from the kund and from children."
   - id: establish-fire
     title: { hi: "अग्नि स्थापित करें", en: "Light the sacred fire" }
     illustrationId: havan-kund
@@ -178,9 +189,8 @@ steps:
     title: { hi: "चारों ओर कुश बिछाएँ", en: "Lay kusha on the four sides" }
     illustrationId: havan-kund
     instruction:
-      hi: "कुंड के चारों ओर ज़मीन पर, ईंटों से एक बित्ता दूर, तीन-तीन कुश रखें। पूर्व से आरंभ करके घड़ी की दिशा में बढ़ें। दूसरी ओर घूमकर जाएँ, अग्नि के ऊपर से हाथ न बढ़ाएँ।"
-      en: "Lay three blades of kusha grass on the ground on each side of the kund, a hand's span from the bricks. Begin on the far, eastern side and go clockwise. Walk round to reach it; never lean across the fire."
-    pauseSec: 35
+      hi: "कुश को जल से भिगो लें, ताकि वह चिनगारी न पकड़े। कुंड के चारों ओर ज़मीन पर, ईंटों से एक बित्ता दूर, तीन-तीन कुश रखें। पूर्व से आरंभ करके घड़ी की दिशा में बढ़ें। दूसरी ओर घूमकर जाएँ, अग्नि के ऊपर से हाथ न बढ़ाएँ। फिर आसन पर लौट आएँ।"
+      en: "Wet the kusha grass, so that a spark cannot light it. Lay three blades on the ground on each side of the kund, a hand's span from the bricks. Begin on the far, eastern side and go clockwise. Walk round to reach it; never lean across the fire. Then return to your mat."
   - id: worship-agni
     title: { hi: "अग्निदेव की पूजा करें", en: "Worship Agni" }
     illustrationId: flowers
@@ -273,8 +283,8 @@ steps:
     title: { hi: "घी की नौ समापन आहुतियाँ", en: "Nine closing ahutis of ghee" }
     illustrationId: havan-kund
     instruction:
-      hi: "अब घी की नौ आहुतियाँ हैं: तीन तीनों लोकों के नाम से, पाँच भूल-चूक की क्षमा के लिए, और अंतिम प्रजापति के लिए। हर स्वाहा पर कुछ ही बूँदें डालें, ताकि लपट ऊँची न उठे। पहले की तरह न मम पर बची बूँद प्याले में टपकाते रहें।"
-      en: "Nine ahutis of ghee follow: three for earth, sky and heaven, five to ask pardon for any slip, and the last for Prajapati. Offer only a few drops at each svaha, so that the flames stay low. As before, let the last drop fall into the cup at na mama."
+      hi: "अब घी की नौ आहुतियाँ हैं: तीन तीनों लोकों के नाम से, पाँच भूल-चूक की क्षमा के लिए, और अंतिम प्रजापति के लिए, जिसका मंत्र मन में कहते हैं। हर स्वाहा पर कुछ ही बूँदें डालें, ताकि लपट ऊँची न उठे। पहले की तरह न मम पर बची बूँद प्याले में टपकाते रहें।"
+      en: "Nine ahutis of ghee follow: three for earth, sky and heaven, five to ask pardon for any slip, and the last for Prajapati, whose mantra you say in your mind. Offer only a few drops at each svaha, so that the flames stay low. As before, let the last drop fall into the cup at na mama."
     mantraId: havan-closing-ahuti
     ahutiTarget: 9
     pauseSec: 8
@@ -282,18 +292,17 @@ steps:
     title: { hi: "पूर्णाहुति का नारियल तैयार करें", en: "Prepare the coconut for Purna Ahuti" }
     illustrationId: thali
     instruction:
-      hi: "सूखे नारियल के आधे गोले में बचा हुआ मिश्रण, जितना आ सके, भरें और ऊपर एक करछी घी डालें। नारियल तेज़ जलता है, इसलिए कुंड छोटा हो या आप घर के भीतर हों, तो उसका छोटा टुकड़ा ही लें। उसे चिमटे से अच्छी तरह पकड़कर देख लें।"
-      en: "Fill the dry coconut half with as much of the remaining mixture as it holds, and add one ladle of ghee. Coconut burns strongly, so use only a small piece if your kund is small or you are indoors. Check that you can grip it firmly with the tongs."
+      hi: "सूखे नारियल के आधे गोले में सुपारी, लौंग, इलायची और थोड़ा मिश्रण भरकर ऊपर एक करछी घी डालें। बाकी मिश्रण एक साथ अग्नि में न डालें, उसे अगले हवन के लिए रख लें। नारियल तेज़ जलता है, इसलिए कुंड छोटा हो या आप घर के भीतर हों, तो उसका छोटा टुकड़ा ही लें। उसे चिमटे से अच्छी तरह पकड़कर देख लें।"
+      en: "Fill the dry coconut half with the betel nut, cloves, cardamom and some of the mixture, and add one ladle of ghee. Do not tip the leftover mixture into the fire; keep it for your next havan. Coconut burns strongly, so use only a small piece if your kund is small or you are indoors. Check that you can grip it firmly with the tongs."
   - id: purna-ahuti
     type: ahuti
     title: { hi: "पूर्णाहुति", en: "Purna Ahuti" }
     illustrationId: havan-kund
     instruction:
-      hi: "यह पूर्णाहुति है, जिससे हवन पूरा होता है। दाएँ हाथ में चिमटे से नारियल पकड़कर खड़े हों; परिवार के लोग पीछे हाथ जोड़कर खड़े रहें। स्वाहा पर उसे अग्नि के बीच धीरे से रखें, फेंकें नहीं। फिर एक कदम पीछे हट जाएँ, क्योंकि लपट ऊँची उठेगी।"
-      en: "This is the Purna Ahuti, the offering that completes the havan. Stand with the coconut in the tongs, in your right hand, while your family stand behind you with joined palms. On svaha, lower it gently into the middle of the fire; do not throw it. Then take a step back, as the flames will rise."
+      hi: "यह पूर्णाहुति है, जिससे हवन पूरा होता है। दाएँ हाथ में चिमटे से नारियल पकड़कर खड़े हों; परिवार के लोग पीछे हाथ जोड़कर खड़े रहें। स्वाहा पर उसे अग्नि के बीच धीरे से रखें, फेंकें नहीं। फिर एक कदम पीछे हट जाएँ, क्योंकि लपट ऊँची उठेगी; उसके नीचे आने पर ही आगे बढ़ें।"
+      en: "This is the Purna Ahuti, the offering that completes the havan. Stand with the coconut in the tongs, in your right hand, while your family stand behind you with joined palms. On svaha, lower it gently into the middle of the fire; do not throw it. Then take a step back, as the flames will rise, and go on only when they have settled."
     mantraId: havan-purna-ahuti
     ahutiTarget: 1
-    pauseSec: 30
   - id: circle-fire
     title: { hi: "अग्नि की परिक्रमा करें", en: "Walk around the fire" }
     illustrationId: namaste
@@ -301,13 +310,12 @@ steps:
       hi: "कपड़े समेटकर हाथ जोड़ें। कुंड से दो कदम दूर रहते हुए, उसे अपनी दाईं ओर रखकर एक परिक्रमा करें। जगह कम हो तो अपने स्थान पर ही घूम लें, फिर बैठ जाएँ।"
       en: "Gather in your clothes and join your palms. Walk once around the kund, two paces away, keeping the fire on your right. If space is tight, turn on the spot instead, and then sit down."
     mantraId: pradakshina-mantra
-    pauseSec: 20
   - id: collect-ash
     title: { hi: "भस्म निकालकर ठंडी करें", en: "Take a little ash and let it cool" }
     illustrationId: havan-kund
     instruction:
-      hi: "चिमटे की नोक से कुंड के किनारे की ज़रा-सी राख निकालकर खाली हुई थाली में रखें; उसमें अंगारा न हो। कुंड से दूर ले जाकर उस पर दो बूँद जल डालें। वह पूरी ठंडी हो जाए, तभी आगे बढ़ें।"
-      en: "With the tip of the tongs, lift a trace of ash, with no ember in it, from the edge of the kund onto the mixture plate. Move it away from the fire and add two drops of water. Go on only when it is completely cool."
+      hi: "चिमटे की नोक से कुंड के किनारे की ज़रा-सी राख निकालकर धातु की खाली तश्तरी में रखें; उसमें अंगारा न हो। कुंड से दूर ले जाकर उस पर दो बूँद जल डालें। वह पूरी ठंडी हो जाए, तभी आगे बढ़ें।"
+      en: "With the tip of the tongs, lift a trace of ash, with no ember in it, from the edge of the kund onto the empty metal saucer. Move it away from the fire and add two drops of water. Go on only when it is completely cool."
   - id: apply-ash
     title: { hi: "भस्म लगाएँ", en: "Wear the sacred ash" }
     illustrationId: tilak

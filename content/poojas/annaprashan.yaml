@@ -5,10 +5,10 @@ deity: parvati
 durationMin: 40
 timeOfDay: morning
 overview:
-  hi: "शिशु को पहला अन्न भगवान को भोग लगाकर, बड़ों के आशीर्वाद के साथ खिलाया जाता है। रीति से बेटे के लिए छठा या आठवाँ और बेटी के लिए विषम महीना चुनते हैं, पर इसे तभी करें जब शिशु लगभग छह महीने का हो और सिर सँभालकर बैठ सके; संदेह हो तो डॉक्टर से पूछ लें। यह उत्तर भारतीय विधि परिवार स्वयं कर सकता है; इससे पहले का हवन पंडित जी कराते हैं। पुरानी विधियों में शहद आता है, पर एक वर्ष से छोटे बच्चे को शहद या पंचामृत कभी न दें।"
+  hi: "शिशु को पहला अन्न भगवान को भोग लगाकर, बड़ों के आशीर्वाद के साथ खिलाया जाता है। रीति से बेटे के लिए सम और बेटी के लिए विषम महीना चुनते हैं, पर इसे तभी करें जब शिशु लगभग छह महीने का हो और सिर सँभालकर बैठ सके; संदेह हो तो डॉक्टर से पूछ लें। यह उत्तर भारतीय विधि परिवार स्वयं कर सकता है; इससे पहले का हवन पंडित जी कराते हैं। पुरानी विधियों में शहद आता है, पर एक वर्ष से छोटे बच्चे को शहद या पंचामृत कभी न दें।"
   en: "A baby's first grain is offered to God and then fed with the elders' blessing. Custom picks an even month for a boy and an odd one for a girl, but wait until your baby is about six months old and can sit with a steady head; ask your doctor if unsure. A family can do this North Indian form alone; the fire rite that may precede it needs a priest. Older forms of the rite use honey, but never give honey, or panchamrit made with it, to a child under one."
 sankalpPurpose:
-  original: "शिशोः आयुरारोग्यपुष्टिवृद्ध्यर्थं श्रीपरमेश्वरप्रीत्यर्थम् अन्नप्राशनसंस्कारं करिष्ये॥"
+  original: "शिशोरायुरारोग्यपुष्टिवृद्ध्यर्थं श्रीपरमेश्वरप्रीत्यर्थं च अन्नप्राशनसंस्कारं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प शिशु की आयु, आरोग्य और पोषण तथा परमेश्वर की प्रसन्नता के लिए अन्नप्राशन संस्कार करने का है।"
     en: "I resolve to perform the rite of first feeding, praying that this child may live long, be well and thrive, and that God may be pleased."
@@ -34,11 +34,14 @@ samagri:
   - ref: flowers
   - ref: kalash
   - ref: rice
+    quantity: { hi: "1 कटोरी, कलश और खीर के लिए", en: "1 cup, for the kalash and the porridge" }
   - ref: mango-leaves
   - ref: coconut
   - ref: kalava
   - ref: supari
+    quantity: { hi: "1", en: "1" }
   - ref: coins
+    quantity: { hi: "1", en: "1" }
   - id: baby-kheer
     name: { hi: "शिशु की खीर, बिना शहद, चीनी, नमक और मेवे की", en: "Baby's rice porridge, with no honey, sugar, salt or nuts" }
     quantity: { hi: "2 बड़े चम्मच", en: "2 tbsp" }
@@ -65,12 +68,12 @@ steps:
     title: { hi: "शिशु की खीर बनाएँ", en: "Prepare the first food" }
     illustrationId: prasad
     instruction:
-      hi: "पूजा से ठीक पहले थोड़े चावल खूब गलाकर पकाएँ और बिल्कुल चिकना मसल लें। शिशु जो दूध रोज़ पीता है, उससे या उबले पानी से इसे पतला करें। शहद, चीनी, नमक और मेवे न डालें। साफ़ कटोरी में ढककर रख लें।"
-      en: "Just before the pooja, cook a little rice until very soft and mash it completely smooth. Thin it with the baby's usual milk or with boiled water. Add no honey, sugar, salt or nuts. Keep it covered in the clean feeding bowl."
+      hi: "पूजा से ठीक पहले, स्नान करके, थोड़े चावल खूब गलाकर पकाएँ और बिल्कुल चिकना मसल लें। शिशु जो दूध रोज़ पीता है, उससे या उबले पानी से इसे पतला करें। शहद, चीनी, नमक और मेवे न डालें। साफ़ कटोरी में ढककर रख लें।"
+      en: "Just before the pooja, bathe, then cook a little rice until very soft and mash it completely smooth. Thin it with the baby's usual milk or with boiled water. Add no honey, sugar, salt or nuts. Keep it covered in the clean feeding bowl."
   - ref: get-ready
     instruction:
-      hi: "स्वयं स्नान करें और शिशु को नहलाकर नए कपड़े पहनाएँ। चौकी पर भगवान के चित्र और पास में सामग्री रखकर पूर्व की ओर मुँह करके बैठें। एक बड़ा पूजा करे और दूसरा शिशु को दीपक, सिक्कों और सुपारी की पहुँच से दूर गोद में रखे।"
-      en: "Bathe, then bathe the baby and put on the new clothes. Set the pictures on the low stand and sit facing east, with the offerings nearby. One adult does the pooja while another holds the baby, out of reach of the lamp, coins and betel nuts."
+      hi: "शिशु को नहलाकर नए कपड़े पहनाएँ। चौकी पर भगवान के चित्र और पास में सामग्री रखकर पूर्व की ओर मुँह करके बैठें। बड़ों में से एक पूजा करे और दूसरा शिशु को दीपक, सिक्कों और सुपारी की पहुँच से दूर गोद में रखे।"
+      en: "Bathe the baby and put on the new clothes. Set the pictures on the low stand and sit facing east, with the offerings nearby. One adult does the pooja while another holds the baby, out of reach of the lamp, coins and betel nuts."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -117,8 +120,8 @@ steps:
     title: { hi: "अन्न की प्रार्थना करें", en: "Bless the food" }
     illustrationId: thali
     instruction:
-      hi: "खिलाने वाले साबुन से हाथ धो लें। कटोरी दोनों हाथों में लेकर अन्न के स्वामी से माँगें कि यह अन्न शिशु को बल दे। फिर एक बूँद अपनी कलाई पर रखकर देख लें कि खीर गरम न हो।"
-      en: "Whoever will feed the baby should wash with soap. Hold the bowl in both hands and ask the lord of food to make it strengthening. Then test a drop on your wrist to be sure it is not hot."
+      hi: "जो खिलाएँगे, वे पहले साबुन से हाथ धो लें। कटोरी दोनों हाथों में लेकर अन्न के स्वामी से माँगें कि यह अन्न शिशु को बल दे। फिर एक बूँद अपनी कलाई पर रखकर देख लें कि खीर गरम न हो।"
+      en: "Whoever will feed the baby should first wash their hands with soap. Hold the bowl in both hands and ask the lord of food to make it strengthening. Then test a drop on your wrist to be sure it is not hot."
     mantraId: annapati-prarthana
   - id: feed-first-taste
     title: { hi: "पहला ग्रास खिलाएँ", en: "Give the first taste" }
@@ -136,7 +139,7 @@ steps:
     title: { hi: "शिशु को वस्तु चुनने दें", en: "Let the baby choose" }
     illustrationId: kids
     instruction:
-      hi: "दीपक से दूर, आसन पर पुस्तक, बंद बटुआ, खिलौना औज़ार और झुनझुना रखकर शिशु को सहारे से सामने बिठाएँ। कहते हैं, वह जिसे पहले छुए उसी ओर उसकी रुचि होगी: विद्या, व्यापार, शिल्प या संगीत। इसे खेल की तरह लें, और कोई नुकीली या मुँह में जाने लायक छोटी वस्तु न रखें।"
+      hi: "दीपक से दूर, आसन पर पुस्तक, बंद बटुआ, खिलौना औज़ार और झुनझुना रखकर शिशु को सहारे से सामने बिठाएँ। कहते हैं, वह जिसे पहले छुए उसी ओर उसकी रुचि होगी: विद्या, व्यापार, शिल्प या संगीत। इसे खेल की तरह लें, और कोई नुकीली या निगली जा सकने वाली छोटी वस्तु न रखें।"
       en: "Far from the lamp, lay the book, closed purse, toy tool and rattle on the mat, and support the baby in front of them. Whichever is touched first is said to show a leaning: to learning, trade, craft or music. Enjoy it as a game, and put out nothing sharp or small enough to swallow."
   - id: bless-child
     title: { hi: "सौ वर्ष का आशीर्वाद", en: "Bless the child" }
@@ -150,8 +153,8 @@ steps:
     title: { hi: "आरती करें", en: "Sing the aarti" }
     textId: om-jai-jagdish-hare
     instruction:
-      hi: "शिशु को गोद में लिए हुए आरती न करें, वह लौ की ओर हाथ बढ़ा सकता है। एक बड़ा उसे लेकर पीछे रहे। दूसरा तश्तरी समेत दीपक घड़ी की दिशा में घुमाए और सब मिलकर गाएँ; अंत में दीपक वापस रख दें।"
-      en: "Never hold the baby and the lamp together, as little hands reach for a flame. One adult stands back with the child. Another circles the lamp clockwise on its saucer while everyone sings, and sets it down at the end."
+      hi: "शिशु को गोद में लिए हुए आरती न करें, वह लौ की ओर हाथ बढ़ा सकता है। कोई बड़ा उसे लेकर पीछे रहे। दूसरा, कपड़े लौ से बचाकर, तश्तरी समेत दीपक घड़ी की दिशा में घुमाए और सब मिलकर गाएँ; अंत में दीपक वापस रख दें।"
+      en: "Never hold the baby and the lamp together, as little hands reach for a flame. One adult stands back with the child. Another, with clothes clear of the flame, circles the lamp clockwise on its saucer while everyone sings, and sets it down at the end."
   - ref: kshama-prarthana
   - ref: visarjan
   - ref: share-prasad

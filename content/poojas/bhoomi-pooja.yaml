@@ -8,7 +8,7 @@ overview:
   hi: "निर्माण आरंभ करने से पहले धरती माता से अनुमति और क्षमा माँगी जाती है, वास्तुदेव और शेषनाग का पूजन होता है, और नींव में कलश तथा पहली पाँच ईंटें रखी जाती हैं। यह सरल उत्तर भारतीय विधि परिवार स्वयं कर सकता है। मुहूर्त, महीने के अनुसार खुदाई की दिशा, वास्तु-मंडल और हवन के लिए पंडित जी चाहिए। गड्ढे की जगह ठेकेदार से पहले ही तय कर लें, ताकि नीचे कोई तार या पाइप न हो।"
   en: "Before building begins, Mother Earth is asked for her consent and pardon, the guardian of the site and the serpent Shesha are worshipped, and a small pot and the first five bricks are laid. A family can do this simple North Indian form alone. A priest is needed for the auspicious hour, the digging direction that suits the month, and the full vastu worship with its fire rite. Agree the spot with your builder beforehand, so that no cable or pipe lies beneath."
 sankalpPurpose:
-  original: "अस्यां भूमौ निर्विघ्नभवननिर्माणार्थं भूमिवास्तुशेषपूजनं शिलान्यासं च करिष्ये॥"
+  original: "निर्विघ्नभवननिर्माणार्थम् अस्यां भूमौ पृथिवीवास्तुपुरुषशेषनागपूजनं शिलान्यासं च करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प इस भूमि पर निर्विघ्न निर्माण के लिए धरती माता, वास्तुदेव और शेषनाग का पूजन तथा शिलान्यास करने का है।"
     en: "I resolve to worship the Earth, the guardian of the site and Shesha, and to lay the foundation, that building on this land may go unhindered."
@@ -22,6 +22,7 @@ samagri:
   - ref: asana
   - ref: thali
   - ref: water-pot
+    quantity: { hi: "1 बड़ा", en: "1 large" }
   - ref: spoon
   - ref: empty-bowl
   - ref: bell
@@ -32,6 +33,7 @@ samagri:
   - ref: matches
   - ref: incense
   - ref: roli
+    quantity: { hi: "2 चम्मच", en: "2 tsp" }
   - ref: haldi
   - ref: akshat
     quantity: { hi: "आधी कटोरी", en: "Half a cup" }
@@ -41,9 +43,11 @@ samagri:
   - ref: rice
   - ref: mango-leaves
   - ref: coconut
+    quantity: { hi: "2: कलश के लिए और फोड़ने के लिए", en: "2: one for the kalash, one to break" }
   - ref: kalava
   - ref: supari
     quantity: { hi: "3", en: "3" }
+    isEssential: true
   - ref: coins
   - id: yellow-mustard
     name: { hi: "पीली सरसों", en: "Yellow mustard seeds" }
@@ -60,6 +64,10 @@ samagri:
     quantity: { hi: "1 जोड़ा", en: "1 pair" }
     isEssential: false
     substitute: { hi: "आटे से बनाया जोड़ा", en: "A pair shaped from dough" }
+  - id: silver-tortoise
+    name: { hi: "चाँदी या ताँबे का छोटा कछुआ", en: "Small silver or copper tortoise" }
+    quantity: { hi: "1", en: "1" }
+    isEssential: false
   - ref: milk
   - ref: curd
   - id: bricks
@@ -79,8 +87,8 @@ steps:
     title: { hi: "पूजा की जगह तैयार करें", en: "Prepare the site" }
     illustrationId: thali
     instruction:
-      hi: "स्नान करके भूखंड पर आएँ और उत्तर-पूर्व के कोने, या पंडित जी की बताई जगह से कंकड़ और सूखी घास हटा दें। वहाँ चौकी पर लाल कपड़ा बिछाकर गणेश जी को बिठाएँ, और दीपक के लिए हवा से ओट कर लें। सामग्री, ईंटें और फावड़ा पास रखकर पूर्व की ओर मुँह करके बैठें।"
-      en: "Come to the plot after bathing, and clear stones and dry grass from its north-east corner, or the spot your priest has named. Seat Ganesha there on the low stand, covered in red cloth, and find the lamp some shelter from the wind. Sit facing east, with the offerings, bricks and spade within reach."
+      hi: "स्नान करके भूखंड पर आएँ और उत्तर-पूर्व के कोने, या पंडित जी की बताई जगह से कंकड़ और सूखी घास हटा दें। वहाँ चौकी पर लाल कपड़ा बिछाकर गणेश जी को बिठाएँ, और दीपक के लिए हवा से ओट कर लें। सामग्री, ईंटें और फावड़ा पास रखकर पूर्व की ओर मुँह करके ऐसे बैठें कि खुदाई की जगह हाथ की पहुँच में हो।"
+      en: "Come to the plot after bathing, and clear stones and dry grass from its north-east corner, or the spot your priest has named. Seat Ganesha there on the low stand, covered in red cloth, and find the lamp some shelter from the wind. Sit facing east, with the offerings, bricks, spade and the patch to be dug all within reach."
     mantraId: prithvi-asana
   - ref: light-lamp
   - ref: achamana
@@ -104,6 +112,7 @@ steps:
     mantraId: ganesh-vighneshvara-prarthana
     pauseSec: 12
   - ref: kalash-sthapana
+  - ref: worship-kalash
   - id: honour-planets
     title: { hi: "नवग्रह का स्मरण करें", en: "Remember the nine planets" }
     illustrationId: namaste
@@ -117,7 +126,7 @@ steps:
     illustrationId: water
     instruction:
       hi: "लोटे के जल में गंगाजल मिलाएँ। जहाँ खुदाई होनी है, उस हाथ भर जगह पर एक फूल से यह जल छिड़कें।"
-      en: "Add the Ganga water to your small water pot. Using a flower, sprinkle it over the patch where you will dig, about half a metre across."
+      en: "Add the Ganga water to the pot of water beside you. Using a flower, sprinkle it over the patch where you will dig, about half a metre across."
     mantraId: apo-hi-shtha-mantra
     pauseSec: 15
   - id: worship-earth
@@ -140,8 +149,8 @@ steps:
     title: { hi: "शेषनाग का कलश तैयार करें", en: "Prepare Shesha's pot" }
     illustrationId: kalash
     instruction:
-      hi: "मान्यता है कि शेषनाग पृथ्वी को अपने फन पर थामे हैं। ताँबे की लुटिया में दूध, दही, एक चम्मच घी, सुपारी और सिक्का डालें। नाग-नागिन के जोड़े को रोली लगाकर उसमें रखें, ढक्कन लगाएँ और ऊपर एक फूल चढ़ाएँ।"
-      en: "The serpent Shesha is said to hold the earth steady on his hoods. Into the small copper pot put the milk, yoghurt, a spoonful of ghee, a betel nut and a coin. Mark the pair of serpents with roli and lower them in, then close the lid and lay a flower on top."
+      hi: "मान्यता है कि शेषनाग पृथ्वी को अपने फन पर थामे हैं। ताँबे की लुटिया में दूध, दही, एक चम्मच घी, सुपारी और सिक्का डालें। नाग-नागिन के जोड़े को रोली लगाकर उसमें रखें; कछुआ हो तो उसे भी। फिर ढक्कन लगाएँ और ऊपर एक फूल चढ़ाएँ।"
+      en: "The serpent Shesha is said to hold the earth steady on his hoods. Into the small copper pot put the milk, yoghurt, a spoonful of ghee, a betel nut and a coin. Mark the pair of serpents with roli and lower them in, with the tortoise if you have one. Then close the lid and lay a flower on top."
     mantraId: shesha-avahana
   - id: honour-tools
     title: { hi: "ईंटें और औज़ार पूजें", en: "Honour the bricks and tools" }
@@ -163,12 +172,18 @@ steps:
       en: "Digging will disturb the earth and the small creatures that live in it. Touch the soil with your right hand, bring it to your forehead, and ask pardon of them all."
     mantraId: prithvi-kshama
     pauseSec: 8
+  - id: break-coconut
+    title: { hi: "नारियल फोड़ें", en: "Break a coconut" }
+    illustrationId: prasad
+    instruction:
+      hi: "लोगों और दीपक से हटकर, उँगलियाँ बचाते हुए दूसरा नारियल किसी पत्थर पर फोड़ें। उसका जल पूजी हुई मिट्टी पर छिड़क दें। गिरी धोकर प्रसाद के लिए रख लें।"
+      en: "Away from people and the lamp, and minding your fingers, crack the second coconut on a stone. Sprinkle its water over the soil you have worshipped. Rinse the flesh and keep it for the prasad."
   - id: break-ground
     title: { hi: "पहली खुदाई करें", en: "Break the ground" }
     illustrationId: kalash
     instruction:
-      hi: "जूते पहन लें, बच्चों को दूर करें, और केवल वहीं खोदें जहाँ तार या पाइप न होने की जाँच हो चुकी है। पूजी हुई जगह पर पाँच बार फावड़ा चलाएँ। फिर कारीगर की मदद से लगभग एक हाथ गहरा, पाँच ईंटों लायक चौड़ा गड्ढा बना लें। नींव की गहरी खाई में स्वयं न उतरें।"
-      en: "Put on shoes, move children back, and dig only where you know there are no cables or pipes. Turn five spadefuls of the soil you have worshipped. Then, with a worker's help, make a hole about as deep as your forearm and wide enough for five bricks. Never climb into a deep trench."
+      hi: "चौकी और दीपक को सँभालकर कुछ कदम दूर, अपनी नज़र में रखें। जूते पहन लें, बच्चों को दूर करें, और केवल वहीं खोदें जहाँ तार या पाइप न होने की जाँच हो चुकी है। पूजी हुई जगह पर पाँच बार फावड़ा चलाएँ। फिर कारीगर की मदद से लगभग एक हाथ गहरा, पाँच ईंटों लायक चौड़ा गड्ढा बना लें। नींव की गहरी खाई में स्वयं न उतरें।"
+      en: "Carefully move the stand and lamp a few paces off, where you can still see them. Put on shoes, move children back, and dig only where you know there are no cables or pipes. Turn five spadefuls of the soil you have worshipped. Then, with a worker's help, make a hole about as deep as your forearm and wide enough for five bricks. Never climb into a deep trench."
   - id: lay-pot
     title: { hi: "नींव में कलश रखें", en: "Set the pot in the foundation" }
     illustrationId: kalash
@@ -180,19 +195,21 @@ steps:
     title: { hi: "पाँच ईंटें रखें", en: "Lay the five bricks" }
     illustrationId: thali
     instruction:
-      hi: "इन पाँच शिलाओं के नाम नंदा, भद्रा, जया, रिक्ता और पूर्णा हैं। पूर्व से आरंभ करके चार ईंटें घड़ी की दिशा में लुटिया के चारों ओर रखें, और पाँचवीं बीच में उसके ऊपर। परिवार का हर सदस्य फूल और मुट्ठी भर मिट्टी डाले। फिर हाथ धोकर चौकी के पास लौट आएँ।"
-      en: "The five foundation stones are named Nanda, Bhadra, Jaya, Rikta and Purna. Starting in the east, lay four bricks clockwise around the pot, and the fifth over it in the middle. Each member of the family adds a flower and a handful of soil. Then wash your hands and return to the stand."
+      hi: "इन पाँच शिलाओं के नाम नंदा, भद्रा, जया, रिक्ता और पूर्णा हैं। पूर्व से आरंभ करके चार ईंटें घड़ी की दिशा में लुटिया के चारों ओर रखें, और पाँचवीं बीच में उसके ऊपर। परिवार का हर सदस्य फूल और मुट्ठी भर मिट्टी डाले। फिर हाथ धोकर और जूते उतारकर चौकी के पास लौट आएँ।"
+      en: "The five foundation stones are named Nanda, Bhadra, Jaya, Rikta and Purna. Starting in the east, lay four bricks clockwise around the pot, and the fifth over it in the middle. Each member of the family adds a flower and a handful of soil. Then wash your hands, take off your shoes and return to the stand."
     mantraId: kuladevata-namaskara
   - ref: sing-aarti
     title: { hi: "आरती करें", en: "Sing the aarti" }
     textId: om-jai-jagdish-hare
+  - ref: receive-aarti
   - ref: kshama-prarthana
   - ref: visarjan
+  - ref: raksha-sutra
   - ref: share-prasad
     instruction:
       hi: "पूजा भगवान को समर्पित करके प्रसाद सबसे पहले कारीगरों और मज़दूरों को दें, और श्रद्धा हो तो उन्हें शगुन भी दें। बड़े कलश का जल भूखंड पर छिड़क दें। जाने से पहले दीपक और अगरबत्ती शांत करें, और गड्ढा भरवा या ढकवा दें।"
       en: "Dedicate the pooja to God, and give the prasad first to the builders and labourers, with a small gift if you wish. Sprinkle the water of the large kalash over the plot. Before you leave, put out the lamp and incense, and have the hole filled or covered."
 provenance:
   note:
-    hi: "उत्तर-पूर्व का कोना, शेषनाग का कलश, चाँदी के नाग, पाँच ईंटें और पहली खुदाई मंदिरों, पुरोहितों और ज्योतिष की वेबसाइटों के विवरणों से मिलाए गए हैं। शिलाओं के नाम और चरणों का क्रम प्रचलित रीति पर आधारित हैं; शिलान्यास की किसी छपी पद्धति से मिलान नहीं हुआ। मंत्र पृथ्वी, वास्तुदेव और शेषनाग की सामान्य प्रार्थनाएँ हैं।"
-    en: "The north-east corner, Shesha's pot, the silver serpents, the five bricks and the first digging were checked against temple, priests' and astrology websites. The names of the stones and the order of the steps rest on common practice; no printed manual of foundation rites was consulted. The mantras are general prayers to the Earth, the guardian of the site and Shesha."
+    hi: "उत्तर-पूर्व का कोना, शेषनाग का कलश, चाँदी के नाग, पाँच ईंटें और पहली खुदाई मंदिरों, पुरोहितों और ज्योतिष की वेबसाइटों के विवरणों से मिलाए गए हैं। शिलाओं के नाम, कछुआ, नारियल फोड़ना और चरणों का क्रम प्रचलित रीति पर आधारित हैं; शिलान्यास की किसी छपी पद्धति से मिलान नहीं हुआ। मंत्र पृथ्वी, वास्तुदेव और शेषनाग की सामान्य प्रार्थनाएँ हैं।"
+    en: "The north-east corner, Shesha's pot, the silver serpents, the five bricks and the first digging were checked against temple, priests' and astrology websites. The names of the stones, the tortoise, breaking the coconut and the order of the steps rest on common practice; no printed manual of foundation rites was consulted. The mantras are general prayers to the Earth, the guardian of the site and Shesha."

@@ -8,7 +8,7 @@ overview:
   hi: "जन्मदिन की पारंपरिक पूजा को वर्धापन कहते हैं। इसमें कुलदेवता, आठ चिरंजीवियों और षष्ठी देवी से लंबी आयु माँगते हैं, तिल-गुड़ मिला दूध पीते हैं और बड़ों का आशीर्वाद लेते हैं। इसे जन्म की तिथि या तारीख पर स्वयं करें; छोटे बच्चे की ओर से माता-पिता करें। यह उत्तर भारतीय घरों की विधि है और इसमें पंडित जी की आवश्यकता केवल आयुष्य-हवन के लिए होती है।"
   en: "The traditional birthday rite is called vardhapan, the increasing of life. You ask your family deity, the eight long-lived ones and the goddess Shashthi for length of days, sip milk with sesame and jaggery, and take your elders' blessing. Do it yourself on your lunar or calendar birthday; parents do it for a small child. This is North Indian household practice, and a priest is needed only if you add a fire rite."
 sankalpPurpose:
-  original: "जन्मदिने आयुरारोग्याभिवृद्ध्यर्थं मार्कण्डेयादिदेवतापूजनं वर्धापनकर्म च करिष्ये॥"
+  original: "जन्मदिननिमित्तम् आयुरारोग्याभिवृद्ध्यर्थं मार्कण्डेयादिदेवतापूजनं वर्धापनकर्म च करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प इस जन्मदिन पर आयु और आरोग्य के लिए मार्कंडेय आदि देवताओं का पूजन और वर्धापन करने का है।"
     en: "On this birthday I resolve to worship Markandeya and the other deities and keep the birthday rite, praying for long life and health."
@@ -113,6 +113,7 @@ steps:
     mantraId: shashthi-prarthana
     pauseSec: 15
   - ref: offer-dhoop
+  - ref: offer-deep
   - ref: offer-naivedya
   - ref: offer-fruit
   - id: chant-mrityunjaya
@@ -129,7 +130,7 @@ steps:
     illustrationId: prasad
     instruction:
       hi: "दूध में चुटकी भर तिल और थोड़ा गुड़ घोलकर मार्कंडेय जी के आगे रखें। मंत्र के बाद जिसका जन्मदिन है, वह धुली दाईं हथेली से इसके तीन छोटे घूँट ले। एक वर्ष तक के शिशु को यह न दें, और दूध या तिल से एलर्जी हो तो केवल जल लें।"
-      en: "Stir a pinch of sesame and a little jaggery into the milk, and set it before Markandeya. After the mantra, the birthday person takes three small sips from a clean right palm. Do not give it to a baby, and take plain water if allergic to milk or sesame."
+      en: "Stir a pinch of sesame and a little jaggery into the milk, and set it before Markandeya. After the mantra, the birthday person takes three small sips from a clean right palm. Do not give it to a baby under one, and take plain water if allergic to milk or sesame."
     mantraId: markandeya-milk
   - ref: raksha-sutra
   - ref: sing-aarti
@@ -139,20 +140,20 @@ steps:
     title: { hi: "तिलक और आशीर्वाद", en: "Tilak and blessings" }
     illustrationId: tilak
     instruction:
-      hi: "माँ या घर के कोई बड़े जन्मदिन वाले के माथे पर रोली और अक्षत का तिलक करें। वह सब बड़ों के पैर छुए और वे सौ वर्ष जीने का आशीर्वाद दें। अकेले हों तो स्वयं तिलक लगाएँ और पूजा के बाद बड़ों से बात कर लें।"
-      en: "The mother or another elder marks the birthday person's forehead with roli and rice. They touch the elders' feet and are blessed with a hundred years. If you are alone, put on the tilak yourself and call your elders afterwards."
+      hi: "जिसका जन्मदिन है, उसके माथे पर माँ या घर के कोई बड़े रोली और अक्षत का तिलक करें। फिर दीपक को चेहरे और कपड़ों से एक हाथ दूर रखते हुए तीन बार उसकी आरती उतारें और दीपक वापस रख दें। अब वह बड़ों के पैर छुए, और बड़े सौ वर्ष जीने का आशीर्वाद दें। अकेले हों तो स्वयं तिलक लगाएँ और पूजा के बाद बड़ों से बात कर लें।"
+      en: "The mother or another elder marks the birthday person's forehead with roli and rice, then circles the lamp before them three times, an arm's length from face and clothes, and puts it back. The birthday person touches the elders' feet, and the elders wish them a hundred years. If you are alone, put on the tilak yourself and call your elders afterwards."
     mantraId: surya-shatayu-prarthana
   - id: set-aside-charity
     title: { hi: "दान निकालें", en: "Give something away" }
     illustrationId: thali
     instruction:
-      hi: "जन्मदिन पर पाने के साथ देने की भी रीति है। दान के अनाज को दाएँ हाथ से छूकर अलग रखें, और आज ही किसी ज़रूरतमंद तक पहुँचा दें।"
-      en: "A birthday is a day for giving as well as receiving. Touch the grain with your right hand and put it aside, to reach someone in need before the day is out."
+      hi: "जन्मदिन पर पाने के साथ देने की भी रीति है। दान के अनाज को दाएँ हाथ से छूकर अलग रखें, और आज ही किसी ज़रूरतमंद तक पहुँचा दें। परंपरा में आज बाल और नाखून नहीं काटते, और झगड़े से दूर रहते हैं।"
+      en: "A birthday is a day for giving as well as receiving. Touch the grain with your right hand and put it aside, to reach someone in need before the day is out. By tradition, hair and nails are not cut today, and quarrels are avoided."
     pauseSec: 12
   - ref: kshama-prarthana
   - ref: visarjan
   - ref: share-prasad
 provenance:
   note:
-    hi: "गणेश जी, कुलदेवता, ग्रह, चिरंजीवी, मार्कंडेय, षष्ठी देवी, तिल-गुड़ का दूध और रक्षासूत्र, यह क्रम संस्कारप्रकाश (गीता प्रेस) की वर्धापन-विधि के मंत्रों से मिलाया गया है। वहाँ के अनेक देवताओं का आवाहन यहाँ संक्षेप में है। तिल का स्नान, महामृत्युंजय का जप, आरती, तिलक और दान प्रचलित रीति हैं।"
-    en: "The order of Ganesha, the family deity, the planets, the long-lived ones, Markandeya, Shashthi, the sesame milk and the thread was compared with the mantras of the birthday rite in Samskara Prakash (Gita Press). Its long list of invoked deities is shortened here. The sesame bath, the Mahamrityunjaya, the aarti, the tilak and the gift rest on common practice."
+    hi: "गणेश जी, कुलदेवता, ग्रह, चिरंजीवी, मार्कंडेय, षष्ठी देवी, तिल-गुड़ का दूध और रक्षासूत्र, यह क्रम संस्कारप्रकाश (गीता प्रेस) की वर्धापन-विधि के मंत्रों से मिलाया गया है। वहाँ के अनेक देवताओं का आवाहन यहाँ संक्षेप में है। तिल का स्नान, महामृत्युंजय का जप, आरती, तिलक, दान और दिन के नियम प्रचलित रीति हैं।"
+    en: "The order of Ganesha, the family deity, the planets, the long-lived ones, Markandeya, Shashthi, the sesame milk and the thread was compared with the mantras of the birthday rite in Samskara Prakash (Gita Press). Its long list of invoked deities is shortened here. The sesame bath, the Mahamrityunjaya, the aarti, the tilak, the gift and the rules for the day rest on common practice."

@@ -8,7 +8,7 @@ overview:
   hi: "नई दुकान, दफ़्तर या कारखाने के पहले दिन गणेश जी, लक्ष्मी जी और कुबेर के साथ बही, गल्ले और काम के औज़ारों का पूजन होता है, और फिर पहली बिक्री, यानी बोहनी। यह पूरी विधि आप परिवार और साथियों के साथ स्वयं कर सकते हैं; मुहूर्त और वास्तु-हवन के लिए पंडित जी बुलाए जाते हैं। यह उत्तर भारतीय व्यापारी घरों की रीति है। भवन में लौ की अनुमति न हो तो बिजली का दीया रखें और धूप छोड़ दें।"
   en: "On the first day of a shop, office or workshop, Ganesha, Lakshmi and Kubera are worshipped along with the account book, cash box and tools of the trade, and then the first sale is made. You can do all of this with your family and colleagues; a priest is called for the auspicious hour or a fire rite. This is the custom of North Indian trading families. If the building allows no flame, use an electric lamp and leave out the incense."
 sankalpPurpose:
-  original: "नूतनव्यापारस्य निर्विघ्नसिद्ध्यर्थं धर्मेण अर्थलाभार्थं च गणेशलक्ष्मीकुबेरपूजनं करिष्ये॥"
+  original: "नूतनव्यापारस्य निर्विघ्नसिद्ध्यर्थं धर्मेणार्थलाभार्थं च गणेशलक्ष्मीकुबेरपूजनं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प नए व्यापार के निर्विघ्न चलने और ईमानदारी की कमाई के लिए गणेश जी, लक्ष्मी जी और कुबेर का पूजन करने का है।"
     en: "I resolve to worship Ganesha, Lakshmi and Kubera, praying that this new business may run unhindered and earn honestly."
@@ -36,6 +36,7 @@ samagri:
   - ref: matches
   - ref: incense
   - ref: roli
+    quantity: { hi: "1 बड़ा चम्मच", en: "1 tbsp" }
   - ref: akshat
     quantity: { hi: "4 बड़े चम्मच", en: "4 tbsp" }
   - ref: flowers
@@ -48,6 +49,7 @@ samagri:
     quantity: { hi: "2: कलश और द्वार के लिए", en: "2: for the kalash and the door" }
   - ref: kalava
   - ref: supari
+    quantity: { hi: "1", en: "1" }
   - ref: coins
     quantity: { hi: "7", en: "7" }
   - id: account-book
@@ -92,8 +94,8 @@ steps:
     title: { hi: "पूजा की चौकी लगाएँ", en: "Set up the altar" }
     illustrationId: thali
     instruction:
-      hi: "उत्तर-पूर्व में, माल और कागज़ों से दूर, चौकी पर लाल कपड़ा बिछाकर गणेश जी और लक्ष्मी जी को बिठाएँ। बही, कलम, गल्ला और औज़ार पास रख लें। थोड़ी हवा आने दें और धुएँ का अलार्म चालू रहने दें। अब साथियों के साथ पूर्व या उत्तर की ओर मुँह करके बैठें।"
-      en: "In the north-east, away from stock and papers, seat Ganesha and Lakshmi on the low stand, covered in red cloth. Keep the account book, pen, cash box and tool close by. Let in some air and leave the smoke alarm on. Now sit with your colleagues, facing east or north."
+      hi: "उत्तर-पूर्व में, माल और कागज़ों से दूर, चौकी पर लाल कपड़ा बिछाकर गणेश जी को, और उनकी दाईं ओर लक्ष्मी जी को बिठाएँ। बही, कलम, गल्ला और औज़ार पास रख लें। थोड़ी हवा आने दें और धुएँ का अलार्म चालू रहने दें। अब साथियों के साथ पूर्व या उत्तर की ओर मुँह करके बैठें।"
+      en: "In the north-east, away from stock and papers, cover the low stand with red cloth and seat Ganesha on it, with Lakshmi at his right hand. Keep the account book, pen, cash box and tool close by. Let in some air and leave the smoke alarm on. Now sit with your colleagues, facing east or north."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -108,11 +110,12 @@ steps:
     mantraId: ganesh-vighneshvara-prarthana
     pauseSec: 15
   - ref: kalash-sthapana
+  - ref: worship-kalash
   - id: honour-planets
     title: { hi: "नवग्रह को प्रणाम करें", en: "Bow to the nine planets" }
     illustrationId: namaste
     instruction:
-      hi: "व्यापार में तेज़ी भी आती है और मंदी भी। एक फूल और थोड़े अक्षत नौ ग्रहों के नाम से कलश के पास रखें, और हर समय में धीरज माँगें।"
+      hi: "व्यापार में तेज़ी भी आती है और मंदी भी। एक फूल और थोड़े अक्षत नौ ग्रहों के नाम से कलश के पास रखें, और हर हाल में धीरज माँगें।"
       en: "Every trade has busy seasons and slow ones. Lay a flower and some rice by the kalash for the nine planets, and ask for steadiness through both."
     mantraId: navagraha-shanti-mantra
     pauseSec: 8
@@ -136,8 +139,8 @@ steps:
     title: { hi: "बही और कलम पूजें", en: "Open the account book" }
     illustrationId: scripture
     instruction:
-      hi: "कलम पर कलावा बाँधें। बही के पहले पन्ने पर सबसे ऊपर श्री गणेशाय नमः, और उसके नीचे आज की तारीख लिखें। पन्ने पर रोली की बिंदी, अक्षत और फूल चढ़ाएँ; हिसाब कंप्यूटर पर हो तब भी यह एक पन्ना लिख लें।"
-      en: "Tie red thread round the pen. At the top of the book's first page write Shri Ganeshaya Namah, with today's date below. Add a dot of roli, rice and a flower; write this one page even if your accounts are on a computer."
+      hi: "कलम पर कलावा बाँधें। बही के पहले पन्ने पर सबसे ऊपर श्री गणेशाय नमः, और उसके नीचे आज की तारीख लिखें। पन्ने पर रोली से स्वस्तिक या ॐ बनाकर अक्षत और फूल चढ़ाएँ; हिसाब कंप्यूटर पर हो तब भी यह एक पन्ना लिख लें।"
+      en: "Tie red thread round the pen. At the top of the book's first page write Shri Ganeshaya Namah, with today's date below. Draw a swastika or Om on it in roli, and add rice and a flower; write this one page even if your accounts are on a computer."
     mantraId: diwali-lekhani-pujan
   - id: honour-tools
     title: { hi: "काम के औज़ार पूजें", en: "Honour your tools" }
@@ -172,15 +175,21 @@ steps:
       en: "Stay standing for Lakshmi's aarti. Let partners and staff take turns to circle the lamp. Pass it only by the saucer, keep clothes from the flame, and put it back at the end."
     textId: lakshmi-aarti
     pauseSec: 10
+  - ref: receive-aarti
   - ref: pushpanjali
   - ref: kshama-prarthana
   - id: sprinkle-premises
     title: { hi: "कलश का जल छिड़कें", en: "Sprinkle the premises" }
     illustrationId: water
     instruction:
-      hi: "कोई एक दीपक के पास रहे। कलश का नारियल उतारकर आम के पत्ते से चारों कोनों और द्वार पर थोड़ा जल छिड़कें, माल और बिजली के सामान को बचाकर। गणेश जी और लक्ष्मी जी को विदा नहीं करते; वे अब यहीं विराजेंगे।"
-      en: "Have someone stay by the lamp. Take the coconut off the kalash and, with a mango leaf, flick a little water at the four corners and the door, clear of stock and wiring. Ganesha and Lakshmi are given no farewell, for they now stay here."
+      hi: "कोई बड़ा दीपक के पास रहे। कलश का नारियल उतारकर आम के पत्ते से चारों कोनों और द्वार पर थोड़ा जल छिड़कें, माल और बिजली के सामान को बचाकर।"
+      en: "Have someone stay by the lamp. Take the coconut off the kalash and, with a mango leaf, flick a little water at the four corners and the door, clear of stock and wiring."
     mantraId: havan-shanti-path
+  - ref: visarjan
+    instruction:
+      hi: "कलश पर और नवग्रह के स्थान पर चुटकी भर अक्षत छोड़कर उन देवताओं को आदर से विदा करें। गणेश जी, लक्ष्मी जी और कुबेर को विदा नहीं करते; वे अब यहीं विराजेंगे।"
+      en: "Drop a pinch of rice on the kalash and on the planets' place, and bid those deities a respectful farewell. Ganesha, Lakshmi and Kubera are given no farewell, for they now stay here."
+  - ref: raksha-sutra
   - ref: share-prasad
   - id: make-first-sale
     title: { hi: "बोहनी करें", en: "Make the first sale" }

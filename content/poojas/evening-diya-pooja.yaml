@@ -61,20 +61,20 @@ steps:
   - ref: sing-aarti
     title: { hi: "संध्या आरती गाएँ", en: "Sing the evening aarti" }
     textId: lakshmi-aarti
-  - id: receive-aarti
-    title: { hi: "आरती लें", en: "Receive the light" }
+  - ref: receive-aarti
+    mantraId: shiv-karpura-gauram
+  - id: go-to-tulsi
+    title: { hi: "दूसरा दीया तुलसी तक ले जाएँ", en: "Take the second lamp to the tulsi" }
     illustrationId: diya
     instruction:
-      hi: "दीपक को अपनी जगह रखा रहने दें। दोनों हथेलियाँ लौ से काफ़ी ऊपर फेरकर अपनी आँखों और सिर से लगाएँ। छोटे बच्चों के सिर पर अपना हाथ फेर दें, उन्हें लौ के पास न लाएँ।"
-      en: "Leave the lamp standing where it is. Pass both palms well above the flame, then touch them to your eyes and head. For small children, stroke their heads with your own hands and keep them back from the flame."
-    mantraId: shiv-karpura-gauram
-    pauseSec: 20
+      hi: "दूसरे दीये में घी और बत्ती डालें, पर अभी जलाएँ नहीं। किसी बड़े को मंदिर के दीपक के पास छोड़कर दीया, माचिस और फ़ोन तुलसी तक ले जाएँ; तुलसी न हो तो मुख्य द्वार तक। अकेले हों तो मंदिर में ही रहें और यह दीया वहीं जलाएँ।"
+      en: "Put ghee and a wick in the second lamp, but do not light it yet. Leave an adult with the shrine lamp, and take this one, the matches and your phone to the tulsi, or to the front door if you have no tulsi. If you are alone, stay at the shrine and light it there."
   - id: light-tulsi-lamp
     title: { hi: "तुलसी के पास दीया रखें", en: "Light a lamp by the tulsi" }
     illustrationId: diya
     instruction:
-      hi: "किसी बड़े को मंदिर के दीपक के पास छोड़ें और दूसरा दीया, घी-बत्ती डालकर, बिना जलाए तुलसी तक ले जाएँ। उसे पत्तों से दूर तश्तरी पर रखकर जलाएँ और प्रणाम करें; शाम को तुलसी को न छूते हैं, न जल देते हैं। तुलसी न हो तो दीया द्वार के पास, रास्ते से हटाकर रखें। अकेले हों तो इसे मंदिर में ही जला लें।"
-      en: "Leave an adult with the shrine lamp, and carry the second lamp, filled but unlit, to the tulsi. Light it on its saucer, clear of the leaves, and bow; tulsi is neither touched nor watered at dusk. With no tulsi, set it near the front door, out of anyone's path. If you are alone, light it at the shrine instead."
+      hi: "दीये को तश्तरी पर, पत्तों, कपड़ों और आने-जाने के रास्ते से दूर रखकर जलाएँ। तुलसी माता को हाथ जोड़ें; शाम को उन्हें न छूते हैं, न जल देते हैं। मंत्र के बाद मंदिर के पास लौट आएँ।"
+      en: "Stand the lamp on its saucer, clear of leaves, clothes and anyone's path, and light it. Join your palms to Mother Tulsi, who is neither touched nor watered at dusk. After the mantra, return to the shrine."
     mantraId: tulsi-namaskara
   - id: review-day
     title: { hi: "दिन की भूलों की क्षमा माँगें", en: "Ask pardon for the day" }

@@ -9,7 +9,7 @@ overview:
   hi: "शुक्रवार की साँझ को घर बुहारकर माँ लक्ष्मी का स्वागत किया जाता है और उन्हें कमल, इत्र और खीर चढ़ाई जाती है। उपवास आवश्यक नहीं है; बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, और दुर्बल, रोगी या मधुमेह वाले लोग उपवास न करें। वैभव लक्ष्मी का व्रत हो तो आरती से पहले अपनी पुस्तक की कथा पढ़ लें। यह उत्तर भारतीय घरों की विधि है और घर-घर में थोड़ी बदलती है।"
   en: "At dusk on Friday the home is swept and Lakshmi is welcomed with a lotus, perfume and kheer (rice pudding). Fasting is optional, and is not for children or anyone pregnant, nursing, frail, diabetic or unwell. If you keep the Vaibhav Lakshmi vow, read the story from your own booklet before the aarti. This is North Indian household practice, and families differ in the details."
 sankalpPurpose:
-  original: "श्रीमहालक्ष्मीप्रीत्यर्थं सकुटुम्बसुखसमृद्धये श्रीमहालक्ष्मीपूजनं करिष्ये॥"
+  original: "श्रीमहालक्ष्मीप्रीत्यर्थं कुटुम्बसुखसमृद्ध्यर्थं च श्रीमहालक्ष्मीपूजनं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प माँ महालक्ष्मी की प्रसन्नता और परिवार की सुख-समृद्धि के लिए उनका पूजन करने का है।"
     en: "I resolve to worship Mahalakshmi, that she may be pleased and my family be happy and prosper."
@@ -63,9 +63,12 @@ steps:
     title: { hi: "देहरी सजाएँ", en: "Prepare the threshold" }
     illustrationId: tilak
     instruction:
-      hi: "कहते हैं, लक्ष्मी जी साफ़ और उजले घर में आती हैं। मुख्य द्वार की बुहारी हुई देहरी पर थोड़ा जल छिड़कें और दोनों ओर रोली की एक-एक बिंदी लगाएँ। द्वार की बत्ती जलाकर पूजा के स्थान पर आ जाएँ।"
-      en: "Lakshmi is said to enter a home that is clean and bright. Sprinkle a little water on the swept threshold of your front door, and put a dot of roli, the red powder, on either side. Switch on the light by the door and come to your place of worship."
+      hi: "कहते हैं, लक्ष्मी जी साफ़ और उजले घर में आती हैं। स्नान करके साफ़ कपड़े पहनें। मुख्य द्वार की बुहारी हुई देहरी पर थोड़ा जल छिड़कें और दोनों ओर गीली रोली की एक-एक बिंदी लगाएँ। द्वार पर बिजली की बत्ती जलाकर पूजा के स्थान पर आ जाएँ।"
+      en: "Lakshmi is said to enter a home that is clean and bright. Bathe and put on clean clothes. Sprinkle a little water on the swept threshold of your front door, and put a dot of wet roli, the red powder, on either side. Switch on the light by the door and come to your place of worship."
   - ref: get-ready
+    instruction:
+      hi: "सामग्री थाली में सजाकर चौकी के पास रख लें। पूर्व या उत्तर की ओर मुँह करके उसके सामने आसन पर बैठें और जल का लोटा अपनी बाईं ओर रखें। नीचे बैठना कठिन हो तो कुर्सी ले लें।"
+      en: "Lay out your offerings on the thali, the pooja plate, beside the low stand. Sit before the stand on your mat, facing east or north, with the pot of water on your left. If sitting on the floor is difficult, take a chair."
   - id: seat-lakshmi
     title: { hi: "लक्ष्मी जी को विराजमान करें", en: "Seat Lakshmi" }
     illustrationId: thali
@@ -73,7 +76,6 @@ steps:
       hi: "चौकी पर लाल कपड़ा बिछाकर लक्ष्मी जी को विराजमान करें। उनके आगे चावल की छोटी ढेरी बनाएँ और उस पर गहने वाली कटोरी रखें।"
       en: "Spread the red cloth on the low stand and seat Lakshmi on it. Make a small mound of rice in front of her, and rest the bowl with your ornament on top."
     mantraId: diwali-lakshmi-asana
-    pauseSec: 35
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -96,6 +98,14 @@ steps:
     mantraId: narayana-mantra
     repeatCount: 3
     pauseSec: 6
+  - id: bathe-lakshmi
+    title: { hi: "स्नान कराएँ", en: "Offer a bath" }
+    illustrationId: water
+    instruction:
+      hi: "दाएँ हाथ से एक फूल लोटे के जल में डुबोकर माँ के चरणों पर तीन हल्के छींटे दें। मूर्ति मिट्टी की हो या चित्र कागज़ का, तो छींटे उनके आगे दें।"
+      en: "With your right hand, dip a flower in the water pot and shake it lightly over the Mother's feet three times. For a clay idol or a paper picture, sprinkle just in front."
+    mantraId: shuddhodaka-snana-offering
+    pauseSec: 10
   - id: offer-kumkum
     title: { hi: "रोली का तिलक करें", en: "Offer roli" }
     illustrationId: tilak
@@ -137,7 +147,7 @@ steps:
     title: { hi: "खीर का भोग लगाएँ", en: "Offer kheer" }
     illustrationId: prasad
     instruction:
-      hi: "शुक्रवार को माँ को सफ़ेद भोग लगता है। खीर की कटोरी और फल सामने रखकर दाएँ हाथ से उनके चारों ओर थोड़ा जल फेरें। कुछ पल आँखें बंद रखें, ताकि माँ भोग लगा लें।"
+      hi: "शुक्रवार को माँ को सफ़ेद भोग लगता है। खीर की कटोरी और फल सामने रखकर दाएँ हाथ से उनके चारों ओर थोड़ा जल फेरें। कुछ पल आँखें बंद रखें, ताकि माँ भोग ग्रहण कर लें।"
       en: "On Friday the Mother is offered something white. Set the kheer and the fruit before her, and circle them with a little water from your right hand. Keep your eyes closed for a few moments while she eats."
     mantraId: naivedya-offering
     pauseSec: 20
@@ -161,14 +171,16 @@ steps:
   - ref: sing-aarti
     title: { hi: "लक्ष्मी जी की आरती", en: "Sing Lakshmi's aarti" }
     textId: lakshmi-aarti
+  - ref: receive-aarti
+  - ref: pradakshina
   - ref: kshama-prarthana
     mantraId: kshama-prarthana-devi
   - id: share-kheer
     title: { hi: "खीर का प्रसाद बाँटें", en: "Share the kheer" }
     illustrationId: prasad
     instruction:
-      hi: "खीर पहले घर की बेटियों को दें, फिर सबको; व्रत रखा हो तो इसी से खोलें। गहना और कौड़ियाँ तिजोरी में रख दें और ढेरी के चावल पक्षियों को डाल दें। दीपक के पास कोई न रुक सके तो उसे शांत कर दें।"
-      en: "Give the kheer first to the daughters of the house and then to everyone, and break your fast with it if you kept one. Put the ornament and cowries away with your valuables, and save the mound of rice for the birds. If no one can stay by the lamp, put it out."
+      hi: "खीर और फल पहले घर की बेटियों को दें, फिर सबको; व्रत रखा हो तो इसी प्रसाद से खोलें। गहना और कौड़ियाँ तिजोरी में रख दें और ढेरी के चावल पक्षियों को डाल दें। दीपक के पास कोई न रुक सके तो उसे शांत कर दें।"
+      en: "Give the kheer and fruit first to the daughters of the house and then to everyone, and break your fast with them if you kept one. Put the ornament and cowries away with your valuables, and save the mound of rice for the birds. If no one can stay by the lamp, put it out."
     mantraId: samarpana-mantra
     pauseSec: 15
 provenance:

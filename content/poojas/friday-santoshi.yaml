@@ -71,7 +71,6 @@ steps:
       hi: "चौकी पर लाल कपड़ा बिछाकर माता का चित्र रखें। उसके आगे जल से भरा कलश रखें। कटोरी में गुड़ और भुने चने भरकर उसे कलश के मुख पर रख दें।"
       en: "Spread the red cloth on the low stand and place the Mother's picture on it. Set the kalash, the full pot of water, in front of her. Fill the bowl with jaggery and roasted gram, and rest it on the mouth of the pot."
     mantraId: kalash-avahana
-    pauseSec: 40
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -89,8 +88,8 @@ steps:
     title: { hi: "रोली और अक्षत चढ़ाएँ", en: "Offer roli and rice" }
     illustrationId: tilak
     instruction:
-      hi: "दाईं अनामिका से माता के माथे पर और फिर कलश पर रोली की बिंदी लगाएँ। दोनों बिंदियों पर अक्षत के कुछ दाने चिपका दें।"
-      en: "With your right ring finger, put a dot of roli, the red powder, on the Mother's forehead and another on the pot. Press a few grains of rice onto each dot."
+      hi: "दाईं अनामिका से माता के माथे पर और फिर कलश पर गीली रोली की बिंदी लगाएँ। दोनों बिंदियों पर अक्षत के कुछ दाने चिपका दें।"
+      en: "With your right ring finger, put a dot of wet roli, the red powder, on the Mother's forehead and another on the pot. Press a few grains of rice onto each dot."
     mantraId: devi-kumkum-offering
     pauseSec: 15
   - id: offer-chunri
@@ -103,6 +102,8 @@ steps:
     pauseSec: 12
   - ref: offer-flowers
   - ref: offer-dhoop
+  - ref: offer-deep
+    mantraId: deep-offering-devi
   - id: offer-jaggery-gram
     title: { hi: "गुड़-चने का भोग लगाएँ", en: "Offer jaggery and gram" }
     illustrationId: prasad
@@ -130,17 +131,18 @@ steps:
   - ref: sing-aarti
     title: { hi: "माता की आरती", en: "Sing the Mother's aarti" }
     instruction:
-      hi: "खड़े होकर दाएँ हाथ में तश्तरी समेत दीपक और बाएँ में घंटी लें; बाल और कपड़े लौ से दूर रहें। यहाँ अंबे माँ की आरती है, जो देवी के हर रूप के लिए गाई जाती है। संतोषी माता की आरती याद हो तो इसे रोककर वही गाएँ। अंत में दीपक उसकी जगह रख दें।"
-      en: "Stand with the lamp on its saucer in your right hand and the bell in your left, keeping hair and clothes clear of the flame. We sing the aarti of Mother Ambe, which serves every form of the Goddess. If you know Santoshi Mata's own aarti, pause and sing that instead. Put the lamp back at the end."
+      hi: "यहाँ अंबे माँ की आरती है, जो देवी के हर रूप के लिए गाई जाती है। संतोषी माता की आरती याद हो तो दीपक उठाने से पहले इसे रोक दें और वही गाएँ। खड़े होकर दाएँ हाथ में तश्तरी समेत दीपक और बाएँ में घंटी लें; बाल और कपड़े लौ से दूर रहें। गाते हुए दीपक घड़ी की दिशा में घुमाएँ और अंत में उसकी जगह रख दें।"
+      en: "We sing the aarti of Mother Ambe, which serves every form of the Goddess. If you know Santoshi Mata's own aarti, pause me before you lift the lamp, and sing that instead. Stand with the lamp on its saucer in your right hand and the bell in your left, keeping hair and clothes clear of the flame. Circle the lamp clockwise as you sing, and put it back at the end."
     textId: ambe-aarti
+  - ref: receive-aarti
   - ref: kshama-prarthana
     mantraId: kshama-prarthana-devi
   - id: share-jaggery-gram
     title: { hi: "गुड़-चने का प्रसाद बाँटें", en: "Share the jaggery and gram" }
     illustrationId: prasad
     instruction:
-      hi: "कलश पर रखी कटोरी का गुड़-चना सबको बाँटें और स्वयं भी लें। प्रसाद लेने वालों को बता दें कि आज खटाई नहीं खानी है। पाँच साल से छोटे बच्चों को चने पीसकर ही दें।"
-      en: "Share the jaggery and gram from the bowl, and take some yourself. Tell everyone who has this prasad, the blessed food, to eat nothing sour today. Crush the gram for children under five."
+      hi: "कलश पर रखी कटोरी का गुड़-चना और केले सबको बाँटें और स्वयं भी लें। प्रसाद लेने वालों को बता दें कि आज खटाई नहीं खानी है। पाँच साल से छोटे बच्चों को चने पीसकर ही दें।"
+      en: "Share the jaggery and gram from the bowl, with the bananas, and take some yourself. Tell everyone who has this prasad, the blessed food, to eat nothing sour today. Crush the gram for children under five."
     mantraId: samarpana-mantra
     pauseSec: 25
   - id: sprinkle-home
@@ -154,8 +156,8 @@ steps:
     title: { hi: "व्रत का नियम और उद्यापन", en: "Keep and complete the vow" }
     illustrationId: namaste
     instruction:
-      hi: "आज एक बार, बिना खटाई का भोजन करें। अंतिम शुक्रवार को उद्यापन होता है: इसी पूजा के बाद आठ बालकों को खीर, पूरी या खाजा, और चने की सब्ज़ी खिलाते हैं। उन्हें पैसे की जगह केला दें, ताकि वे खटाई न खरीद लें।"
-      en: "Have one meal today, with nothing sour in it. On your last Friday comes the udyapan, the closing of the vow: after this same pooja, eight boys are fed rice pudding, puris or khaja pastry, and cooked gram. Give them a banana instead of money, so that they do not buy anything sour."
+      hi: "व्रत रखा हो तो आज एक बार, बिना खटाई का भोजन करें। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें। अंतिम शुक्रवार को उद्यापन होता है: इसी पूजा के बाद आठ बालकों को खीर, पूरी या खाजा, और चने की सब्ज़ी खिलाते हैं। उन्हें पैसे की जगह केला दें, ताकि वे खटाई न खरीद लें।"
+      en: "If you are fasting, have one meal today, with nothing sour in it. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not fast. On your last Friday comes the udyapan, the closing of the vow: after this same pooja, eight boys are fed rice pudding, puris or khaja pastry, and cooked gram. Give them a banana instead of money, so that they do not buy anything sour."
     pauseSec: 10
 provenance:
   note:

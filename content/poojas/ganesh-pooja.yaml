@@ -96,7 +96,7 @@ steps:
     title: { hi: "लड्डू का भोग लगाएँ", en: "Offer laddus" }
     illustrationId: prasad
     instruction:
-      hi: "दो लड्डू या मोदक गणेश जी के सामने रखें। दाएँ हाथ से उनके चारों ओर एक चम्मच जल छिड़कें। अब आँखें बंद करके भाव करें कि वे सूँड़ बढ़ाकर बड़े चाव से भोग लगा रहे हैं।"
+      hi: "दो लड्डू या मोदक गणेश जी के सामने रखें। दाएँ हाथ से उनके चारों ओर एक चम्मच जल छिड़कें। अब आँखें बंद करके भाव करें कि वे सूँड़ बढ़ाकर बड़े चाव से भोग पा रहे हैं।"
       en: "Put two laddus or modaks, his favourite sweets, in front of Ganesha. Sprinkle a spoonful of water around them with your right hand. Now close your eyes and picture him reaching out his trunk to enjoy them."
     mantraId: naivedya-offering
     pauseSec: 20
@@ -112,6 +112,7 @@ steps:
   - ref: sing-aarti
     title: { hi: "गणेश जी की आरती", en: "Sing Ganesha's aarti" }
     textId: ganesh-aarti
+  - ref: receive-aarti
   - ref: pradakshina
     instruction:
       hi: "गणेश जी की तीन परिक्रमा की जाती हैं। दीपक से हटकर हाथ जोड़ें और अपनी जगह पर दाईं ओर से धीरे-धीरे तीन बार घूमें। फिर प्रणाम करके बैठ जाएँ।"

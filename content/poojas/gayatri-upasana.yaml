@@ -58,6 +58,14 @@ steps:
       en: "Sprinkle a few drops of water on your mat. Touch the ground with your right hand, then your forehead, and ask Mother Earth to hold you steady."
     mantraId: prithvi-asana
     pauseSec: 6
+  - id: greet-guru
+    title: { hi: "गुरु को प्रणाम करें", en: "Bow to your guru" }
+    illustrationId: namaste
+    instruction:
+      hi: "गायत्री को गुरुमंत्र कहते हैं, इसलिए जप से पहले गुरु को याद करते हैं। हाथ जोड़कर उन्हें प्रणाम करें जिनसे आपने यह मंत्र, या कोई भी अच्छी सीख पाई है।"
+      en: "The Gayatri is handed down from teacher to pupil, so the guru is remembered first. Join your palms and bow to whoever taught you this mantra, or anything else that is good."
+    mantraId: guru-vandana-mantra
+    pauseSec: 5
   - ref: sankalp
   - id: sprinkle-marjana
     title: { hi: "मार्जन करें", en: "Sprinkle yourself (marjana)" }
@@ -103,8 +111,8 @@ steps:
     title: { hi: "माला हाथ में लें", en: "Take up the mala" }
     illustrationId: mala
     instruction:
-      hi: "माला को माथे से लगाएँ और दाएँ हाथ की अनामिका पर टिकाएँ। दाने अँगूठे और बीच की उँगली से अपनी ओर खिसकाने हैं; तर्जनी अलग रहे। बड़े दाने, सुमेरु, के पास वाला दाना पकड़ें और हाथ अँगोछे से ढक लें।"
-      en: "Touch the mala to your forehead and rest it on your right ring finger. You will draw the beads towards you with your thumb and middle finger, keeping the index finger away. Hold the bead next to the large one, and cover your hand with the towel."
+      hi: "माला को माथे से लगाएँ और दाएँ हाथ की अनामिका पर टिकाएँ। दाने अँगूठे और बीच की उँगली से अपनी ओर खिसकाने हैं; तर्जनी अलग रहे। बड़े दाने, सुमेरु, के पास वाला दाना पकड़ें और हाथ अँगोछे से ढक लें। माला न हो तो हाथ गोद में रखें, गिनती मुझ पर छोड़ दें।"
+      en: "Touch the mala, your prayer beads, to your forehead and rest it on your right ring finger. You will draw the beads towards you with your thumb and middle finger, keeping the index finger away. Hold the bead next to the large one, and cover your hand with the towel. If you have no mala, rest your hands in your lap and leave the counting to me."
     mantraId: mala-vandana
     pauseSec: 15
   - id: chant-gayatri
@@ -130,18 +138,25 @@ steps:
     title: { hi: "माँ को विदा दें", en: "Take leave of Gayatri" }
     illustrationId: namaste
     instruction:
-      hi: "जप के लिए बुलाई गई माँ गायत्री को हाथ जोड़कर विदा दें और कल फिर पधारने को कहें। उनका चित्र अपनी जगह पर ही रहेगा।"
+      hi: "जप के लिए बुलाई गई माँ गायत्री को हाथ जोड़कर विदा दें और कल फिर पधारने की विनती करें। उनका चित्र अपनी जगह पर ही रहेगा।"
       en: "With joined palms, take leave of the Mother, who came for your chanting, and ask her to return tomorrow. Her picture stays where it is."
     mantraId: gayatri-visarjan
     pauseSec: 6
+  - id: carry-water-outside
+    title: { hi: "अर्घ्य के लिए चलें", en: "Take the copper pot to the daylight" }
+    illustrationId: kalash
+    instruction:
+      hi: "दीपक के पास कोई न हो तो उसे शांत कर दें। ताँबे का लोटा और फ़ोन लेकर पूर्व की खिड़की या खुली जगह पर जाएँ, जहाँ कोई गमला या साफ़ मिट्टी हो।"
+      en: "Put out the lamp unless someone is staying with it. Carry the copper pot and your phone to an east window or an open spot, where there is a plant pot or clean earth."
   - id: offer-water-to-sun
     title: { hi: "सूर्य को अर्घ्य दें", en: "Offer the water to the sun" }
     illustrationId: water
     instruction:
-      hi: "दीपक के पास कोई न हो तो उसे शांत कर दें। ताँबे का लोटा लेकर पूर्व की खिड़की या खुली जगह पर जाएँ। दोनों हाथों से उसका जल सूर्यदेव के नाम पर किसी गमले या साफ़ मिट्टी में छोड़ें। नज़र नीचे रखें, सूर्य की ओर न देखें।"
-      en: "Put out the lamp unless someone is staying with it. Carry the copper pot to an east window or an open spot. With both hands, pour its water for the sun into a plant pot or onto clean earth. Keep your eyes down, and do not look at the sun."
+      hi: "पूर्व की ओर मुँह करके लोटा दोनों हाथों से उठाएँ। मंत्र के साथ उसका जल सूर्यदेव के नाम पर पतली धारा में गमले या मिट्टी में छोड़ें। नज़र नीचे रखें, सूर्य की ओर न देखें।"
+      en: "Face east and raise the pot in both hands. As the mantra plays, pour its water for the sun in a thin stream onto the soil. Keep your eyes down, and do not look at the sun."
     mantraId: surya-arghya-mantra
+    pauseSec: 15
 provenance:
   note:
-    hi: "मार्जन, प्राणायाम, न्यास, आवाहन और विसर्जन के मंत्र तथा माला के नियम गीता प्रेस के नित्यकर्म-पूजाप्रकाश की संध्या और जप-विधि से मिलाए गए हैं। यह पूरी संध्या नहीं है। वहाँ अर्घ्य जप से पहले आता है; उसे अंत में देना और हाथों की क्रियाएँ प्रचलित रीति से हैं।"
-    en: "The mantras for sprinkling, breath, nyasa, invitation and farewell, and the rules for the mala, follow the sandhya and jaap sections of Nitya Karma Puja Prakash (Gita Press). This is not the whole sandhya. There the arghya comes before the chanting; giving it last, and the hand movements, rest on common practice."
+    hi: "मार्जन, प्राणायाम, न्यास, आवाहन और विसर्जन के मंत्र तथा माला के नियम गीता प्रेस के नित्यकर्म-पूजाप्रकाश की संध्या और जप-विधि से मिलाए गए हैं। यह पूरी संध्या नहीं है। वहाँ अर्घ्य जप से पहले आता है; उसे अंत में देना, गुरु-वंदना और हाथों की क्रियाएँ प्रचलित रीति से हैं।"
+    en: "The mantras for sprinkling, breath, nyasa, invitation and farewell, and the rules for the mala, follow the sandhya and jaap sections of Nitya Karma Puja Prakash (Gita Press). This is not the whole sandhya. There the arghya comes before the chanting; giving it last, the bow to the guru and the hand movements rest on common practice."

@@ -8,10 +8,10 @@ overview:
   hi: "नए घर में रहना आरंभ करने से पहले देहली पूजी जाती है, परिवार मंगल कलश लेकर प्रवेश करता है, गणेश जी, वास्तुदेव और लक्ष्मी जी का पूजन होता है और रसोई में पहला दूध उबाला जाता है। इतना परिवार स्वयं कर सकता है, और किराए के घर में प्रायः इतना ही करते हैं। मुहूर्त निकालना और नए बने घर की वास्तु-शांति तथा उसका हवन पंडित जी कराते हैं। यह उत्तर भारतीय घरों की विधि है; बहुत से परिवार इसके बाद सत्यनारायण की कथा भी करते हैं।"
   en: "Before living in a new home, the family honours the threshold, enters with a kalash (ceremonial water pot), worships Ganesha, Lakshmi and the guardian of the dwelling, and boils the first milk. A family can do all this alone, and for a rented home it is usually all that is done. Choosing the auspicious hour, and the vastu shanti fire rite for a newly built house, need a priest. This is North Indian household practice; many families follow it with the Satyanarayan pooja."
 sankalpPurpose:
-  original: "अस्मिन् गृहे परिवारस्य सुखशान्तिनिवासार्थं गणेशवास्तुलक्ष्मीपूजनं करिष्ये॥"
+  original: "नूतनेऽस्मिन् गृहे कुटुम्बस्य सुखशान्तिपूर्वकनिवासार्थं गणेशवास्तुपुरुषलक्ष्मीपूजनं करिष्ये॥"
   meaning:
-    hi: "मेरा संकल्प इस घर में परिवार के सुख और शांति से रहने के लिए गणेश जी, वास्तुदेव और लक्ष्मी जी का पूजन करने का है।"
-    en: "I resolve to worship Ganesha, the guardian of the dwelling and Lakshmi, that my family may live in this home in happiness and peace."
+    hi: "मेरा संकल्प इस नए घर में परिवार के सुख और शांति से रहने के लिए गणेश जी, वास्तुदेव और लक्ष्मी जी का पूजन करने का है।"
+    en: "I resolve to worship Ganesha, the guardian of the dwelling and Lakshmi, that my family may live in this new home in happiness and peace."
 samagri:
   - id: ganesha-lakshmi-image
     name: { hi: "गणेश-लक्ष्मी की मूर्ति या चित्र", en: "Idols or picture of Ganesha and Lakshmi" }
@@ -37,11 +37,14 @@ samagri:
   - ref: matches
   - ref: incense
   - ref: roli
+    quantity: { hi: "1 बड़ा चम्मच", en: "1 tbsp" }
   - ref: haldi
+    quantity: { hi: "2 बड़े चम्मच", en: "2 tbsp" }
   - ref: akshat
     quantity: { hi: "आधी कटोरी", en: "Half a cup" }
   - ref: flowers
     quantity: { hi: "21", en: "21" }
+  - ref: durva
   - ref: kalash
   - ref: rice
     quantity: { hi: "2 कटोरी", en: "2 cups" }
@@ -50,6 +53,7 @@ samagri:
     quantity: { hi: "2: कलश और देहली के लिए", en: "2: for the kalash and the threshold" }
   - ref: kalava
   - ref: supari
+    isEssential: true
   - ref: coins
     quantity: { hi: "3", en: "3" }
   - ref: milk
@@ -61,14 +65,18 @@ samagri:
     quantity: { hi: "1-1", en: "1 each" }
     isEssential: true
     substitute: { hi: "अच्छी तरह मँजे बर्तन", en: "Well-scrubbed ones that you already own" }
+  - id: stove
+    name: { hi: "नई रसोई में चालू चूल्हा", en: "A working stove in the new kitchen" }
+    quantity: { hi: "1", en: "1" }
+    isEssential: true
   - ref: fruit
 steps:
   - id: prepare-home
     title: { hi: "घर तैयार करें", en: "Make the home ready" }
     illustrationId: thali
     instruction:
-      hi: "घर साफ़ हो और सब स्नान कर चुके हों। कोई एक सदस्य पहले जाकर उत्तर-पूर्व के कोने में चौकी पर लाल कपड़ा बिछाए, सामग्री वहाँ रखे और मुख्य द्वार पर बंदनवार बाँध दे। फिर सब भगवान का चित्र, कलश और उसका सामान, दोनों नारियल, जल और रोली, हल्दी, अक्षत, फूल की थाली लेकर द्वार के बाहर आ जाएँ।"
-      en: "The home should be clean and everyone bathed. One person goes ahead to cover the low stand with red cloth in the north-east corner, leave the offerings there, and hang the leaf garland over the main door. Then gather outside with the deities, the kalash and its trimmings, both coconuts, water, and a plate of red roli powder, turmeric, rice and flowers."
+      hi: "घर साफ़ हो और सब स्नान कर चुके हों। कोई एक सदस्य पहले जाकर उत्तर-पूर्व के कोने में चौकी पर लाल कपड़ा बिछाए, सामग्री वहाँ रखे और मुख्य द्वार पर बंदनवार बाँध दे। फिर सब भगवान का चित्र, कलश, दोनों नारियल, लोटा, घंटी और थाली लेकर द्वार के बाहर आ जाएँ। थाली में गंगाजल, आम के पत्ते, कलावा, एक सुपारी, एक सिक्का, रोली, हल्दी, अक्षत और फूल हों।"
+      en: "The home should be clean and everyone bathed. One person goes ahead to cover the low stand with red cloth in the north-east corner, leave the offerings there, and hang the leaf garland over the main door. Then gather outside with the deities, the kalash or ceremonial pot, both coconuts, the water pot, the bell and the plate. On the plate, bring the Ganga water, mango leaves, red thread, one betel nut, one coin, red roli powder, turmeric, rice and flowers."
   - id: prepare-kalash
     title: { hi: "मंगल कलश सजाएँ", en: "Dress the kalash" }
     illustrationId: kalash
@@ -80,8 +88,8 @@ steps:
     title: { hi: "देहली पूजें", en: "Honour the threshold" }
     illustrationId: tilak
     instruction:
-      hi: "देहली पर थोड़ा जल छिड़कें। दाईं अनामिका से चौखट के दोनों ओर रोली और हल्दी से स्वस्तिक या ॐ बनाएँ। फिर देहली के कोने पर अक्षत और फूल रखकर द्वार के रक्षक गणेश जी को प्रणाम करें।"
-      en: "Sprinkle a little water on the threshold. With your right ring finger, draw a swastika or Om in roli and turmeric on each side of the door frame. Put rice and a flower at the corner of the step, and bow to Ganesha, who guards the door."
+      hi: "देहली पर थोड़ा जल छिड़कें। दाईं अनामिका से चौखट के दोनों ओर रोली और हल्दी से स्वस्तिक या ॐ बनाएँ। कई घरों में गृहिणी वहाँ गीली हल्दी से हाथ के थापे भी लगाती हैं। फिर देहली के कोने पर अक्षत और फूल रखकर द्वार के रक्षक गणेश जी को प्रणाम करें।"
+      en: "Sprinkle a little water on the threshold. With your right ring finger, draw a swastika or Om in roli and turmeric on each side of the door frame. In many families the woman of the house adds her handprints in wet turmeric. Put rice and a flower at the corner of the step, and bow to Ganesha, who guards the door."
     mantraId: ganesh-dehali
     repeatCount: 3
   - id: break-coconut
@@ -94,15 +102,15 @@ steps:
     title: { hi: "दायाँ पैर रखकर प्रवेश करें", en: "Enter, right foot first" }
     illustrationId: kalash
     instruction:
-      hi: "गृहिणी कलश को दोनों हाथों में लें और गृहस्वामी भगवान का चित्र; अकेले हों तो पहले कलश लाएँ। मंत्र के साथ पहले दायाँ पैर भीतर रखें, देहली पर पैर न पड़े। बाकी परिवार पीछे-पीछे पूजा की चौकी तक आए।"
-      en: "By custom the wife carries the kalash in both hands and the husband carries the deities; if you are alone, bring the kalash first. As the mantra plays, step in with your right foot, over the threshold and not on it. The rest of the family follows you to the pooja stand."
+      hi: "गृहिणी कलश को दोनों हाथों में लें और गृहस्वामी भगवान का चित्र; अकेले हों तो पहले कलश लाएँ। मंत्र के साथ पहले दायाँ पैर भीतर रखें, देहली पर पैर न पड़े। बाकी परिवार घंटी बजाते हुए पीछे-पीछे पूजा की चौकी तक आए।"
+      en: "By custom the wife carries the kalash in both hands and the husband carries the deities; if you are alone, bring the kalash first. As the mantra plays, step in with your right foot, over the threshold and not on it. The rest of the family follows you to the pooja stand, ringing the bell."
     mantraId: svastivachana-mantra
   - id: seat-deities
     title: { hi: "भगवान और कलश को विराजमान करें", en: "Seat the deities and the kalash" }
     illustrationId: kalash
     instruction:
-      hi: "गणेश-लक्ष्मी को चौकी के बीच में बिठाएँ। उनके पास मुट्ठी भर चावल पर कलश रख दें। अब सब पूर्व या उत्तर की ओर मुँह करके बैठें, और जल का लोटा बाईं ओर रखें।"
-      en: "Seat Ganesha and Lakshmi in the middle of the stand. Set the kalash beside them on a handful of rice. Now everyone sits facing east or north, with the small water pot on your left."
+      hi: "गणेश-लक्ष्मी को चौकी के बीच में बिठाएँ; लक्ष्मी जी गणेश जी की दाईं ओर रहें। उनके पास मुट्ठी भर चावल पर कलश रख दें। अब सब पूर्व या उत्तर की ओर मुँह करके बैठें, और जल का लोटा बाईं ओर रखें।"
+      en: "Seat Ganesha in the middle of the stand, with Lakshmi at his right hand. Set the kalash beside them on a handful of rice. Now everyone sits facing east or north, with the small water pot on your left."
     mantraId: prithvi-asana
   - ref: light-lamp
   - ref: achamana
@@ -112,8 +120,8 @@ steps:
     title: { hi: "गणेश जी का पूजन करें", en: "Worship Ganesha" }
     illustrationId: flowers
     instruction:
-      hi: "इस घर की पहली पूजा गणेश जी की है। दाएँ हाथ से उन्हें रोली का तिलक करें, फिर अक्षत और दो फूल चढ़ाएँ। प्रार्थना करें कि यहाँ आपका बसना निर्विघ्न हो।"
-      en: "The first worship in this home goes to Ganesha. With your right hand, mark him with roli, then offer rice and two flowers. Pray that nothing will hinder your settling here."
+      hi: "इस घर की पहली पूजा गणेश जी की है। दाएँ हाथ से उन्हें रोली का तिलक करें, फिर अक्षत, दूर्वा और दो फूल चढ़ाएँ। प्रार्थना करें कि यहाँ आपका बसना निर्विघ्न हो।"
+      en: "The first worship in this home goes to Ganesha. With your right hand, mark him with roli, then offer rice, the durva grass and two flowers. Pray that nothing will hinder your settling here."
     mantraId: ganesh-twelve-names
     pauseSec: 10
   - id: honour-planets
@@ -150,13 +158,20 @@ steps:
     pauseSec: 10
   - ref: offer-dhoop
   - ref: offer-deep
+  - id: go-to-kitchen
+    title: { hi: "रसोई में चलें", en: "Go to the kitchen" }
+    illustrationId: thali
+    instruction:
+      hi: "घर का कोई बड़ा दीपक के पास रहे; अकेले हों तो दीपक और अगरबत्ती शांत कर दें। पतीला, कलछी, कटोरी, दूध, चावल, चीनी, रोली, अक्षत और फ़ोन लेकर रसोई में जाएँ।"
+      en: "Leave an adult with the lamp, or if you are alone, put out the lamp and incense. Take the pan, ladle and serving bowl to the kitchen, with the milk, rice, sugar, roli and your phone."
   - id: honour-stove
     title: { hi: "चूल्हा पूजें", en: "Honour the stove" }
     illustrationId: tilak
     instruction:
-      hi: "एक बड़ा सदस्य दीपक के पास रहे; अकेले हों तो दीपक शांत करके लौटने पर फिर जला लें। रसोई में जाकर ठंडे चूल्हे के किनारे पर रोली की बिंदी और अक्षत लगाएँ, और नए पतीले पर भी। माँ अन्नपूर्णा से माँगें कि इस रसोई से कोई भूखा न लौटे।"
-      en: "Leave an adult with the lamp, or if you are alone, put it out and relight it when you return. In the kitchen, dot the edge of the cold stove and the new pan with roli and rice. Ask Annapurna, goddess of food, that no one may leave this kitchen hungry."
+      hi: "ठंडे चूल्हे के किनारे पर और नए पतीले पर रोली की बिंदी और अक्षत लगाएँ। हाथ जोड़कर माँ अन्नपूर्णा से माँगें कि इस रसोई से कोई भूखा न लौटे।"
+      en: "Dot the edge of the cold stove and the new pan with roli and rice. Join your palms and ask Annapurna, goddess of food, that no one may leave this kitchen hungry."
     mantraId: annapurna-prarthana
+    pauseSec: 20
   - id: boil-milk
     title: { hi: "पहला दूध उबालें", en: "Boil the first milk" }
     illustrationId: prasad
@@ -167,8 +182,8 @@ steps:
     title: { hi: "खीर बनाएँ", en: "Make kheer" }
     illustrationId: prasad
     instruction:
-      hi: "इसी दूध में मुट्ठी भर धुले चावल डालें। धीमी आँच पर चलाते हुए लगभग पच्चीस मिनट पकाएँ, फिर चीनी मिलाकर चूल्हा बंद कर दें। चखे बिना थोड़ी खीर कटोरी में निकालें और पूजा के स्थान पर लौट आएँ।"
-      en: "Add a handful of washed rice to the same milk to make kheer, a rice pudding. Stir over a low heat for about twenty-five minutes, then add the sugar and turn off the stove. Without tasting it, ladle some into the serving bowl and return to the pooja stand."
+      hi: "इसी दूध में मुट्ठी भर धुले चावल डालें। धीमी आँच पर चलाते हुए लगभग पच्चीस मिनट पकाएँ, फिर चीनी मिलाकर चूल्हा बंद कर दें। चखे बिना थोड़ी खीर कटोरी में निकालें और पूजा के स्थान पर लौट आएँ। दीपक शांत किया हो तो उसे फिर जला लें।"
+      en: "Add a handful of washed rice to the same milk to make kheer, a rice pudding. Stir over a low heat for about twenty-five minutes, then add the sugar and turn off the stove. Without tasting it, ladle some into the serving bowl and return to the pooja stand. If you put the lamp out, light it again."
   - ref: offer-naivedya
     instruction:
       hi: "नई रसोई की पहली खीर और फल भगवान के आगे रखें। उनके चारों ओर एक चम्मच जल छिड़कें और हाथ जोड़कर भोग स्वीकार करने की विनती करें।"
@@ -176,17 +191,29 @@ steps:
   - ref: offer-dakshina
   - ref: sing-aarti
     title: { hi: "नए घर की पहली आरती", en: "The first aarti in your home" }
+    textId: ganesh-aarti
+  - id: sing-jagdish-aarti
+    title: { hi: "जगदीश जी की आरती", en: "Sing Om Jai Jagdish Hare" }
+    illustrationId: diya
+    instruction:
+      hi: "गणेश जी के बाद अब पूरा परिवार जगदीश जी की आरती गाए। घर के बड़े बारी-बारी से दीपक घुमाएँ; उसे तश्तरी से ही पकड़ें और कपड़े लौ से बचाएँ।"
+      en: "After Ganesha's aarti, the whole family sings to the Lord of the world. Let the adults take turns to circle the lamp, holding it only by the saucer and keeping clothes from the flame."
     textId: om-jai-jagdish-hare
+    pauseSec: 10
+  - ref: receive-aarti
   - id: sprinkle-rooms
     title: { hi: "हर कमरे में कलश का जल छिड़कें", en: "Sprinkle every room" }
     illustrationId: water
     instruction:
-      hi: "कलश से नारियल उतारें, और किसी बड़े को दीपक के पास छोड़कर कलश उठा लें। आम के पत्ते से हर कमरे के कोनों में थोड़ा जल छिड़कें; शौचालय और बिजली के सामान को छोड़ दें। अंत में परिवार पर छींटे देकर कलश वापस रख दें।"
-      en: "Lift the coconut off the kalash and, leaving an adult with the lamp, carry the pot through the home. Use a mango leaf to flick a little water into the corners of each room, avoiding toilets and anything electrical. Finish by sprinkling the family, and put the kalash back."
+      hi: "किसी बड़े को दीपक के पास छोड़ें; अकेले हों तो उसे शांत कर दें। नारियल उतारकर कलश उठा लें। आम के पत्ते से हर कमरे के कोनों में थोड़ा जल छिड़कें; शौचालय और बिजली के सामान को छोड़ दें। अंत में परिवार पर छींटे देकर कलश वापस रख दें।"
+      en: "Leave an adult with the lamp, or put it out if you are alone. Lift the coconut off the kalash and carry the pot through the home. Use a mango leaf to flick a little water into the corners of each room, avoiding toilets and anything electrical. Finish by sprinkling the family, and put the kalash back."
     mantraId: havan-shanti-path
   - ref: raksha-sutra
   - ref: kshama-prarthana
   - ref: visarjan
+    instruction:
+      hi: "नवग्रह की ढेरियों पर और कलश पर चुटकी भर अक्षत छोड़कर उन देवताओं को आदर से विदा करें। गणेश जी, लक्ष्मी जी, वास्तुदेव और कुलदेवता को विदा नहीं करते; अब यही उनका भी घर है।"
+      en: "Drop a pinch of rice on the planets' nine heaps and on the kalash, and bid those deities a respectful farewell. Ganesha, Lakshmi, the guardian of the dwelling and your family's deity are not sent away, for this is now their home too."
   - ref: share-prasad
   - id: stay-first-night
     title: { hi: "पहली रात घर में रहें", en: "Spend the first night here" }

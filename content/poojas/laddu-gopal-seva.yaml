@@ -45,6 +45,7 @@ samagri:
   - ref: spoon
   - ref: empty-bowl
   - ref: towel
+    isEssential: true
   - ref: bell
   - ref: diya
   - ref: ghee
@@ -73,16 +74,16 @@ steps:
     title: { hi: "गोपाल जी को जगाएँ", en: "Wake Gopal" }
     illustrationId: bell
     instruction:
-      hi: "बहुत धीरे घंटी या तीन बार हल्की ताली बजाएँ, जैसे सोते बच्चे को जगाते हैं। प्यार से कहें, उठो लाला, सवेरा हो गया। फिर चादर हटाकर उन्हें दोनों हाथों से बैठा दें।"
-      en: "Ring the bell very softly, or clap gently three times, as you would to wake a child. Tell him fondly that morning has come. Then fold back his cover and sit him up with both hands."
+      hi: "बहुत धीरे घंटी या तीन बार हल्की ताली बजाएँ, जैसे सोते बच्चे को जगाते हैं। प्यार से कहें, उठो लाला, सवेरा हो गया। फिर चादर हटाकर उन्हें दोनों हाथों से बैठा दें; आज सेवा का पहला दिन हो तो बस उनके चरण छू लें।"
+      en: "Ring the bell very softly, or clap gently three times, as you would to wake a child. Tell him fondly that morning has come. Then fold back his cover and sit him up with both hands; if this is your first day with him, simply touch his feet."
     mantraId: vishnu-prabodhana
     pauseSec: 12
   - id: gaze-at-gopal
-    title: { hi: "सुबह के दर्शन करें", en: "Take your first look at him" }
+    title: { hi: "सुबह के दर्शन करें", en: "Have his morning darshan" }
     illustrationId: namaste
     instruction:
       hi: "हाथ जोड़कर उनका मुख निहारें। मन में देखें कि नन्हे कान्हा बरगद के पत्ते पर लेटे, अपने पैर का अँगूठा मुँह में लिए मुस्करा रहे हैं।"
-      en: "Join your palms and look into his face. Picture the baby Krishna lying on a banyan leaf, smiling as he puts his own toe in his mouth."
+      en: "Darshan is the blessing of seeing him, so join your palms and look into his face. Picture the baby Krishna lying on a banyan leaf, smiling as he puts his own toe in his mouth."
     mantraId: krishna-bal-mukunda-dhyana
     pauseSec: 8
   - id: undress-gopal
@@ -115,7 +116,7 @@ steps:
     illustrationId: flowers
     instruction:
       hi: "अब उनके गले में माला पहनाएँ और सिर पर मोरमुकुट सजाएँ। अंत में बाँसुरी उनके हाथ में या पास में रख दें।"
-      en: "Now slip the necklace over his head and settle the peacock crown on it. Last of all, put the flute in his hand or by his side."
+      en: "Now put the necklace round his neck and the peacock crown on his head. Last of all, put the flute in his hand or by his side."
     mantraId: krishna-shringar
   - id: show-mirror
     title: { hi: "दर्पण दिखाएँ", en: "Show him the mirror" }
@@ -130,6 +131,7 @@ steps:
       en: "With your right hand, lay the flowers one by one at his feet. He says in the Gita that even a leaf or a flower pleases him, if it is given with love."
     mantraId: krishna-patram-pushpam
   - ref: offer-dhoop
+  - ref: offer-deep
   - id: feed-gopal
     title: { hi: "माखन-मिश्री खिलाएँ", en: "Feed him butter and sugar" }
     illustrationId: prasad
@@ -158,6 +160,7 @@ steps:
   - ref: sing-aarti
     title: { hi: "कुंजबिहारी की आरती", en: "Sing Krishna's aarti" }
     textId: kunj-bihari-aarti
+  - ref: receive-aarti
   - ref: kshama-prarthana
   - ref: share-prasad
   - id: care-through-day

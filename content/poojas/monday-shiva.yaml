@@ -9,9 +9,9 @@ overview:
   hi: "सोमवार को शिव जी की पूजा माँ पार्वती और पूरे परिवार के साथ होती है, और सावन के सोमवार सबसे बढ़कर माने जाते हैं। उत्तर भारतीय घरों में पंचामृत से अभिषेक करके सफ़ेद वस्तुएँ चढ़ाते हैं और व्रत की कथा सुनते हैं; कई परिवार यह पूजा शाम को करते हैं। व्रत में दिन ढले एक बार भोजन होता है। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें।"
   en: "On Monday Shiva is worshipped with Parvati and their whole family, above all in the monsoon month of Sawan. North Indian homes bathe the Shivling, his rounded emblem, make white offerings and hear the story of the fast; many do this in the evening instead. Those who fast eat once, late in the day. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not fast."
 sankalpPurpose:
-  original: "उमामहेश्वरप्रीत्यर्थं सोमवासरे शिवपार्वतीपूजनं करिष्ये॥"
+  original: "श्रीभवानीशङ्करप्रीत्यर्थं सोमवारनिमित्तकं शिवपार्वतीपूजनं करिष्ये॥"
   meaning:
-    hi: "मेरा संकल्प उमा और महेश्वर की प्रसन्नता के लिए सोमवार का पूजन करने का है।"
+    hi: "मेरा संकल्प शिव-पार्वती की प्रसन्नता के लिए सोमवार के निमित्त उनका पूजन करने का है।"
     en: "I resolve to offer this Monday worship to Shiva and Parvati, that they may be pleased."
 samagri:
   - id: shivling
@@ -35,6 +35,7 @@ samagri:
   - ref: spoon
   - ref: empty-bowl
   - ref: towel
+    isEssential: true
   - ref: bell
   - ref: diya
   - ref: ghee
@@ -43,13 +44,14 @@ samagri:
   - ref: incense
   - ref: panchamrit
     quantity: { hi: "आधी कटोरी", en: "Half a cup" }
+    isEssential: true
   - ref: janeu
   - ref: chandan
   - ref: akshat
   - ref: bilva
     quantity: { hi: "5, एक दिन पहले तोड़े हुए", en: "5, picked the day before" }
   - ref: flowers
-    quantity: { hi: "7 सफ़ेद, 1 लाल", en: "7 white, 1 red" }
+    quantity: { hi: "7 सफ़ेद (केतकी नहीं), 1 लाल", en: "7 white (not ketaki), 1 red" }
   - ref: roli
     quantity: { hi: "1 चुटकी", en: "1 pinch" }
   - ref: sweets
@@ -63,7 +65,7 @@ samagri:
 steps:
   - ref: get-ready
     instruction:
-      hi: "स्नान करके सफ़ेद या हल्के रंग के कपड़े पहनें। शिवलिंग को परात में ऐसे रखें कि जलहरी उत्तर की ओर हो, और उसके पीछे शिव परिवार का चित्र रखें। सामग्री की थाली और जल का लोटा लेकर पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें।"
+      hi: "स्नान करके सफ़ेद या हल्के रंग के कपड़े पहनें। शिवलिंग को परात में ऐसे रखें कि जलहरी, यानी जल बहने की नाली, उत्तर की ओर हो, और उसके पीछे शिव परिवार का चित्र रखें। सामग्री की थाली और जल का लोटा लेकर पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें।"
       en: "Bathe and dress in white or a pale colour. Stand the Shivling in the tray with its spout to the north, and put the picture of Shiva's family behind it. Sit on your mat facing east or north, with your plate of offerings and pot of water beside you."
   - ref: light-lamp
   - ref: achamana
@@ -90,8 +92,8 @@ steps:
     title: { hi: "शुद्ध जल चढ़ाएँ", en: "Rinse with clean water" }
     illustrationId: kalash
     instruction:
-      hi: "महामृत्युंजय मंत्र के साथ लोटे से पतली धारा चढ़ाकर पंचामृत धो दें; थोड़ा जल भोग के लिए बचा लें। फिर शिवलिंग को अँगोछे से पोंछकर परात से बाहर, चित्र के आगे रखें।"
-      en: "As the Mahamrityunjaya mantra plays, rinse the Shivling with a thin stream from your pot, saving a little water for later. Then dry it with the towel and stand it outside the tray, in front of the picture."
+      hi: "महामृत्युंजय मंत्र के साथ लोटे से पतली धारा चढ़ाकर पंचामृत धो दें; थोड़ा जल भोग के लिए बचा लें। फिर शिवलिंग को अँगोछे से पोंछकर परात से बाहर, चित्र के आगे रखें; जलहरी उत्तर की ओर ही रहे।"
+      en: "As the Mahamrityunjaya mantra plays, rinse the Shivling with a thin stream from your pot, saving a little water for later. Then dry it with the towel and stand it outside the tray, in front of the picture, with its spout still to the north."
     mantraId: mahamrityunjaya-mantra
     repeatCount: 3
     pauseSec: 30
@@ -135,8 +137,8 @@ steps:
     title: { hi: "मस्तक के चंद्रमा को प्रणाम करें", en: "Bow to the moon on his brow" }
     illustrationId: namaste
     instruction:
-      hi: "सोमवार का नाम सोम, यानी चंद्रमा से है, जिन्हें घटते समय शिव जी ने अपने मस्तक पर शरण दी। हाथ जोड़कर उन्हें प्रणाम करें और शांत मन माँगें।"
-      en: "Monday is named for Soma, the moon, whom Shiva sheltered on his own head when he was wasting away. Join your palms to him and ask for a quiet mind."
+      hi: "सोमवार का नाम सोम, यानी चंद्रमा से है, जिन्हें क्षीण होने पर शिव जी ने अपने मस्तक पर शरण दी। हाथ जोड़कर उन्हें प्रणाम करें और शांत मन माँगें।"
+      en: "Monday is named for Soma, the moon, whom Shiva sheltered on his own head when its light was wasting away. Join your palms to him and ask for a quiet mind."
     mantraId: chandra-namaskara
     pauseSec: 5
   - ref: offer-dhoop
@@ -147,8 +149,8 @@ steps:
     title: { hi: "एक माला जप करें", en: "Chant one mala" }
     illustrationId: mala
     instruction:
-      hi: "रुद्राक्ष की माला दाएँ हाथ में लें और अँगूठे और बीच की उँगली से एक-एक दाना खिसकाएँ। मेरे साथ एक सौ आठ बार ‘ॐ नमः शिवाय’ जपें। माला न हो तो केवल साथ बोलते रहें।"
-      en: "Take the prayer beads in your right hand, and move them one by one with your thumb and middle finger. Chant ‘Om Namah Shivaya’ with me one hundred and eight times. If you have no beads, just keep pace with my voice."
+      hi: "रुद्राक्ष की माला दाएँ हाथ में लें और अँगूठे और बीच की उँगली से एक-एक दाना खिसकाएँ; तर्जनी अलग रहे और बड़े दाने को लाँघें नहीं। मेरे साथ एक सौ आठ बार ‘ॐ नमः शिवाय’ जपें। माला न हो तो केवल साथ बोलते रहें।"
+      en: "Take the prayer beads in your right hand, and move them one by one with your thumb and middle finger; keep the index finger away, and do not cross the large bead. Chant ‘Om Namah Shivaya’ with me one hundred and eight times. If you have no beads, just keep pace with my voice."
     mantraId: shiv-panchakshara-mantra
     repeatCount: 108
     pauseSec: 10
@@ -163,10 +165,11 @@ steps:
   - ref: sing-aarti
     title: { hi: "शिव जी की आरती", en: "Sing Shiva's aarti" }
     textId: shiv-aarti
+  - ref: receive-aarti
   - ref: pradakshina
     title: { hi: "आधी परिक्रमा करें", en: "Make a half circle" }
     instruction:
-      hi: "दीपक से हटकर खड़े हों और हाथ जोड़ें। शिव जी की परिक्रमा आधे चाँद जैसी होती है। अपनी जगह पर दाईं ओर से आधा घूमें, फिर उसी ओर से लौटकर प्रणाम करें।"
+      hi: "दीपक से हटकर खड़े हों और हाथ जोड़ें। शिव जी की परिक्रमा आधे चाँद जैसी होती है। अपनी जगह पर दाईं ओर से आधा घूमें, फिर उसी रास्ते लौटकर प्रणाम करें।"
       en: "Stand clear of the lamp and join your palms. Shiva is circled in the shape of a half moon. Make half a turn to your right on the spot, then come back the way you went and bow."
     pauseSec: 15
   - ref: kshama-prarthana
@@ -175,8 +178,8 @@ steps:
     title: { hi: "व्रत का नियम जानें", en: "If you are fasting" }
     illustrationId: prasad
     instruction:
-      hi: "व्रत रखा हो तो दिन में जल, दूध और फल ले सकते हैं। शाम को शिव जी को प्रणाम करके एक बार बिना प्याज़-लहसुन का सादा भोजन करें। दवा न छोड़ें, और कमज़ोरी लगे तो पहले ही खा लें।"
-      en: "If you are fasting, you may have water, milk and fruit through the day. In the evening, bow to Shiva and eat one simple meal without onion or garlic. Do not skip medicines, and eat sooner if you feel weak."
+      hi: "व्रत रखा हो तो दिन में जल, दूध और फल ले सकते हैं। शाम को शिव जी को प्रणाम करके एक बार बिना प्याज़-लहसुन का सादा भोजन करें। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें। दवा न छोड़ें, और कमज़ोरी लगे तो पहले ही खा लें।"
+      en: "If you are fasting, you may have water, milk and fruit through the day. In the evening, bow to Shiva and eat one simple meal without onion or garlic. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not fast. Do not skip medicines, and eat sooner if you feel weak."
     pauseSec: 5
   - ref: share-prasad
     instruction:

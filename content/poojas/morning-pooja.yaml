@@ -28,6 +28,7 @@ samagri:
     isEssential: true
   - ref: towel
     quantity: { hi: "2", en: "2" }
+    isEssential: true
   - ref: bell
   - ref: diya
   - ref: ghee
@@ -78,7 +79,6 @@ steps:
       hi: "धातु या पत्थर की छोटी मूर्तियाँ बारी-बारी से कटोरे में रखें और हर एक पर तीन चम्मच जल चढ़ाएँ। दूसरे अँगोछे से पोंछकर उन्हें वापस बैठा दें। चित्र और मिट्टी की मूर्तियाँ केवल पोंछें, और उनके नाम से एक चम्मच जल कटोरे में छोड़ दें।"
       en: "Stand each small metal or stone idol in the dish in turn, and pour three spoonfuls of water over it. Dry it with the second towel and seat it again. Only wipe pictures and clay idols, and pour a spoonful into the dish for them."
     mantraId: shuddhodaka-snana-offering
-    pauseSec: 60
   - ref: offer-gandha
     instruction:
       hi: "दाएँ हाथ की अनामिका पर चंदन लें। पहले गणेश जी को, फिर बाकी सब देवताओं के माथे पर तिलक लगाएँ। चित्रों के काँच पर छोटी-सी बिंदी लगा दें।"
@@ -96,10 +96,9 @@ steps:
     title: { hi: "विष्णु जी को तुलसी चढ़ाएँ", en: "Offer tulsi to Vishnu" }
     illustrationId: flowers
     instruction:
-      hi: "विष्णु जी, राम जी या कृष्ण जी के चरणों में तुलसी के दो पत्ते रखें; इसी से उनका भोग पूरा माना जाता है। गणेश जी और माँ दुर्गा को तुलसी न चढ़ाएँ। तुलसी बासी नहीं होती, इसलिए पहले से रखे पत्ते भी चलेंगे।"
-      en: "Lay two tulsi leaves at the feet of Vishnu, Rama or Krishna, whose meal is held incomplete without them. Give none to Ganesha or Durga. Tulsi never counts as stale, so leaves picked on an earlier day are fine."
-    mantraId: vishnu-mantra
-    repeatCount: 3
+      hi: "विष्णु जी, राम जी या कृष्ण जी के चरणों में तुलसी के दो पत्ते रखें; इसी से उनका भोग पूरा माना जाता है। इनमें से किसी की मूर्ति या चित्र न हो तो पत्ते विष्णु जी के नाम से थाली में रख दें। गणेश जी और माँ दुर्गा को तुलसी न चढ़ाएँ। तुलसी बासी नहीं होती, इसलिए पहले से रखे पत्ते भी चलेंगे।"
+      en: "Lay two tulsi leaves at the feet of Vishnu, Rama or Krishna, whose meal is held incomplete without them. If you have no image of these, put the leaves on your plate in Vishnu's name. Give none to Ganesha or Durga. Tulsi never counts as stale, so leaves picked on an earlier day are fine."
+    mantraId: vishnu-tulsi-dala
     pauseSec: 8
   - id: chant-gayatri
     title: { hi: "गायत्री मंत्र जपें", en: "Chant the Gayatri" }
@@ -112,6 +111,8 @@ steps:
     pauseSec: 8
   - ref: sing-aarti
     textId: om-jai-jagdish-hare
+  - ref: receive-aarti
+    mantraId: shiv-karpura-gauram
   - ref: pushpanjali
   - ref: pradakshina
   - ref: kshama-prarthana

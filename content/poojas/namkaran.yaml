@@ -5,10 +5,10 @@ deity: ishvara
 durationMin: 40
 timeOfDay: morning
 overview:
-  hi: "शिशु का नाम प्रायः जन्म के ग्यारहवें या बारहवें दिन रखा जाता है, या बाद में जब माँ और शिशु स्वस्थ हों। नाम चावल पर लिखकर पूजा जाता है, शिशु के कान में कहा जाता है और फिर सबको बताया जाता है। यह उत्तर भारतीय विधि परिवार स्वयं कर सकता है; जन्म-नक्षत्र से नाम का अक्षर निकालना और शुद्धि का हवन पंडित जी कराते हैं। शिशु को शहद, घुट्टी, जल या प्रसाद कुछ न चटाएँ, और उसके पास धूप न जलाएँ।"
+  hi: "शिशु का नाम प्रायः जन्म के ग्यारहवें या बारहवें दिन रखा जाता है, या बाद में जब माँ और शिशु स्वस्थ हों। नाम चावल पर लिखकर पूजा जाता है, शिशु के कान में कहा जाता है और फिर सबको बताया जाता है। यह उत्तर भारतीय विधि परिवार स्वयं कर सकता है; जन्म-नक्षत्र से नाम का अक्षर निकालना और शुद्धि का हवन पंडित जी कराते हैं। शिशु को शहद, घुट्टी, जल या प्रसाद कुछ न चटाएँ, और उसके पास धूप-अगरबत्ती न जलाएँ।"
   en: "A baby is usually named on the eleventh or twelfth day, or later, once mother and child are well. The name is written in rice and honoured, whispered in the baby's ear, and then told to everyone. A family can do this North Indian form alone; a priest finds the first syllable from the birth star and conducts the purifying fire rite. Give the baby no honey, water or prasad, and burn no incense nearby."
 sankalpPurpose:
-  original: "शिशोः आयुरारोग्याभिवृद्ध्यर्थं श्रीपरमेश्वरप्रीत्यर्थं नामकरणसंस्कारं करिष्ये॥"
+  original: "शिशोरायुरारोग्याभिवृद्ध्यर्थं श्रीपरमेश्वरप्रीत्यर्थं च नामकरणसंस्कारं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प शिशु की आयु और आरोग्य तथा परमेश्वर की प्रसन्नता के लिए नामकरण संस्कार करने का है।"
     en: "I resolve to perform the naming rite, praying for this child's long life and health, and that God may be pleased."
@@ -38,7 +38,9 @@ samagri:
   - ref: coconut
   - ref: kalava
   - ref: supari
+    quantity: { hi: "1", en: "1" }
   - ref: coins
+    quantity: { hi: "1", en: "1" }
   - id: name-plate
     name: { hi: "नाम लिखने की चौड़ी थाली", en: "Wide plate for writing the name" }
     quantity: { hi: "1", en: "1" }
@@ -60,6 +62,7 @@ samagri:
     quantity: { hi: "1", en: "1" }
     isEssential: false
   - ref: sweets
+    quantity: { hi: "परिवार और अतिथियों के लिए", en: "Enough for the family and guests" }
 steps:
   - id: settle-baby
     title: { hi: "माँ और शिशु को बिठाएँ", en: "Settle mother and baby" }
@@ -78,7 +81,7 @@ steps:
     instruction:
       hi: "गणेश जी को दाएँ हाथ से चंदन, अक्षत और फूल चढ़ाएँ। एक फूल उनकी माता गौरी के नाम का भी रखें। घर में आए इस नए जीवन के लिए दोनों को धन्यवाद दें।"
       en: "With your right hand, offer Ganesha sandal paste, rice and a flower. Add one more flower for his mother, Gauri. Thank them both for the new life in your home."
-    mantraId: vakratunda-mantra
+    mantraId: ganesh-gauri-vandana
     pauseSec: 15
   - ref: kalash-sthapana
   - id: honour-family-deity
@@ -129,21 +132,21 @@ steps:
     title: { hi: "सबको नाम बताएँ", en: "Announce the name" }
     illustrationId: bell
     instruction:
-      hi: "अब सबको शिशु का नाम और उसका अर्थ बताएँ। बड़े एक-एक करके नाम लेकर आशीर्वाद दें। शिशु को छूने से पहले हाथ धोएँ, उसे चूमें नहीं, और अक्षत उस पर न डालकर नाम की थाली में छोड़ें।"
-      en: "Now tell everyone the name and what it means. One by one, the elders say it and give their blessing. They should wash their hands before touching the baby, give no kisses, and drop their rice on the name plate rather than on the child."
+      hi: "अब सबको शिशु का नाम और उसका अर्थ बताएँ। बड़े चुटकी भर अक्षत हाथ में लें और एक-एक करके नाम लेकर आशीर्वाद दें। वे शिशु को छूने से पहले हाथ धोएँ, उसे चूमें नहीं, और अक्षत उस पर न डालकर नाम की थाली में छोड़ें।"
+      en: "Now tell everyone the name and what it means. One by one, the elders take a pinch of rice, say the name and give their blessing. They should wash their hands before touching the baby, give no kisses, and drop their rice on the name plate rather than on the child."
   - id: show-daylight
     title: { hi: "दिन के उजाले में ले जाएँ", en: "Carry the baby to the daylight" }
     illustrationId: namaste
     instruction:
-      hi: "कोई दीपक के पास रहे, और आप शिशु को खिड़की या द्वार के पास छाया में ले जाएँ। उसके चेहरे पर सीधी धूप न पड़े, और आप भी सूर्य की ओर न देखें। सूर्य, चंद्रमा और दिशाओं से उसकी रक्षा माँगकर लौट आएँ।"
-      en: "While someone stays with the lamp, carry the baby to a shaded spot by a window or door. Keep direct sun off the baby's face, and do not look at the sun yourself. Ask the sun, the moon and the directions to watch over your child, then come back."
+      hi: "पहले इस मंत्र से सूर्य, चंद्रमा और दिशाओं से शिशु की रक्षा माँगें; इसमें बालक शब्द बेटी के लिए भी समझें। फिर कोई दीपक के पास रहे, और आप शिशु को खिड़की या द्वार के पास छाया में ले जाएँ। उसके चेहरे पर सीधी धूप न पड़े, और आप भी सूर्य की ओर न देखें। कुछ पल ठहरकर लौट आएँ।"
+      en: "First, with this mantra, ask the sun, the moon and the directions to watch over your child; its word for a boy stands for a daughter too. Then, while someone stays with the lamp, carry the baby to a shaded spot by a window or door. Keep direct sun off the baby's face, and do not look at the sun yourself. Stay a few moments, then come back."
     mantraId: child-raksha-mantra
   - id: entrust-to-earth
     title: { hi: "धरती माता की गोद में दें", en: "Entrust the baby to the Earth" }
     illustrationId: kids
     instruction:
-      hi: "दीपक से दूर फ़र्श पर साफ़ दरी बिछाएँ। सिर को सहारा देते हुए शिशु को मंत्र भर के लिए पीठ के बल लिटाएँ, और अपना हाथ उस पर रखे रहें। फिर उठाकर माँ की गोद में दे दें।"
-      en: "Spread the clean mat on the floor, far from the lamp. Supporting the head, lay the baby face up on it just for the length of the mantra, and keep your hand there. Then lift the baby back into the mother's arms."
+      hi: "इस मंत्र से धरती माता से शिशु की रक्षा माँगें। फिर दीपक से दूर फ़र्श पर साफ़ दरी बिछाएँ। सिर को सहारा देते हुए शिशु को कुछ पल के लिए पीठ के बल लिटाएँ, और अपना हाथ उस पर रखे रहें। उसके बाद उठाकर माँ की गोद में दे दें।"
+      en: "With this mantra, ask Mother Earth to keep your child safe. Then spread the clean mat on the floor, far from the lamp. Supporting the head, lay the baby face up on it for a few moments, and keep your hand there. Lift the baby back into the mother's arms."
     mantraId: prithvi-child-raksha
   - ref: offer-naivedya
   - ref: sing-aarti

@@ -63,7 +63,7 @@ steps:
     title: { hi: "शनिदेव का आसन लगाएँ", en: "Prepare Shani's seat" }
     illustrationId: thali
     instruction:
-      hi: "सूर्यास्त के बाद नहाकर साफ़ कपड़े पहनें। घर के मंदिर से अलग चौकी पर काला कपड़ा बिछाएँ और लोहे की एक कटोरी में सुपारी रखकर बीच में रख दें। शनिदेव की दिशा पश्चिम है, इसलिए सामग्री की थाली और जल लेकर उसी ओर मुँह करके आसन पर बैठें।"
+      hi: "सूर्यास्त के बाद नहाकर साफ़ कपड़े पहनें। घर के मंदिर से अलग चौकी पर काला कपड़ा बिछाएँ और लोहे की एक कटोरी में सुपारी डालकर उसे बीच में रख दें। शनिदेव की दिशा पश्चिम है, इसलिए सामग्री की थाली और जल लेकर उसी ओर मुँह करके आसन पर बैठें।"
       en: "After sunset, bathe and put on clean clothes. Away from your home shrine, spread the black cloth on the low stand, and set one iron bowl on it with the betel nut inside. West is Shani's direction, so sit on your mat facing west, with your offerings and water beside you."
   - id: light-oil-lamp
     title: { hi: "सरसों के तेल का दीपक जलाएँ", en: "Light a mustard oil lamp" }
@@ -80,7 +80,7 @@ steps:
     title: { hi: "शनिदेव का आवाहन करें", en: "Invite Shani" }
     illustrationId: namaste
     instruction:
-      hi: "दाएँ हाथ से सुपारी पर थोड़े अक्षत छोड़ें और सूर्य और छाया के पुत्र शनिदेव से इसमें विराजने की विनती करें। रीति है कि उनके आगे नज़र झुकी रहे, इसलिए मन में उनके चरणों का ध्यान करें।"
+      hi: "दाएँ हाथ से सुपारी पर थोड़े अक्षत छोड़ें। सूर्य और छाया के पुत्र शनिदेव से इसमें विराजने की विनती करें। रीति है कि उनके आगे नज़र झुकी रहे, इसलिए मन में उनके चरणों का ध्यान करें।"
       en: "With your right hand, drop a little rice on the betel nut, and ask Shani, son of Surya and Chhaya, to be present in it. By custom one does not meet his gaze, so lower your eyes and think of his feet."
     mantraId: shani-nilanjana-pranama
     pauseSec: 10
@@ -89,7 +89,7 @@ steps:
     illustrationId: water
     instruction:
       hi: "सुपारी पर लगभग एक चम्मच सरसों का तेल धीरे-धीरे चढ़ाएँ। कहते हैं हनुमान जी ने शनिदेव की चोटों पर तेल लगाया था, तभी से उन्हें तेल प्रिय है।"
-      en: "Slowly pour about a spoonful of mustard oil over the betel nut. Hanuman once soothed Shani's wounds with oil, the story goes, and he has loved this offering ever since."
+      en: "Slowly pour about a spoonful of mustard oil over the betel nut. Hanuman once soothed Shani's wounds with oil, the story goes, and Shani has loved this offering ever since."
     mantraId: shani-vedic-mantra
     pauseSec: 12
   - id: offer-sesame-urad
@@ -154,26 +154,35 @@ steps:
   - ref: sing-aarti
     title: { hi: "शनिदेव की आरती", en: "Sing Shani's aarti" }
     textId: shani-aarti
+  - ref: receive-aarti
   - id: give-chhaya-daan
     title: { hi: "छाया दान करें", en: "See your face in the oil" }
     illustrationId: thali
     instruction:
-      hi: "दूसरे दीपक के लिए थोड़ा तेल बचाकर बाकी दूसरी लोहे की कटोरी में डालें। उसमें अपना चेहरा देखें और सिक्का छोड़ दें; यही छाया दान है। इसे बची उड़द और तिल के साथ दान के लिए अलग रखें, यह तेल घर में काम में नहीं लिया जाता।"
-      en: "Save a little oil for the second lamp, and pour the rest into the other iron bowl. Look at your reflection in it and drop in the coin; this is chhaya daan, the gift of your shadow. Set it aside with the remaining urad and sesame to give to a temple or someone in need. This oil is not used at home."
+      hi: "लौ से हटकर बैठें। दूसरे दीपक के लिए थोड़ा तेल बचाकर बाकी लोहे की दूसरी कटोरी में डालें। उसमें अपना चेहरा देखें और सिक्का छोड़ दें; यही छाया दान है। इसे बची उड़द और तिल के साथ दान के लिए अलग रखें, यह तेल घर में काम में नहीं लिया जाता।"
+      en: "Sit well away from the flame. Save a little oil for the second lamp, and pour the rest into the other iron bowl. Look at your reflection in it and drop in the coin; this is chhaya daan, the gift of your shadow. Set it aside with the remaining urad and sesame to give to a temple or someone in need. This oil is not used at home."
     mantraId: shani-prarthana
-    pauseSec: 40
   - ref: kshama-prarthana
   - ref: visarjan
     instruction:
       hi: "सुपारी पर चुटकी भर अक्षत छोड़ें और उसकी कटोरी को ज़रा-सा खिसका दें। हाथ जोड़कर शनिदेव को आदर से विदा करें। सुपारी और उस पर चढ़ा तेल भी दान की वस्तुओं के साथ जाएँगे।"
       en: "Scatter a pinch of rice on the betel nut and shift its bowl a little. Join your palms and bid Shani a respectful farewell. The nut and its oil go with the things you are giving away."
   - ref: share-prasad
-  - id: light-peepal-lamp
-    title: { hi: "पीपल के नीचे दीया रखें", en: "Take a lamp to the peepal tree" }
+    instruction:
+      hi: "इस मंत्र से अपनी पूजा भगवान को समर्पित करें। गुड़-चने का प्रसाद सबको बाँटें और स्वयं भी लें; पाँच साल से छोटे बच्चों को चने पीसकर ही दें। दीपक को जलता छोड़कर न जाएँ।"
+      en: "Dedicate your pooja to God with this mantra. Share the jaggery and gram as prasad, the blessed food, and take some yourself; crush the gram for children under five. Do not leave the lamp burning unattended."
+  - id: go-to-peepal
+    title: { hi: "पीपल तक जाएँ", en: "Go to the peepal tree" }
     illustrationId: diya
     instruction:
-      hi: "पास में पीपल हो तो घर का दीपक शांत करके दूसरा दीया, तेल, बत्ती और माचिस वहाँ ले जाएँ। तने और सूखे पत्तों से दूर तश्तरी पर दीया जलाएँ और पेड़ की सात परिक्रमा करें। जलता दीया छोड़कर न लौटें। पीपल न हो तो घर पर ही उसका ध्यान करके यह मंत्र सुन लें।"
-      en: "If a peepal, the sacred fig, grows nearby, put out the lamp at home and take the second lamp there with oil, a wick and matches. Light it on its saucer, away from the trunk and dry leaves, and walk clockwise round the tree seven times. Do not leave it burning when you go. If there is no peepal, picture one at home as you hear this mantra."
+      hi: "पास में पीपल हो तो घर का दीपक और अगरबत्ती शांत कर दें। दूसरा दीया, तश्तरी, तेल, बत्ती, माचिस और फ़ोन लेकर वहाँ जाएँ। पीपल न हो तो घर पर ही रहें और मन में उसका ध्यान करें।"
+      en: "If a peepal, the sacred fig, grows nearby, put out the lamp and incense at home. Go to the tree with the second lamp and its saucer, oil, a wick, matches and your phone. If there is no peepal, stay at home and picture one."
+  - id: light-peepal-lamp
+    title: { hi: "पीपल के नीचे दीया रखें", en: "Light a lamp under the peepal" }
+    illustrationId: diya
+    instruction:
+      hi: "दीये में तेल और बत्ती डालें, और उसे तने, सूखे पत्तों और कपड़ों से दूर तश्तरी पर जलाएँ। हाथ जोड़कर, पीपल को दाईं ओर रखते हुए सात परिक्रमा करें। घर पर हों तो यह दीया पहले दीपक के पास जलाकर प्रणाम कर लें। जलता दीया छोड़कर न जाएँ।"
+      en: "Put oil and a wick in the lamp, and light it on its saucer, away from the trunk, dry leaves and clothes. With joined palms, walk round the tree seven times, keeping it on your right. If you are at home, light this lamp beside the first and bow. Do not leave it burning when you go."
     mantraId: peepal-pranama
 provenance:
   note:

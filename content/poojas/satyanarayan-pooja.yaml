@@ -65,7 +65,7 @@ samagri:
     isEssential: false
     substitute: { hi: "फूल की पंखुड़ियाँ", en: "Flower petals" }
   - ref: flowers
-    quantity: { hi: "21, और हर अतिथि के लिए 1", en: "21, and 1 for each guest" }
+    quantity: { hi: "21, और हर अतिथि के लिए 2", en: "21, and 2 for each guest" }
   - ref: garland
   - ref: durva
   - ref: tulsi
@@ -84,10 +84,12 @@ samagri:
   - ref: paan
   - ref: supari
     quantity: { hi: "4", en: "4" }
+    isEssential: true
   - ref: clove-cardamom
   - ref: coins
   - ref: panchamrit
     quantity: { hi: "2 कटोरी", en: "2 cups" }
+    isEssential: true
   - id: wheat-flour
     name: { hi: "गेहूँ का आटा", en: "Wholemeal wheat flour" }
     quantity: { hi: "सवा कटोरी", en: "One and a quarter cups" }
@@ -108,8 +110,8 @@ steps:
     title: { hi: "सवाया प्रसाद बनाएँ", en: "Make the prasad" }
     illustrationId: prasad
     instruction:
-      hi: "इस पूजा का प्रसाद सवाए नाप से बनता है। सवा कटोरी आटा आधी कटोरी घी में धीमी आँच पर सुनहरा भूनें, और ठंडा होने पर चीनी, कटे केले और दूध का छींटा मिला दें। आपके घर पंजीरी की जगह हलवा बनता हो तो आँच पर ही, छींटों से बचते हुए, सारा दूध और चीनी डालकर गाढ़ा कर लें। चूल्हा बंद कर दें और प्रसाद चखें नहीं।"
-      en: "This pooja's sweet is made in a measure of one and a quarter. Roast the flour in half a cup of ghee over a low heat until golden, let it cool, and mix in the sugar, sliced bananas and a splash of milk. If your family makes it soft, stir in all the milk and sugar while it is on the heat, minding the splashes, until thick. Turn off the cooker, and do not taste it."
+      hi: "स्नान करके साफ़ कपड़े पहनें और पहले प्रसाद बनाएँ; वह सवाए नाप से बनता है। सवा कटोरी आटा आधी कटोरी घी में धीमी आँच पर सुनहरा भूनें, और ठंडा होने पर चीनी, कटे केले और दूध का छींटा मिला दें। आपके घर पंजीरी की जगह हलवा बनता हो तो आँच पर ही, छींटों से बचते हुए, सारा दूध और चीनी डालकर गाढ़ा कर लें और केले अंत में मिलाएँ। चूल्हा बंद कर दें और प्रसाद चखें नहीं।"
+      en: "Bathe, put on clean clothes and begin with this pooja's sweet, which is made in a measure of one and a quarter. Roast the flour in half a cup of ghee over a low heat until golden, let it cool, and mix in the sugar, sliced bananas and a splash of milk. If your family makes it soft, stir in all the milk and sugar while it is on the heat, minding the splashes, until thick, and add the bananas last. Turn off the cooker, and do not taste it."
   - id: build-mandap
     title: { hi: "केले का मंडप सजाएँ", en: "Set up the banana-leaf shrine" }
     illustrationId: flowers
@@ -117,6 +119,9 @@ steps:
       hi: "चौकी पर पीला कपड़ा बिछाएँ और चारों पायों पर कलावे से केले के पत्ते बाँधें। पीछे भगवान का चित्र और उसके आगे स्नान के पात्र में शालग्राम जी रखें। सामने कलश और अन्य देवताओं के लिए जगह छोड़ें; दीपक पत्तों से दूर रहेगा।"
       en: "Cover the low stand with the yellow cloth and tie a banana leaf upright at each leg with red thread. Put the Lord's picture at the back, and the Shaligram stone or idol before it in the bathing dish. Leave room in front for the other deities, and plan to keep the lamp away from the leaves."
   - ref: get-ready
+    instruction:
+      hi: "सामग्री थाली में सजाकर प्रसाद और पंचामृत के साथ चौकी के पास रख लें; शंख ज़मीन पर न रखें। पूर्व या उत्तर की ओर मुँह करके आसन पर बैठें और जल का लोटा बाईं ओर रखें। पति-पत्नी साथ पूजा करें तो पत्नी प्रायः पति की दाईं ओर बैठती हैं।"
+      en: "Lay out the offerings on the thali, the pooja plate, and keep it by the stand with the prasad and the panchamrit, the sweet milk mixture; do not put the conch on the floor. Sit on your mat facing east or north, with the pot of water on your left. When a couple worship together, the wife usually sits on her husband's right."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -130,7 +135,7 @@ steps:
       hi: "दो सुपारियों पर कलावा लपेटें; ये गणेश जी और माता गौरी के स्वरूप हैं। चौकी पर आगे अक्षत की दो छोटी ढेरियाँ बनाकर उन्हें बैठाएँ। हाथ जोड़कर दोनों से पधारने की विनती करें।"
       en: "Wind red thread around two betel nuts, which will stand for Ganesha and his mother Gauri. Seat them on two little heaps of rice at the front of the stand. Join your palms and ask them both to be present."
     mantraId: ganesh-gauri-vandana
-    pauseSec: 30
+    pauseSec: 50
   - id: worship-gauri-ganesha
     title: { hi: "गौरी-गणेश का पूजन करें", en: "Worship Ganesha and Gauri" }
     illustrationId: tilak
@@ -140,6 +145,7 @@ steps:
     mantraId: vakratunda-mantra
     pauseSec: 30
   - ref: kalash-sthapana
+  - ref: worship-kalash
   - id: honour-matrikas
     title: { hi: "सोलह माताओं को पूजें", en: "Honour the sixteen Mothers" }
     illustrationId: flowers
@@ -208,8 +214,8 @@ steps:
     title: { hi: "शुद्ध जल से स्नान कराएँ", en: "Bathe him in clean water" }
     illustrationId: water
     instruction:
-      hi: "अब साफ़ जल से स्नान कराकर अँगोछे से पोंछें। पात्र चौकी से हटा दें। चित्र के आगे पान का एक पत्ता या कुछ पंखुड़ियाँ बिछाकर शालग्राम जी को उस पर विराजमान करें।"
-      en: "Now rinse him with clean water and dry him with the towel. Move the dish off the stand. Seat him in front of the picture, on one betel leaf or a few petals."
+      hi: "अब साफ़ जल से स्नान कराकर अँगोछे से पोंछें। पात्र चौकी से हटा दें। चित्र के आगे पान का एक पत्ता या कुछ पंखुड़ियाँ बिछाकर शालग्राम जी को उस पर विराजमान करें। केवल चित्र हो तो जल पात्र में छोड़ें, और आगे की सब वस्तुएँ चित्र को ही अर्पित करें।"
+      en: "Now rinse him with clean water and dry him with the towel. Move the dish off the stand. Seat him in front of the picture, on one betel leaf or a few petals. With only a picture, pour the water into the dish, and make all further offerings to the picture."
     mantraId: jala-snana-offering
   - id: offer-yellow-scarf
     title: { hi: "पीतांबर चढ़ाएँ", en: "Offer yellow cloth" }
@@ -284,6 +290,14 @@ steps:
   - ref: sing-aarti
     title: { hi: "सत्यनारायण जी की आरती", en: "Sing Satyanarayan's aarti" }
     textId: satyanarayan-aarti
+  - id: sing-jagdish-aarti
+    title: { hi: "जगदीश जी की आरती", en: "Sing Om Jai Jagdish Hare" }
+    illustrationId: diya
+    instruction:
+      hi: "खड़े रहें, अब सब मिलकर ‘ॐ जय जगदीश हरे’ गाएँगे। अतिथि भी बारी-बारी से दीपक घुमा सकते हैं। उसे तश्तरी से ही पकड़ाएँ, कपड़ों और केले के पत्तों से दूर रखें और अंत में उसकी जगह रख दें।"
+      en: "Stay standing, and sing ‘Om Jai Jagdish Hare’ all together. Your guests may take turns to circle the lamp. Pass it only by the saucer, keep it clear of clothes and the banana leaves, and put it back at the end."
+    textId: om-jai-jagdish-hare
+    pauseSec: 10
   - ref: camphor-aarti
   - ref: pushpanjali
     mantraId: vishnu-shantakaram-dhyana
@@ -295,9 +309,10 @@ steps:
   - ref: kshama-prarthana
   - ref: visarjan
     instruction:
-      hi: "आज बुलाए गए देवताओं को विदा करने के लिए दाएँ हाथ से दोनों सुपारियों, कलश, मातृकाओं और नवग्रह के स्थान पर थोड़े अक्षत छोड़ें। शालग्राम जी और घर के मंदिर के देवताओं का विसर्जन नहीं होता। बाद में कलश का जल घर में छिड़ककर बाकी पौधों में डाल दें।"
+      hi: "आज बुलाए गए देवताओं को विदा करने के लिए दाएँ हाथ से दोनों सुपारियों, कलश, मातृकाओं और नवग्रह के स्थान पर थोड़े अक्षत छोड़ें। शालग्राम जी और घर के मंदिर के देवताओं का विसर्जन नहीं होता। बाद में कलश का जल घर में छिड़कें और जो बचे, उसे पौधों में डाल दें।"
       en: "To bid farewell to the deities invited for today, drop a little rice from your right hand on the two betel nuts, the kalash and the places of the Mothers and planets. The Shaligram and the deities of your shrine are never sent away. Later, sprinkle the kalash water through your home and give the rest to plants."
   - ref: raksha-sutra
+    pauseSec: null
   - id: take-charanamrit
     title: { hi: "चरणामृत लें", en: "Receive the charanamrit" }
     illustrationId: water
@@ -307,9 +322,9 @@ steps:
     mantraId: charanamrit-mantra
   - ref: share-prasad
     instruction:
-      hi: "इस मंत्र से पूरी पूजा भगवान को समर्पित करें। कथा सिखाती है कि प्रसाद लिए बिना कोई न जाए, इसलिए सबको दें और स्वयं भी लेकर व्रत खोलें; जिसे गेहूँ या दूध से परेशानी हो, उसे फल दें। दीपक के पास कोई बड़ा रहे, और सोने से पहले उसे शांत कर दें।"
-      en: "With this mantra, dedicate the whole pooja to the Lord. The story teaches that no one should leave without prasad, so serve everyone and end your own fast with it; give fruit to anyone who cannot have wheat or milk. An adult should stay with the lamp, and put it out before bed."
+      hi: "इस मंत्र से पूरी पूजा भगवान को समर्पित करें। कथा सिखाती है कि प्रसाद लिए बिना कोई न जाए, इसलिए सबको दें और स्वयं भी लेकर व्रत खोलें; जिसे गेहूँ या दूध से परेशानी हो, उसे फल दें। बड़ों के पैर छूकर आशीर्वाद लें। दीपक के पास कोई बड़ा रहे, और सोने से पहले उसे शांत कर दें।"
+      en: "With this mantra, dedicate the whole pooja to the Lord. The story teaches that no one should leave without prasad, so serve everyone and end your own fast with it; give fruit to anyone who cannot have wheat or milk. Touch your elders' feet for their blessing. An adult should stay with the lamp, and put it out before bed."
 provenance:
   note:
-    hi: "क्रम गीता प्रेस की श्रीसत्यनारायण-व्रतकथा के अनुसार है: स्वस्तिवाचन, संकल्प, गौरी-गणेश, कलश, मातृका, नवग्रह, शालग्राम पूजन, कथा और समापन। संध्या का समय, सवाया प्रसाद और चावल की जगह तिल भी उसी से हैं। घर के लिए आरंभ के पूजन छोटे किए गए हैं, पाँच स्नान एक पंचामृत स्नान में हैं, और घृतमातृका, कुछ उपचार व हवन शामिल नहीं हैं। केले का मंडप, ग्यारह तुलसी दल और प्रसाद बनाने का ढंग प्रचलित रीति हैं।"
-    en: "The order follows Satyanarayana Vrata Katha (Gita Press): the prayer for well-being, the vow, Ganesha and Gauri, the kalash, the Mothers, the planets, the Shaligram, the story and the close. The evening hour, the prasad's measure and sesame for rice come from it too. For home use the opening rites are shortened, five baths are joined into one, and the seven ghee Mothers, some lesser offerings and the havan are left out. The banana shrine, the eleven leaves and the recipe are common practice."
+    hi: "क्रम गीता प्रेस की श्रीसत्यनारायण-व्रतकथा के अनुसार है: स्वस्तिवाचन, संकल्प, गौरी-गणेश, कलश, मातृका, नवग्रह, शालग्राम पूजन, कथा और समापन। संध्या का समय, सवाया प्रसाद और चावल की जगह तिल भी उसी से हैं। घर के लिए आरंभ के पूजन छोटे किए गए हैं, पाँच स्नान एक पंचामृत स्नान में हैं, और घृतमातृका, कुछ उपचार व हवन शामिल नहीं हैं। केले का मंडप, ग्यारह तुलसी दल, दूसरी आरती और प्रसाद बनाने का ढंग प्रचलित रीति हैं।"
+    en: "The order follows Satyanarayana Vrata Katha (Gita Press): the prayer for well-being, the vow, Ganesha and Gauri, the kalash, the Mothers, the planets, the Shaligram, the story and the close. The evening hour, the prasad's measure and sesame for rice come from it too. For home use the opening rites are shortened, five baths are joined into one, and the seven ghee Mothers, some lesser offerings and the havan are left out. The banana shrine, the eleven leaves, the second aarti and the recipe are common practice."

@@ -5,8 +5,8 @@ deity: shiva
 durationMin: 25
 timeOfDay: morning
 overview:
-  hi: "अभिषेक का अर्थ है शिवलिंग को जल की धारा से स्नान कराना, और कहते हैं कि भोलेनाथ एक लोटे जल से ही प्रसन्न हो जाते हैं। रोज़ की इस विधि में जल और दूध के बाद चंदन, बेलपत्र और सफ़ेद फूल चढ़ते हैं। शिव जी को केतकी नहीं चढ़ती, और उत्तर भारत के अधिकतर घरों में हल्दी, रोली, तुलसी और शंख का जल भी नहीं। यह पूजा आप स्वयं कर सकते हैं; वैदिक पाठ वाला रुद्राभिषेक पंडित जी से कराया जाता है।"
-  en: "Abhishek is the bathing of the Shivling, Shiva's rounded emblem, and he is said to be content with a single pot of water. In this daily form, water and milk are followed by sandal paste, bilva leaves and white flowers. Ketaki (screw pine) is never offered, and most North Indian homes also leave out turmeric, red powder, tulsi and water from a conch. You can do all of it yourself; the longer Vedic Rudrabhishek is led by a priest."
+  hi: "अभिषेक का अर्थ है शिवलिंग को जल की धारा से स्नान कराना, और कहते हैं कि भोलेनाथ एक लोटे जल से ही प्रसन्न हो जाते हैं। रोज़ की इस विधि में जल और दूध के बाद चंदन, बेलपत्र और सफ़ेद फूल चढ़ते हैं। धतूरा और आक भी उन्हें प्रिय हैं, पर विषैले होने से यहाँ नहीं रखे गए हैं। शिव जी को केतकी नहीं चढ़ती, और उत्तर भारत के अधिकतर घरों में हल्दी, रोली, तुलसी और शंख का जल भी नहीं। यह पूजा आप स्वयं कर सकते हैं; वैदिक पाठ वाला रुद्राभिषेक पंडित जी से कराया जाता है।"
+  en: "Abhishek is the bathing of the Shivling, Shiva's rounded emblem, and he is said to be content with a single pot of water. In this daily form, water and milk are followed by sandal paste, bilva leaves and white flowers. He also loves dhatura and aak (crown flower), which are left out here because they are poisonous. Ketaki (screw pine) is never offered, and most North Indian homes also leave out turmeric, red powder, tulsi and water from a conch. You can do all of it yourself; the longer Vedic Rudrabhishek is led by a priest."
 sankalpPurpose:
   original: "श्रीसाम्बसदाशिवप्रीत्यर्थम् अभिषेकपूर्वकं शिवपूजनं करिष्ये॥"
   meaning:
@@ -32,6 +32,7 @@ samagri:
   - ref: spoon
   - ref: empty-bowl
   - ref: towel
+    isEssential: true
   - ref: bell
   - ref: gangajal
   - ref: diya
@@ -45,7 +46,7 @@ samagri:
   - ref: akshat
   - ref: bilva
   - ref: flowers
-    quantity: { hi: "5 सफ़ेद", en: "5 white" }
+    quantity: { hi: "5 सफ़ेद, केतकी नहीं", en: "5 white, not ketaki (screw pine)" }
   - ref: sweets
     quantity: { hi: "2 टुकड़े", en: "2 pieces" }
 steps:
@@ -56,7 +57,6 @@ steps:
     instruction:
       hi: "शिवलिंग से कल के फूल-पत्ते उतारें और उसे दोनों हाथों से गहरी परात में रखें। जलहरी, यानी जल बहने की नाली, उत्तर की ओर रहे। अभिषेक वाले लोटे में गंगाजल मिला लें।"
       en: "Take yesterday's leaves and flowers off the Shivling, and lift it into the deep tray with both hands. Turn its spout, where the water runs off, to the north. Stir the Ganga water into the pot kept for the bath."
-    pauseSec: 30
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -82,8 +82,8 @@ steps:
     title: { hi: "दूध चढ़ाएँ", en: "Pour the milk" }
     illustrationId: water
     instruction:
-      hi: "अब ठंडा दूध कटोरी से धीरे-धीरे शिवलिंग के ऊपर चढ़ाएँ। दूध ताँबे के बर्तन से नहीं चढ़ाया जाता। दाएँ हाथ की उँगलियों से शिवलिंग को हल्के से मल दें।"
-      en: "Now pour the cool milk slowly from its cup over the top of the Shivling. Milk is never offered from copper. Rub the Shivling gently with your right fingertips."
+      hi: "अब ठंडा दूध कटोरी से धीरे-धीरे शिवलिंग के ऊपर चढ़ाएँ। रीति से दूध ताँबे के बर्तन से नहीं चढ़ाते। दाएँ हाथ की उँगलियों से शिवलिंग को हल्के से मल दें।"
+      en: "Now pour the cool milk slowly from its cup over the top of the Shivling. By custom, milk is not offered from copper. Rub the Shivling gently with your right fingertips."
     mantraId: milk-snana-offering
     pauseSec: 12
   - id: pour-water-stream
@@ -134,6 +134,8 @@ steps:
   - ref: sing-aarti
     title: { hi: "शिव जी की आरती", en: "Sing Shiva's aarti" }
     textId: shiv-aarti
+  - ref: receive-aarti
+    mantraId: shiv-karpura-gauram
   - id: half-pradakshina
     title: { hi: "आधी परिक्रमा करें", en: "Make a half circle" }
     illustrationId: namaste
@@ -141,7 +143,6 @@ steps:
       hi: "शिवलिंग की परिक्रमा आधी होती है, क्योंकि जलहरी को लाँघा नहीं जाता। हाथ जोड़कर घड़ी की दिशा में जलहरी तक जाएँ और उसी रास्ते लौट आएँ। जगह न हो तो दीपक से हटकर अपने स्थान पर आधा घूमें और वापस मुड़ जाएँ।"
       en: "A Shivling is circled only halfway, because its spout is never crossed. With joined palms, walk clockwise as far as the spout and return the same way. If there is no room, stand clear of the lamp, make a half turn on the spot and turn back."
     mantraId: pradakshina-mantra
-    pauseSec: 20
   - ref: kshama-prarthana
     mantraId: shiv-kshama
   - id: receive-abhishek-water

@@ -9,16 +9,16 @@ overview:
   hi: "रविवार सूर्यदेव का दिन है, जब आरोग्य और तेज की कामना से उन्हें लाल चंदन, लाल फूल, गेहूँ और गुड़ अर्पित किए जाते हैं। उत्तर भारत में व्रत रखने वाले कथा सुनते हैं और सूर्यास्त से पहले एक बार, बिना नमक और तेल का भोजन करते हैं; नियम घर-घर में थोड़े अलग हैं। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत के बिना केवल पूजा करें।"
   en: "Sunday belongs to Surya, the sun, who is offered red sandal, red flowers, wheat and jaggery with a prayer for health and vigour. In North India those who fast hear his story and eat one meal before sunset, without salt or oil, though families differ in the details. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should do the pooja without fasting."
 sankalpPurpose:
-  original: "श्रीसूर्यनारायणप्रीत्यर्थं रविवासरे सूर्यपूजनं करिष्ये॥"
+  original: "श्रीसूर्यनारायणप्रीत्यर्थं रविवारनिमित्तकं सूर्यपूजनं करिष्ये॥"
   meaning:
-    hi: "मेरा संकल्प श्री सूर्यनारायण की प्रसन्नता के लिए रविवार का पूजन करने का है।"
+    hi: "मेरा संकल्प श्री सूर्यनारायण की प्रसन्नता के लिए रविवार के निमित्त उनका पूजन करने का है।"
     en: "I resolve to offer this Sunday worship, that Shri Surya Narayana may be pleased."
 samagri:
   - id: surya-image
     name: { hi: "सूर्यदेव का चित्र", en: "Picture of Surya" }
     quantity: { hi: "1", en: "1" }
     isEssential: true
-    substitute: { hi: "तश्तरी पर रोली से बना सूर्य", en: "A sun drawn in roli on a saucer" }
+    substitute: { hi: "कागज़ पर लाल चंदन से बना सूर्य", en: "A sun drawn on paper in red sandal" }
   - id: copper-pot
     name: { hi: "जल से भरा ताँबे का लोटा", en: "Copper pot full of water" }
     quantity: { hi: "1", en: "1" }
@@ -64,18 +64,25 @@ samagri:
   - ref: coins
     quantity: { hi: "1", en: "1" }
 steps:
+  - id: prepare-arghya
+    title: { hi: "अर्घ्य की तैयारी करें", en: "Prepare water for the sun" }
+    illustrationId: kalash
+    instruction:
+      hi: "स्नान करके, हो सके तो लाल वस्त्र पहनें। ताँबे के लोटे में ज़रा-सा लाल चंदन, अक्षत और एक लाल फूल डालें। खुली जगह या खिड़की के पास पूर्व की ओर मुँह करके खड़े हों और चौड़ा बर्तन सामने रख लें। सूर्य की ओर न देखें।"
+      en: "Bathe, and wear something red if you can. Put a little red sandal, a few grains of rice and one red flower in the copper pot. Stand facing east in an open spot or at a window, with the basin in front of you. Do not look at the sun."
   - id: offer-sunday-arghya
     title: { hi: "पहले सूर्य को अर्घ्य दें", en: "Begin with water for the sun" }
     illustrationId: water
     instruction:
-      hi: "स्नान करके, हो सके तो लाल वस्त्र पहनें। ताँबे के लोटे में ज़रा-सा लाल चंदन, अक्षत और एक लाल फूल डालें। पूर्व की ओर मुँह करके दोनों हाथों से यह जल चौड़े बर्तन में छोड़ें। नज़र बर्तन पर रखें, सूर्य पर नहीं।"
-      en: "Bathe, and wear something red if you can. Put a little red sandal, a few grains of rice and one red flower in the copper pot. Facing east, pour it with both hands into the basin; this is the arghya, the water of welcome. Watch the basin, never the sun."
+      hi: "लोटा दोनों हाथों से उठाएँ और मंत्र के साथ जल पतली धारा में बर्तन में छोड़ें। नज़र बर्तन पर रखें, सूर्य पर नहीं। यह जल बाद में तुलसी को छोड़कर किसी और पौधे में डाल दें; रविवार को तुलसी में जल नहीं देते।"
+      en: "Raise the pot in both hands, and as the mantra plays, pour a thin stream into the basin; this is the arghya, the water of welcome. Watch the basin, never the sun. Later, give this water to any plant but tulsi, which is not watered on a Sunday."
     mantraId: surya-arghya-mantra
+    pauseSec: 15
   - id: seat-surya
     title: { hi: "सूर्यदेव की चौकी सजाएँ", en: "Prepare Surya's seat" }
     illustrationId: thali
     instruction:
-      hi: "अब पूजा के स्थान पर चौकी पर लाल कपड़ा बिछाएँ। बीच में गेहूँ की ढेरी बनाकर उसके पास सूर्यदेव का चित्र रखें। सामग्री की थाली और जल का लोटा लेकर पूर्व की ओर मुँह करके आसन पर बैठ जाएँ।"
+      hi: "अब पूजा की जगह आकर चौकी पर लाल कपड़ा बिछाएँ। बीच में गेहूँ की ढेरी बनाकर उसके पास सूर्यदेव का चित्र रखें। सामग्री की थाली और जल का लोटा लेकर पूर्व की ओर मुँह करके आसन पर बैठ जाएँ।"
       en: "Now spread the red cloth over the low stand at your place of worship. Heap the wheat in the middle and stand Surya's picture beside it. Sit on your mat facing east, with your plate of offerings and pot of water at hand."
   - ref: light-lamp
   - ref: achamana
@@ -152,6 +159,7 @@ steps:
   - ref: sing-aarti
     title: { hi: "सूर्यदेव की आरती", en: "Sing Surya's aarti" }
     textId: surya-aarti
+  - ref: receive-aarti
   - ref: pradakshina
     instruction:
       hi: "चौकी और दीपक से दो कदम हटकर हाथ जोड़ें। सूर्यदेव के लिए अपनी जगह पर दाईं ओर से सात बार धीरे-धीरे घूमें। सिर घूमने लगे तो रुक जाएँ और बैठकर प्रणाम करें।"
@@ -169,8 +177,8 @@ steps:
     title: { hi: "व्रत का नियम जानें", en: "If you are fasting" }
     illustrationId: prasad
     instruction:
-      hi: "व्रत रखा हो तो आज एक ही बार, सूर्यास्त से पहले भोजन करें। उसमें गेहूँ की रोटी या दलिया, दूध और गुड़ लें, नमक और तेल नहीं। पानी और अपनी दवाएँ लेते रहें, और तबीयत बिगड़े तो व्रत खोल लें।"
-      en: "If you are fasting, eat just once today, before sunset. Have wheat roti or porridge with milk and jaggery, and no salt or oil. Keep taking water and your medicines, and end the fast if you feel unwell."
+      hi: "व्रत रखा हो तो आज एक ही बार, सूर्यास्त से पहले भोजन करें। उसमें गेहूँ की रोटी या दलिया, दूध और गुड़ लें, नमक और तेल नहीं। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें। पानी और अपनी दवाएँ लेते रहें, और तबीयत बिगड़े तो व्रत खोल लें।"
+      en: "If you are fasting, eat just once today, before sunset. Have wheat roti or porridge with milk and jaggery, and no salt or oil. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not fast. Keep taking water and your medicines, and end the fast if you feel unwell."
     pauseSec: 5
   - ref: share-prasad
 provenance:

@@ -32,8 +32,8 @@ steps:
     title: { hi: "पूर्व की ओर खड़े हों", en: "Stand facing east" }
     illustrationId: thali
     instruction:
-      hi: "स्नान के बाद सामग्री थाली में लेकर खुली जगह या खिड़की के पास जाएँ। चप्पल उतारकर पूर्व की ओर मुँह करें और सामने चौड़ा बर्तन रख लें, ताकि अर्घ्य का जल पैरों पर न पड़े। पूरी पूजा में नज़र नीची रखें, सूर्य को सीधे न देखें।"
-      en: "After your bath, carry everything on the plate to an open spot or a window. Slip off your shoes, face east and set the basin in front of you, so that the offered water will not splash your feet. Keep your gaze lowered throughout, and do not look at the sun."
+      hi: "स्नान के बाद दोनों लोटे और सामग्री की थाली लेकर खुली जगह या खिड़की के पास जाएँ, और उन्हें हाथ की पहुँच में रख लें। चप्पल उतारकर पूर्व की ओर मुँह करें। चौड़ा बर्तन सामने, हो सके तो किसी ऊँची जगह पर रखें, ताकि अर्घ्य का जल पैरों पर न पड़े। पूरी पूजा में नज़र नीची रखें, सूर्य की ओर न देखें।"
+      en: "After your bath, carry both pots and the plate of offerings to an open spot or a window, and set them down within reach. Slip off your shoes and face east. Put the basin in front of you, raised if you can, so that the offered water will not splash your feet. Keep your gaze lowered throughout, and do not look at the sun."
   - ref: achamana
   - id: prepare-arghya
     title: { hi: "अर्घ्य का जल तैयार करें", en: "Prepare the water" }

@@ -9,9 +9,9 @@ overview:
   hi: "गुरुवार को भगवान विष्णु और देवगुरु बृहस्पति की पूजा पीली वस्तुओं से होती है; केले के पेड़ को सींचकर व्रत की कथा सुनी जाती है। व्रत रखने वाले एक समय बिना नमक का पीला भोजन करते हैं और केला नहीं खाते। व्रत आवश्यक नहीं है; बच्चे, बुज़ुर्ग, गर्भवती या दूध पिलाने वाली माताएँ, मधुमेह के रोगी और अस्वस्थ लोग इसे न रखें। यह उत्तर भारतीय रीति है, जो घर-घर में थोड़ी बदलती है।"
   en: "On Thursday, Vishnu and Brihaspati, the teacher of the gods, are worshipped with yellow offerings; a banana plant is watered and the day's katha (story) is heard. Those who fast eat one saltless meal of yellow food, and no bananas. The fast is optional; children, the elderly, and anyone pregnant, breastfeeding, diabetic or unwell should not keep it. This is North Indian practice, and families differ in the details."
 sankalpPurpose:
-  original: "श्रीविष्णुप्रीत्यर्थं देवगुरुबृहस्पतिप्रीत्यर्थं च गुरुवासरपूजनं करिष्ये॥"
+  original: "श्रीविष्णुप्रीत्यर्थं देवगुरुबृहस्पतिप्रीत्यर्थं च गुरुवारनिमित्तकं तयोः पूजनं करिष्ये॥"
   meaning:
-    hi: "मेरा संकल्प भगवान विष्णु और देवगुरु बृहस्पति की प्रसन्नता के लिए गुरुवार का पूजन करने का है।"
+    hi: "मेरा संकल्प भगवान विष्णु और देवगुरु बृहस्पति की प्रसन्नता के लिए गुरुवार के निमित्त दोनों का पूजन करने का है।"
     en: "I resolve to offer Thursday's worship, that Vishnu and Brihaspati, teacher of the gods, may be pleased."
 samagri:
   - id: vishnu-image
@@ -103,8 +103,8 @@ steps:
     title: { hi: "हल्दी का तिलक करें", en: "Offer a turmeric tilak" }
     illustrationId: tilak
     instruction:
-      hi: "थाली के किनारे पर आधी हल्दी में जल की कुछ बूँदें मिलाएँ। दाईं अनामिका से पहले भगवान के माथे पर, फिर केले के तने पर तिलक करें।"
-      en: "At the edge of your plate, mix half the turmeric with a few drops of water. With your right ring finger, mark Vishnu's forehead first and then the stem of the banana plant."
+      hi: "थाली के किनारे पर आधी हल्दी में जल की कुछ बूँदें मिलाएँ। दाईं अनामिका से पहले भगवान के माथे पर, फिर केले के तने पर तिलक करें। अंत में अपने माथे पर भी लगा लें।"
+      en: "At the edge of your plate, mix half the turmeric with a few drops of water. With your right ring finger, mark Vishnu's forehead first and then the stem of the banana plant. Last, mark your own forehead."
     mantraId: vishnu-gayatri
     pauseSec: 18
   - id: offer-yellow-flowers
@@ -130,6 +130,7 @@ steps:
     instruction:
       hi: "दाएँ हाथ में चुटकी भर चने की दाल, ज़रा-सा गुड़ और मुनक्के लें। बृहस्पति देव का नाम लेकर उन्हें केले की जड़ में रखें। घर में कुत्ता हो तो पूजा के बाद मुनक्के उठा लें, वे उसके लिए विषैले हैं।"
       en: "Take a pinch of the split gram, a crumb of jaggery and the raisins in your right hand. Say Brihaspati's name and set them at the roots. If you have a dog, clear the raisins away afterwards, as they are poisonous to dogs."
+    mantraId: brihaspati-mantra
     pauseSec: 15
   - ref: offer-dhoop
   - ref: offer-deep
@@ -169,20 +170,25 @@ steps:
       en: "Stay standing and lift the lamp by its saucer again, with your sleeve clear of the flame. This time circle it before Vishnu as you sing to him. Set it down carefully at the end."
     textId: om-jai-jagdish-hare
     pauseSec: 10
+  - ref: receive-aarti
+  - ref: pushpanjali
   - ref: pradakshina
     instruction:
       hi: "दीपक से बचते हुए, भगवान और केले के पौधे को दाईं ओर रखकर चार परिक्रमा करें। जगह न हो तो अपनी जगह पर चार बार घूम लें। फिर प्रणाम करके बैठ जाएँ।"
       en: "Keeping clear of the lamp, walk four times around Vishnu and the banana plant, with them on your right. If there is no room, turn four times where you stand. Then bow and sit."
-    pauseSec: 30
+    pauseSec: null
   - ref: kshama-prarthana
   - id: keep-thursday-vow
     title: { hi: "आज के नियम जानें", en: "Keeping the day" }
     illustrationId: prasad
     instruction:
-      hi: "व्रत रखा हो तो आज एक समय बिना नमक का पीला भोजन करें, जैसे बेसन की रोटी या हलवा, और पानी पीते रहें। चढ़ाए हुए केले स्वयं न खाएँ, किसी को दे दें। कई घरों में आज सिर और कपड़े भी नहीं धोते। तबीयत ठीक न लगे तो व्रत खोल लें।"
-      en: "If you are fasting, take one saltless meal of yellow food today, such as gram flour bread or halwa, and keep drinking water. Give the offered bananas away rather than eating them. Many families also put off washing hair and clothes today. If you feel unwell, end the fast."
+      hi: "व्रत रखा हो तो आज एक समय बिना नमक का पीला भोजन करें, जैसे बेसन की रोटी या हलवा, और पानी पीते रहें। चढ़ाए हुए केले स्वयं न खाएँ, किसी को दे दें। कई घरों में आज सिर और कपड़े भी नहीं धोते। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें। तबीयत ठीक न लगे तो व्रत खोल लें।"
+      en: "If you are fasting, take one saltless meal of yellow food today, such as gram flour bread or halwa, and keep drinking water. Give the offered bananas away rather than eating them. Many families also put off washing hair and clothes today. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not fast. If you feel unwell, end the fast."
     pauseSec: 6
   - ref: share-prasad
+    instruction:
+      hi: "इस मंत्र से पूजा भगवान को समर्पित करें। गुड़ का प्रसाद सबको बाँटें और स्वयं भी लें; केले दूसरों को दें, और भीगी दाल गाय को खिला दें या पकाकर बाँटें। दीपक को जलता छोड़कर न जाएँ।"
+      en: "Dedicate the pooja to God with this mantra. Share the jaggery as prasad, the blessed food, and take some yourself; the bananas are for others, and the soaked gram can be fed to a cow or cooked and shared. Do not leave the lamp burning unattended."
 provenance:
   note:
     hi: "आरंभ, उपचारों का क्रम और विष्णु जी की चार परिक्रमा गीता प्रेस के नित्यकर्म-पूजाप्रकाश के अनुसार हैं। पीली वस्तुएँ, हल्दी का जल और केले की पूजा लोक-रीति हैं, जिन्हें अमर भारती और इंडिया न्यूज़ के लेखों के अंशों से मिलाया गया है। व्रत के नियम प्रचलित रीति पर ही आधारित हैं।"

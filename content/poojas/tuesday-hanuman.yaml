@@ -91,8 +91,8 @@ steps:
     title: { hi: "सिंदूर चढ़ाएँ", en: "Offer sindoor" }
     illustrationId: tilak
     instruction:
-      hi: "कथा है कि श्रीराम की लंबी आयु के लिए हनुमान जी ने पूरे शरीर पर सिंदूर लगा लिया था। सिंदूर में चमेली के तेल की कुछ बूँदें मिलाकर दाईं अनामिका से उनके चरणों पर लगाएँ। कुछ घरों में स्त्रियाँ सिंदूर लगाने के बजाय सामने रख देती हैं। भोग छूने से पहले उँगली धो लें।"
-      en: "Hanuman, the story goes, once covered himself in sindoor so that Rama might live long. Mix a few drops of jasmine oil into the orange powder, and touch it to his feet with your right ring finger. In some families, women set it before him instead. Rinse your finger before you handle any food."
+      hi: "कथा है कि श्रीराम की लंबी आयु के लिए हनुमान जी ने पूरे शरीर पर सिंदूर लगा लिया था। सिंदूर में चमेली के तेल की कुछ बूँदें मिलाकर दाईं अनामिका से उनके चरणों पर लगाएँ। कुछ घरों में स्त्रियाँ सिंदूर लगाने के बजाय सामने रख देती हैं। भोग छूने से पहले कटोरी के ऊपर उँगली धो लें।"
+      en: "Hanuman, the story goes, once covered himself in sindoor so that Rama might live long. Mix a few drops of jasmine oil into the orange powder, and touch it to his feet with your right ring finger. In some families, women set it before him instead. Rinse your finger over the bowl before you handle any food."
     mantraId: sindoor-offering
     pauseSec: 35
   - ref: offer-akshat
@@ -143,6 +143,7 @@ steps:
   - ref: sing-aarti
     title: { hi: "हनुमान जी की आरती", en: "Sing Hanuman's aarti" }
     textId: hanuman-aarti
+  - ref: receive-aarti
   - ref: pushpanjali
     mantraId: hanuman-manojavam-prarthana
   - ref: pradakshina
@@ -157,7 +158,17 @@ steps:
     instruction:
       hi: "दाईं अनामिका से हनुमान जी के चरणों का ज़रा-सा सिंदूर लेकर आशीर्वाद के रूप में अपने माथे पर लगाएँ। सिंदूर में सीसा हो सकता है, इसलिए इसे बच्चों और गर्भवती स्त्रियों को न लगाएँ। प्रसाद बाँटने से पहले हाथ अच्छी तरह धो लें।"
       en: "With your right ring finger, take a trace of sindoor from Hanuman's feet and put it on your forehead as his blessing. Some sindoor contains lead, so keep it off children and anyone who is pregnant. Wash your hands well before sharing the food."
+  - id: keep-tuesday-fast
+    title: { hi: "मंगलवार के नियम जानें", en: "Keeping the day" }
+    illustrationId: prasad
+    instruction:
+      hi: "हनुमान जी के भक्त आज मांस, मदिरा और प्याज़-लहसुन से दूर रहते हैं। व्रत रखा हो तो जल और फल लेते रहें, और शाम को एक बार गेहूँ और गुड़ का, बिना नमक का भोजन करें। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें। कमज़ोरी लगे तो व्रत खोल लें।"
+      en: "Hanuman's devotees keep away from meat, alcohol, onion and garlic today. If you are fasting, take water and fruit through the day, and one saltless meal of wheat and jaggery in the evening. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not fast. End the fast if you feel weak."
+    pauseSec: 5
   - ref: share-prasad
+    instruction:
+      hi: "इस मंत्र से अपनी पूजा भगवान को समर्पित करें। गुड़-चने का प्रसाद सबको बाँटें और स्वयं भी लें; पाँच साल से छोटे बच्चों को चने पीसकर ही दें। दीपक को जलता छोड़कर न जाएँ।"
+      en: "Dedicate your pooja to God with this mantra. Share the jaggery and gram as prasad, the blessed food, and take some yourself; crush the gram for children under five. Do not leave the lamp burning unattended."
 provenance:
   note:
     hi: "आरंभ, उपचारों और समापन का क्रम गीता प्रेस की पूजा-पुस्तकों पर आधारित है। सिंदूर और चमेली का तेल, गुड़-चना, तीन परिक्रमा और व्रत लोक-रीति हैं; देखे गए अंशों से इनकी पुष्टि नहीं होती।"

@@ -39,8 +39,8 @@ steps:
     title: { hi: "तुलसी का स्थान साफ़ करें", en: "Tidy Tulsi's place" }
     illustrationId: thali
     instruction:
-      hi: "स्नान करके, सामग्री की थाली और जल का लोटा लेकर तुलसी माता के पास आएँ और चप्पल उतार दें। गमले के आसपास की जगह साफ़ करें। अपने आप गिरे साफ़ पत्ते उठाकर रख लें, वे धोकर पूजा में काम आते हैं।"
-      en: "After your bath, bring the plate of offerings and the pot of water to Tulsi, and slip off your shoes. Tidy the ground around her. Save any clean leaves that have fallen, as they can be rinsed and used in worship."
+      hi: "स्नान करके, सामग्री की थाली और जल का लोटा लेकर तुलसी माता के पास आएँ और चप्पल उतार दें। गमले के आसपास की जगह साफ़ करके सामग्री वहाँ रख दें। अपने आप गिरे साफ़ पत्ते उठाकर रख लें, वे धोकर पूजा में काम आते हैं।"
+      en: "After your bath, bring the plate of offerings and the pot of water to Tulsi, and slip off your shoes. Tidy the ground around her and set your things down. Save any clean leaves that have fallen, as they can be rinsed and used in worship."
   - ref: achamana
   - id: greet-tulsi
     title: { hi: "तुलसी माता को प्रणाम करें", en: "Greet Mother Tulsi" }
@@ -54,8 +54,8 @@ steps:
     title: { hi: "जल चढ़ाएँ", en: "Offer water" }
     illustrationId: water
     instruction:
-      hi: "आज रविवार या एकादशी हो तो केवल हाथ जोड़ें। बाकी दिन लोटा दोनों हाथों से पकड़कर जड़ में पतली धार से जल चढ़ाएँ। मिट्टी नम हो जाए, इतना ही दें; वह पहले से गीली हो तो एक चम्मच बहुत है।"
-      en: "If today is Sunday or Ekadashi, simply join your palms. On other days, hold the water pot in both hands and pour a thin stream at her roots. Give just enough to moisten the soil; if it is already wet, a spoonful is plenty."
+      hi: "आज रविवार या एकादशी हो तो जल न दें, और आगे की हर वस्तु, पौधे को छुए बिना, गमले के सामने ही चढ़ाएँ। बाकी दिन लोटा दोनों हाथों से पकड़कर जड़ में पतली धार से जल चढ़ाएँ। मिट्टी नम हो जाए, इतना ही दें; वह पहले से गीली हो तो एक चम्मच बहुत है।"
+      en: "If today is Sunday or Ekadashi, the eleventh lunar day, give no water, and make each offering in front of the pot without touching her. On other days, hold the water pot in both hands and pour a thin stream at her roots. Give just enough to moisten the soil; if it is already wet, a spoonful is plenty."
     mantraId: tulsi-jala
     pauseSec: 12
   - id: offer-roli-haldi
@@ -93,6 +93,7 @@ steps:
   - ref: sing-aarti
     title: { hi: "तुलसी माता की आरती", en: "Sing Tulsi's aarti" }
     textId: tulsi-aarti
+  - ref: receive-aarti
   - id: circle-tulsi
     title: { hi: "तुलसी की परिक्रमा करें", en: "Walk around Tulsi" }
     illustrationId: namaste
@@ -100,7 +101,6 @@ steps:
       hi: "हाथ जोड़कर, तुलसी को अपनी दाईं ओर रखते हुए, उनकी तीन परिक्रमा करें। चलते समय कपड़े दीपक से बचाएँ। गमला दीवार या खिड़की से लगा हो तो अपनी जगह पर ही तीन बार घूम लें।"
       en: "With joined palms, walk around Tulsi three times, keeping her on your right. Mind your clothes as you pass the lamp. If she stands against a wall or window, turn three times on the spot."
     mantraId: pradakshina-mantra
-    pauseSec: 25
   - id: pray-to-tulsi
     title: { hi: "घर के लिए प्रार्थना करें", en: "Pray for your home" }
     illustrationId: namaste
@@ -114,7 +114,7 @@ steps:
     illustrationId: flowers
     instruction:
       hi: "रविवार, मंगलवार, शुक्रवार, एकादशी, द्वादशी, अमावस्या, पूर्णिमा और संक्रांति को, और साँझ से भोर तक, तुलसी नहीं तोड़ते; तब गिरे पत्तों से काम लें। बाकी समय भगवान के लिए दल चाहिए तो इस मंत्र से आज्ञा माँगें। फिर टहनी थामकर, बिना नाखून लगाए, दो-तीन पत्ते लें।"
-      en: "Tulsi is not picked on Sunday, Tuesday or Friday, on the eleventh or twelfth lunar day, at new or full moon, on Sankranti, or between dusk and dawn; use fallen leaves then. At other times, if you need leaves for worship, ask her leave with this mantra. Then steady the stem and take two or three, without using your nails."
+      en: "Tulsi is not picked on Sunday, Tuesday or Friday, on the eleventh or twelfth lunar day, at new or full moon, on Sankranti, or between dusk and dawn; use fallen leaves then. At other times, if you need leaves for worship, ask her permission with this mantra. Then steady the stem and take two or three, without using your nails."
     mantraId: tulsi-chayana
     pauseSec: 15
   - ref: kshama-prarthana

@@ -5,13 +5,13 @@ deity: ganesha
 durationMin: 30
 timeOfDay: any
 overview:
-  hi: "नई या पुरानी खरीदी हुई कार, स्कूटर या कोई भी वाहन घर आने पर गणेश जी, विश्वकर्मा जी और हनुमान जी से कुशल यात्रा की प्रार्थना की जाती है। यह पूजा मंदिर में पुजारी से भी कराई जाती है, पर परिवार इसे पूरा स्वयं कर सकता है। इसे खुली जगह में करें, बंद गैराज में या ईंधन के पास नहीं। यह उत्तर भारतीय रीति है; नींबू रखना हर परिवार में नहीं होता।"
+  hi: "कार, स्कूटर या कोई भी वाहन, नया हो या पुराना, घर आने पर गणेश जी, विश्वकर्मा जी और हनुमान जी से सकुशल यात्रा की प्रार्थना की जाती है। यह पूजा मंदिर में पुजारी से भी कराई जाती है, पर परिवार इसे पूरा स्वयं कर सकता है। इसे खुली जगह में करें, बंद गैराज में या ईंधन के पास नहीं। यह उत्तर भारतीय रीति है; नींबू रखना हर परिवार में नहीं होता।"
   en: "When a car, scooter or any other vehicle comes home, new or second-hand, the family prays to Ganesha, Vishwakarma and Hanuman for safe journeys. A temple priest often does this, but a family can do all of it alone. Hold it in the open air, never in a closed garage or near fuel. This is North Indian custom; not every family uses the lemons."
 sankalpPurpose:
-  original: "सकुशलयात्रासिद्ध्यर्थं श्रीगणेशपूजनपूर्वकं वाहनपूजनं करिष्ये॥"
+  original: "यात्रासु क्षेमप्राप्त्यर्थं श्रीगणेशपूजनपूर्वकं वाहनपूजनं करिष्ये॥"
   meaning:
-    hi: "मेरा संकल्प कुशल यात्राओं के लिए गणेश जी का पूजन करके इस वाहन का पूजन करने का है।"
-    en: "I resolve to worship Shri Ganesha and bless this vehicle, praying for safe journeys."
+    hi: "मेरा संकल्प यात्राओं में कुशल-क्षेम के लिए, गणेश जी को पूजकर, इस वाहन का पूजन करने का है।"
+    en: "I resolve to worship Shri Ganesha and then honour this vehicle, praying for safe journeys."
 samagri:
   - id: vehicle-key
     name: { hi: "धुला हुआ वाहन और उसकी चाबी", en: "The vehicle, washed, and its key" }
@@ -37,6 +37,7 @@ samagri:
   - ref: roli
   - ref: akshat
   - ref: flowers
+    quantity: { hi: "5", en: "5" }
   - ref: garland
   - ref: kalava
   - ref: coconut
@@ -50,8 +51,8 @@ steps:
     title: { hi: "वाहन खड़ा करें", en: "Park the vehicle" }
     illustrationId: thali
     instruction:
-      hi: "वाहन को यातायात से दूर, खुली और समतल जगह पर, हो सके तो पूर्व या उत्तर की ओर खड़ा करें। इंजन बंद करें, हैंडब्रेक या स्टैंड लगाएँ, और चार्जर लगा हो तो हटा दें। उससे तीन-चार कदम दूर चौकी पर गणेश जी और सामग्री रखें। यह पूजा खड़े होकर कर सकते हैं।"
-      en: "Park on open, level ground away from traffic, facing east or north if you can. Switch off, set the handbrake or stand, and unplug any charger. Put Ganesha and the offerings on the low stand, three or four paces away. You may stay standing for this pooja."
+      hi: "वाहन को यातायात से दूर, खुली और समतल जगह पर, हो सके तो पूर्व या उत्तर की ओर खड़ा करें। इंजन बंद करें, हैंडब्रेक या स्टैंड लगाएँ, और चार्जर लगा हो तो हटा दें। स्नान के बाद उससे तीन-चार कदम दूर, हवा से ओट में, चौकी पर गणेश जी और सामग्री रखें। यह पूजा खड़े होकर कर सकते हैं; जब आप वाहन के पास हों, तब भी दीपक किसी बड़े की नज़र में रहे।"
+      en: "Park on open, level ground away from traffic, facing east or north if you can. Switch off, set the handbrake or stand, and unplug any charger. After bathing, put Ganesha and the offerings on the low stand, three or four paces away and out of the wind. You may stay standing for this pooja; an adult should keep the lamp in sight while you are at the vehicle."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -75,8 +76,8 @@ steps:
     title: { hi: "स्वस्तिक बनाएँ", en: "Draw the sign of well-being" }
     illustrationId: tilak
     instruction:
-      hi: "दाईं अनामिका से वाहन के आगे के ठंडे भाग पर रोली का छोटा स्वस्तिक बनाकर अक्षत लगाएँ। विदेश में जहाँ यह चिह्न गलत समझा जा सकता है, वहाँ ॐ या श्री लिखें। रोली से हल्के रंग पर दाग पड़ सकता है, इसलिए बाद में पोंछ दें।"
-      en: "With your right ring finger, draw a small swastika, the Hindu sign of well-being, in roli on a cool part of the front, and add rice. Where that sign could be misunderstood, write Om or Shri instead. Roli can stain pale paint, so wipe it off later."
+      hi: "लोटा रखकर रोली, अक्षत, माला और कलावे की थाली वाहन के पास ले आएँ। दाईं अनामिका से वाहन के आगे के ठंडे भाग पर रोली का छोटा स्वस्तिक बनाकर अक्षत लगाएँ। विदेश में जहाँ यह चिह्न गलत समझा जा सकता है, वहाँ ॐ या श्री लिखें। रोली से हल्के रंग पर दाग पड़ सकता है, इसलिए बाद में गीले अँगोछे से पोंछ दें।"
+      en: "Put down the pot, and bring the plate to the vehicle with the roli, rice, garland and red thread. With your right ring finger, draw a small swastika, the Hindu sign of well-being, in roli on a cool part of the front, and add rice. Where that sign could be misunderstood, write Om or Shri instead. Roli can stain pale paint, so wipe it off later with the damp towel."
     mantraId: svastivachana-mantra
   - id: honour-wheels
     title: { hi: "पहिये और स्टीयरिंग पूजें", en: "Honour the wheels and steering" }
@@ -93,7 +94,6 @@ steps:
       hi: "दोनों हाथों से वाहन के आगे माला सजाएँ, जैसे घर के नए सदस्य का स्वागत हो। बत्तियाँ, नंबर प्लेट और कैमरा न ढकें।"
       en: "Hang the garland on the front with both hands, as you would welcome someone new to the family. Leave the lights, number plate and any camera uncovered."
     mantraId: vishnu-mangala
-    pauseSec: 25
   - id: tie-thread
     title: { hi: "रक्षासूत्र बाँधें", en: "Tie the protecting thread" }
     illustrationId: thali
@@ -125,6 +125,7 @@ steps:
     instruction:
       hi: "दाएँ हाथ में तश्तरी समेत दीपक और बाएँ में घंटी लेकर गणेश जी की आरती करें। फिर वहीं से वाहन की ओर मुड़कर दीपक तीन बार घुमाएँ। लौ को कपड़ों से दूर रखें, और वाहन के भीतर या टंकी और बैटरी के पास कभी न ले जाएँ।"
       en: "With the lamp on its saucer in your right hand and the bell in your left, sing Ganesha's aarti. Then, from where you stand, turn towards the vehicle and circle the lamp three times. Keep the flame clear of your clothes, and never take it inside or near the fuel tank or battery."
+  - ref: receive-aarti
   - id: pray-for-journeys
     title: { hi: "हर दिशा में रक्षा माँगें", en: "Pray for every journey" }
     illustrationId: namaste
@@ -145,8 +146,8 @@ steps:
     title: { hi: "पहली सवारी", en: "The first drive" }
     illustrationId: namaste
     instruction:
-      hi: "दीपक और अगरबत्ती शांत करके चौकी हटाएँ, ढीली माला उतार लें, और घर के किसी बड़े के हाथ से चाबी लें। देख लें कि सब लोग, विशेषकर बच्चे, वाहन से दूर हैं। अब फ़ोन रख दें और गणेश जी का नाम लेकर धीरे से आगे बढ़ें। पहली यात्रा प्रायः मंदिर की होती है; कुचले नींबू बाद में उठा दें।"
-      en: "Put out the lamp and incense, move the stand, take off the garland if it is loose, and receive the key from an elder's hand. Check that everyone, above all the children, is well clear. Now put the phone away, say Ganesha's name and move off slowly. The first trip is usually to a temple; clear up the crushed lemons afterwards."
+      hi: "दीपक और अगरबत्ती शांत करके चौकी हटाएँ, ढीली माला उतार लें, और घर के किसी बड़े के हाथ से चाबी लें। देख लें कि सब लोग, विशेषकर बच्चे, वाहन से दूर हैं। गणेश जी की मूर्ति वाहन में रखें तो एयरबैग से दूर, पक्की लगाएँ। बैठने से पहले फ़ोन पर यह पूजा पूरी करके उसे रख दें, फिर गणेश जी का नाम लेकर धीरे से आगे बढ़ें। पहली यात्रा प्रायः मंदिर की होती है; कुचले नींबू बाद में उठा दें।"
+      en: "Put out the lamp and incense, move the stand, take off the garland if it is loose, and receive the key from an elder's hand. Check that everyone, above all the children, is well clear. If Ganesha will ride with you, fix him firmly, away from any airbag. Finish this pooja on the phone and put it away before you get in; then say Ganesha's name and move off slowly. The first trip is usually to a temple; clear up the crushed lemons afterwards."
 provenance:
   note:
     hi: "स्वस्तिक, नारियल और नींबू की रीतियाँ इंटरनेट पर छपे एक सामान्य विवरण से मिलाई गई हैं। आरंभ के चरण नित्यकर्म-पूजाप्रकाश (गीता प्रेस) पर आधारित हैं। बाकी क्रम केवल प्रचलित रीति का है, और मंत्र सामान्य प्रार्थनाएँ हैं जो इस अवसर के लिए चुनी गई हैं।"

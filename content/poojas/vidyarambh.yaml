@@ -8,7 +8,7 @@ overview:
   hi: "पढ़ाई आरंभ करने से पहले बच्चा गणेश जी, माँ सरस्वती और गुरु को प्रणाम करके अपने पहले अक्षर लिखता है। परंपरा में यह पाँचवें वर्ष में होता है; आजकल विद्यालय जाने से पहले, प्रायः वसंत पंचमी या विजयादशमी को करते हैं। माता-पिता या कोई शिक्षक गुरु बनकर यह उत्तर भारतीय विधि स्वयं करा सकते हैं; हवन कराना हो तो पंडित जी चाहिए।"
   en: "Before starting lessons, a child bows to Ganesha, Saraswati and a teacher, and writes the very first letters. Tradition sets this in the fifth year; today it is done before school begins, often on Vasant Panchami or Dussehra. A parent or teacher can lead this North Indian form alone; only the optional fire rite needs a priest."
 sankalpPurpose:
-  original: "अपत्यस्य विद्याबुद्धिवृद्ध्यर्थं गणेशसरस्वतीपूजनपूर्वकं विद्यारम्भसंस्कारं करिष्ये॥"
+  original: "शिशोर्विद्याबुद्धिवृद्ध्यर्थं गणेशसरस्वतीपूजनपूर्वकं विद्यारम्भसंस्कारं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प बच्चे की विद्या और बुद्धि के लिए गणेश जी और माँ सरस्वती का पूजन करके विद्यारंभ संस्कार करने का है।"
     en: "I resolve to worship Ganesha and Saraswati and begin this child's education, praying for growth in learning and understanding."
@@ -58,8 +58,8 @@ steps:
     title: { hi: "बच्चे के साथ बैठें", en: "Sit with your child" }
     illustrationId: kids
     instruction:
-      hi: "चौकी पर पीला कपड़ा बिछाकर दोनों चित्र रखें, और उनके आगे स्लेट, खड़िया और पुस्तक। चौड़ी थाली में चावल फैला लें। स्नान के बाद बच्चे को साथ लेकर पूर्व की ओर मुँह करके बैठें। उसे अपनी बाईं ओर बिठाएँ, क्योंकि दीपक दाईं ओर जलेगा।"
-      en: "Cover the low stand with yellow cloth and set both pictures on it, with the slate, chalk and book in front. Spread the rice over the wide plate. When you have both bathed, sit facing east with your child on your left, since the lamp will be on your right."
+      hi: "आप और बच्चा स्नान कर लें। चौकी पर पीला कपड़ा बिछाकर दोनों चित्र रखें, और उनके आगे स्लेट, खड़िया और पुस्तक। चौड़ी थाली में चावल फैला लें। फिर बच्चे को साथ लेकर पूर्व की ओर मुँह करके बैठें। उसे अपनी बाईं ओर बिठाएँ, क्योंकि दीपक दाईं ओर जलेगा।"
+      en: "When you and your child have bathed, cover the low stand with yellow cloth and set both pictures on it, with the slate, chalk and book in front. Spread the rice over the wide plate. Then sit facing east with your child on your left, since the lamp will be on your right."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -69,16 +69,16 @@ steps:
     title: { hi: "बच्चे से गणेश जी का पूजन कराएँ", en: "Help your child worship Ganesha" }
     illustrationId: flowers
     instruction:
-      hi: "बच्चे को बताएँ कि गणेश जी ने पूरी महाभारत अपने हाथ से लिखी थी। आप उन्हें चंदन लगाएँ। फिर बच्चा अपने हाथ से अक्षत और एक फूल चढ़ाए।"
-      en: "Tell your child that Ganesha wrote down the whole Mahabharata by hand. Mark him with sandal paste yourself. Then let the child offer some rice and a flower."
+      hi: "बच्चे को बताएँ कि गणेश जी ने पूरी महाभारत अपने हाथ से लिखी थी। आप गणेश जी को चंदन लगाएँ। फिर बच्चा अपने हाथ से अक्षत और एक फूल चढ़ाए।"
+      en: "Tell your child that Ganesha wrote down the whole Mahabharata by hand. Put sandal paste on Ganesha's forehead yourself. Then let the child offer some rice and a flower."
     mantraId: vakratunda-mantra
     pauseSec: 20
   - id: worship-saraswati
     title: { hi: "माँ सरस्वती का पूजन कराएँ", en: "Worship Saraswati together" }
     illustrationId: flowers
     instruction:
-      hi: "बच्चे को चित्र में माँ सरस्वती की वीणा और पुस्तक दिखाएँ। उन्हें चंदन लगाएँ, और बच्चे से दो फूल चरणों में रखवाएँ। फिर दोनों हाथ जोड़कर वंदना सुनें।"
-      en: "Show your child the book and the veena, the lute, in Saraswati's hands. Give her sandal paste, and have the child lay two flowers at her feet. Then both join your palms and listen to her praise."
+      hi: "बच्चे को चित्र में माँ सरस्वती की वीणा और पुस्तक दिखाएँ। माँ को चंदन लगाएँ, और बच्चे से दो फूल चरणों में रखवाएँ। फिर बच्चे के साथ हाथ जोड़कर वंदना सुनें।"
+      en: "Show your child the book and the veena, the lute, in Saraswati's hands. Give the goddess sandal paste, and have the child lay two flowers at her feet. Then both join your palms and listen to her praise."
     mantraId: saraswati-dhyana
     pauseSec: 15
   - id: worship-slate
@@ -96,7 +96,6 @@ steps:
       hi: "जो आज अक्षर लिखवाएँगे, वही बच्चे के पहले गुरु हैं, चाहे माँ हों, पिता, दादा-दादी या शिक्षक। बच्चा उन्हें एक फूल देकर उनके पैर छुए। गुरु उसे अपनी गोद में या पास बिठा लें।"
       en: "Whoever guides the writing today is the child's first guru, whether parent, grandparent or teacher. The child gives them a flower and touches their feet. The guru then takes the child on their lap or close beside them."
     mantraId: guru-vandana-mantra
-    pauseSec: 20
   - id: say-first-prayer
     title: { hi: "पहली प्रार्थना बुलवाएँ", en: "Say the learner's prayer" }
     illustrationId: kids
@@ -141,7 +140,6 @@ steps:
     instruction:
       hi: "बच्चा दोनों हाथों से गुरु को फल भेंट करे और घर के बड़ों को प्रणाम करे। गुरु उसके सिर पर हाथ रखकर आशीर्वाद दें। हो सके तो आज किसी और बच्चे को भी कॉपी और पेंसिल दिलवाएँ।"
       en: "With both hands, the child gives the fruit to the guru, then bows to the elders. The guru lays a hand on the child's head in blessing. If you can, give another child a notebook and pencil today."
-    pauseSec: 30
   - ref: kshama-prarthana
   - ref: share-prasad
 provenance:

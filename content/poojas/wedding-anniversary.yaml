@@ -8,10 +8,10 @@ overview:
   hi: "विवाह की वर्षगाँठ पर पति-पत्नी साथ बैठकर लक्ष्मी-नारायण का पूजन करते हैं, शिव-पार्वती को प्रणाम करते हैं और जयमाला, गठबंधन तथा सात पगों से अपने वचन याद करते हैं। यह नया विवाह या शास्त्र का कोई नियत संस्कार नहीं, धन्यवाद की घरेलू पूजा है, जिसे दंपती पूरा स्वयं कर सकते हैं। इसकी रीतियाँ उत्तर भारतीय विवाह की हैं। पच्चीसवीं या पचासवीं वर्षगाँठ पर कई परिवार पंडित जी से हवन भी कराते हैं।"
   en: "On their anniversary a couple worship Lakshmi and Narayana together, bow to Shiva and Parvati, and recall their vows with garlands, the knot and seven steps. It is a household thanksgiving, not a second wedding or a prescribed sacrament, and the two of you can do all of it alone. Its customs are those of a North Indian wedding. For a twenty-fifth or fiftieth anniversary, many families also ask a priest for a fire rite."
 sankalpPurpose:
-  original: "आवयोः दाम्पत्यसुखप्रीतिवृद्ध्यर्थं श्रीलक्ष्मीनारायणपूजनं करिष्ये॥"
+  original: "विवाहदिवसनिमित्तम् आवयोर्दाम्पत्यसुखप्रीतिवृद्ध्यर्थं श्रीलक्ष्मीनारायणपूजनं करिष्ये॥"
   meaning:
-    hi: "मेरा संकल्प हम दोनों के दांपत्य में सुख और प्रेम की वृद्धि के लिए श्री लक्ष्मी-नारायण का पूजन करने का है।"
-    en: "I resolve to worship Lakshmi and Narayana, that happiness and love may grow in our marriage."
+    hi: "मेरा संकल्प विवाह-दिवस पर हम दोनों के दांपत्य में सुख और प्रेम की वृद्धि के लिए श्री लक्ष्मी-नारायण का पूजन करने का है।"
+    en: "On our anniversary I resolve to worship Lakshmi and Narayana, that happiness and love may grow in our marriage."
 samagri:
   - id: lakshmi-narayana-image
     name: { hi: "लक्ष्मी-नारायण की मूर्ति या चित्र", en: "Idol or picture of Lakshmi and Narayana" }
@@ -59,7 +59,7 @@ steps:
     title: { hi: "साथ बैठें", en: "Sit side by side" }
     illustrationId: namaste
     instruction:
-      hi: "स्नान के बाद चौकी पर पीला कपड़ा बिछाकर लक्ष्मी-नारायण को विराजमान करें और सामग्री पास रख लें। दोनों पूर्व की ओर मुँह करके बैठें; पूजा में पत्नी प्रायः पति के दाईं ओर बैठती है। जब एक कुछ चढ़ाए, तो दूसरा उसकी दाईं बाँह को छुए रहे।"
+      hi: "स्नान के बाद चौकी पर पीला कपड़ा बिछाकर लक्ष्मी-नारायण को विराजमान करें और सामग्री पास रख लें। दोनों पूर्व की ओर मुँह करके बैठें; पूजा में पत्नी प्रायः पति की दाईं ओर बैठती है। जब एक कुछ चढ़ाए, तो दूसरा उसकी दाईं बाँह को छुए रहे।"
       en: "After bathing, seat Lakshmi and Narayana on the low stand, covered in yellow cloth, with the offerings nearby. Sit together facing east; for worship, the wife usually sits on her husband's right. When one of you makes an offering, the other touches their right arm."
   - ref: light-lamp
   - ref: achamana
@@ -92,11 +92,19 @@ steps:
     mantraId: shiv-parvati-vandana
     pauseSec: 8
   - ref: offer-dhoop
+  - ref: offer-deep
   - ref: offer-naivedya
   - ref: offer-fruit
   - ref: sing-aarti
     title: { hi: "साथ मिलकर आरती करें", en: "Sing the aarti together" }
     textId: om-jai-jagdish-hare
+  - ref: receive-aarti
+  - id: lay-seven-heaps
+    title: { hi: "सात ढेरियाँ बनाएँ", en: "Lay out seven heaps of rice" }
+    illustrationId: thali
+    instruction:
+      hi: "आगे आप दोनों सात पग साथ चलेंगे। उसके लिए दीपक से दूर, फ़र्श पर उत्तर की ओर जाती एक पंक्ति में चावल की सात छोटी ढेरियाँ बना लें। उनके बीच एक-एक छोटे कदम की दूरी रहे।"
+      en: "In a little while you will take seven steps together. For these, set seven small heaps of rice on the floor, away from the lamp, in a line running north. Leave a short pace between each and the next."
   - id: exchange-garlands
     title: { hi: "जयमाला पहनाएँ", en: "Exchange garlands" }
     illustrationId: flowers
@@ -104,20 +112,19 @@ steps:
       hi: "दोनों मालाएँ भगवान के चरणों से छुआएँ और दीपक से कुछ कदम हटकर आमने-सामने खड़े हों। पहले पत्नी पति को माला पहनाए, फिर पति पत्नी को। यह विवाह का वही मंत्र है जो दो हृदयों के एक होने की प्रार्थना करता है।"
       en: "Touch both garlands to the deities' feet, then face each other a few paces from the lamp. The wife garlands her husband first, and then he garlands her. This is the wedding mantra that asks for two hearts to be joined."
     mantraId: vivah-samanjana
-    pauseSec: 20
   - id: tie-knot
     title: { hi: "गठबंधन करें", en: "Tie the knot again" }
     illustrationId: thali
     instruction:
-      hi: "एक-एक दुपट्टा कंधे पर लें। एक छोर में सिक्का, सुपारी और थोड़े अक्षत रखकर दोनों छोर बाँध दें; घर की बेटी या बहन हो तो वह बाँधे। लटकता कपड़ा लौ और पैरों से दूर रखें।"
-      en: "Each put a scarf over your shoulder. Fold the coin, betel nut and a little rice into one end and knot the two together; a daughter or sister may tie it for you. Keep the hanging cloth away from the flame and your feet."
+      hi: "एक-एक दुपट्टा कंधे पर लें। एक छोर में सिक्का, सुपारी और थोड़े अक्षत रखकर दोनों छोर बाँध दें; घर की बेटी या बहन हो तो वह बाँधे। लटकता कपड़ा लौ और पैरों से दूर रखें, और पहली ढेरी के पास साथ खड़े हो जाएँ।"
+      en: "Each put a scarf over your shoulder. Fold the coin, betel nut and a little rice into one end and knot the two together; a daughter or sister may tie it for you. Keep the hanging cloth away from the flame and your feet, and stand together by the first heap of rice."
     mantraId: samjnana-prarthana
   - id: take-seven-steps
     title: { hi: "सात पग साथ चलें", en: "Take seven steps" }
     illustrationId: namaste
     instruction:
-      hi: "दीपक से दूर, उत्तर की ओर चावल की सात छोटी ढेरियाँ एक पंक्ति में रखें। हाथ थामकर, दाएँ पैर से, हर ढेरी के पास एक पग रखें। ये पग अन्न, बल, धन, सुख, पशुधन, ऋतुओं और मित्रता के हैं। चलना कठिन हो तो बैठे-बैठे सातों ढेरियाँ साथ छू लें।"
-      en: "Away from the lamp, set seven small heaps of rice in a line running north. Hand in hand, right foot first, take one step beside each heap. The steps are for food, strength, wealth, happiness, the creatures in your care, the seasons and friendship. If walking is hard, stay seated and touch each heap together."
+      hi: "हाथ थामकर मंत्र की हर पंक्ति पर, दाएँ पैर से, अगली ढेरी के पास एक पग रखें। ये पग अन्न, बल, धन, सुख, पशुधन, ऋतुओं और मित्रता के हैं। चलना कठिन हो तो बैठे-बैठे सातों ढेरियाँ साथ छू लें।"
+      en: "Hand in hand, right foot first, step beside the next heap at each line of the mantra. The steps are for food, strength, wealth, happiness, the creatures in your care, the seasons and friendship. If walking is hard, stay seated and touch each heap together."
     mantraId: vivah-saptapadi
   - id: renew-promise
     title: { hi: "हृदय छूकर वचन दें", en: "Renew your promise" }
@@ -130,8 +137,8 @@ steps:
     title: { hi: "सिंदूर लगाएँ", en: "Apply the sindoor" }
     illustrationId: tilak
     instruction:
-      hi: "आपके यहाँ रीति हो तो पति दाईं अनामिका से पत्नी की माँग में ज़रा-सा सिंदूर भरे, और पत्नी पति को रोली का तिलक करे। माँ गौरी से दोनों के लिए मंगल माँगें। फिर हाथ धो लें।"
-      en: "If it is your custom, the husband puts a little sindoor, the vermilion of marriage, in his wife's parting with his right ring finger, and she marks his forehead with roli. Ask Mother Gauri to bless you both. Then wash your hands."
+      hi: "आपके यहाँ रीति हो तो पति दाईं अनामिका से पत्नी की माँग में ज़रा-सा सिंदूर भरे, और पत्नी पति को रोली का तिलक करे। माँ गौरी से दोनों के लिए मंगल माँगें। फिर कटोरी के ऊपर हाथ धो लें।"
+      en: "If it is your custom, the husband puts a little sindoor, the vermilion of marriage, in his wife's parting with his right ring finger, and she marks his forehead with roli. Ask Mother Gauri to bless you both. Then rinse your hands over the bowl."
     mantraId: sarva-mangala-mantra
   - id: seek-blessings
     title: { hi: "जोड़े से आशीर्वाद लें", en: "Seek blessings as a couple" }

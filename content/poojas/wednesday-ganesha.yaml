@@ -6,8 +6,8 @@ durationMin: 40
 timeOfDay: morning
 weekday: 3
 overview:
-  hi: "बुधवार गणेश जी का और बुद्धि तथा वाणी के ग्रह बुधदेव का दिन है। इस दिन हरे कपड़े पहनकर दूर्वा और हरी मूँग चढ़ाते हैं, कथा सुनते हैं और मूँग का दान करते हैं। व्रत रखने वाले प्रायः शुक्ल पक्ष के पहले बुधवार से आरंभ करके सात या इक्कीस बुधवार एक समय भोजन करते हैं; पूजा बिना व्रत के भी होती है। यह उत्तर भारतीय घरों की विधि है।"
-  en: "Wednesday belongs to Ganesha and to Budha (Mercury), the planet of intellect and speech. People wear green, offer durva grass and green mung beans, hear the day's story and give the beans away. Those who fast usually begin on the first Wednesday of the waxing moon and eat one meal a day for seven or twenty-one Wednesdays; the pooja is complete without a fast too. This is North Indian household practice."
+  hi: "बुधवार गणेश जी का और बुद्धि तथा वाणी के ग्रह बुधदेव का दिन है। इस दिन हरे कपड़े पहनकर दूर्वा और हरी मूँग चढ़ाते हैं, कथा सुनते हैं और मूँग का दान करते हैं। व्रत रखने वाले प्रायः शुक्ल पक्ष के पहले बुधवार से आरंभ करके सात या इक्कीस बुधवार एक समय भोजन करते हैं; पूजा बिना व्रत के भी होती है। बच्चे, गर्भवती या दूध पिलाने वाली माताएँ, दुर्बल बुज़ुर्ग और मधुमेह या किसी और रोग वाले लोग व्रत न रखें। यह उत्तर भारतीय घरों की विधि है।"
+  en: "Wednesday belongs to Ganesha and to Budha (Mercury), the planet of intellect and speech. People wear green, offer durva grass and green mung beans, hear the day's story and give the beans away. Those who fast usually begin on the first Wednesday of the waxing moon and eat a single meal on each of seven or twenty-one Wednesdays; the pooja is complete without a fast too. Children, anyone pregnant, nursing or frail, and anyone with diabetes or another illness should not fast. This is North Indian household practice."
 sankalpPurpose:
   original: "सद्बुद्धिप्राप्त्यर्थं श्रीगणेशबुधप्रीत्यर्थं च श्रीगणेशस्य बुधस्य च पूजनं करिष्ये॥"
   meaning:
@@ -39,7 +39,9 @@ samagri:
   - ref: sindoor
   - ref: akshat
   - ref: flowers
+    quantity: { hi: "7", en: "7" }
   - ref: durva
+    quantity: { hi: "21 तिनके, और 1 जल छिड़कने के लिए", en: "21 shoots, and 1 for sprinkling" }
   - id: shami-leaves
     name: { hi: "शमी के पत्ते", en: "Shami leaves" }
     quantity: { hi: "5", en: "5" }
@@ -49,9 +51,10 @@ samagri:
     name: { hi: "साबुत हरी मूँग", en: "Whole green mung beans" }
     quantity: { hi: "1 कटोरी", en: "1 small bowl" }
     isEssential: true
-    substitute: { hi: "कोई हरा फल", en: "Any green fruit" }
+    substitute: { hi: "छिलके वाली मूँग की दाल", en: "Split mung dal with its green skin" }
   - ref: supari
     quantity: { hi: "1", en: "1" }
+    isEssential: true
   - id: moong-laddu
     name: { hi: "मूँग के लड्डू या हलवा", en: "Mung laddus or halwa" }
     quantity: { hi: "5 लड्डू या 1 कटोरी", en: "5 laddus or 1 cup" }
@@ -62,9 +65,12 @@ steps:
     title: { hi: "हरा आसन बिछाएँ", en: "Spread the green cloth" }
     illustrationId: thali
     instruction:
-      hi: "आज का रंग हरा है, हो सके तो आप भी कुछ हरा पहनें। घर के उत्तर-पूर्व में चौकी पर हरा कपड़ा बिछाकर गणेश जी को बिठाएँ। उनके पास हरी मूँग की कटोरी रखें और मूँग पर एक सुपारी; यही बुधदेव का स्थान है।"
-      en: "Today's colour is green, so wear something green if you can. In the north-east of your home, cover the low stand with green cloth and seat Ganesha on it. Beside him put the bowl of mung beans with a betel nut on top; this will be Budha's seat."
+      hi: "आज का रंग हरा है, इसलिए स्नान करके हो सके तो कुछ हरा पहनें। घर के उत्तर-पूर्व में चौकी पर हरा कपड़ा बिछाकर गणेश जी को बिठाएँ। उनके पास हरी मूँग की कटोरी रखें और मूँग पर एक सुपारी; यही बुधदेव का स्थान है।"
+      en: "Today's colour is green, so bathe and wear something green if you can. In the north-east of your home, cover the low stand with green cloth and seat Ganesha on it. Beside him put the bowl of mung beans with a betel nut on top; this will be Budha's seat."
   - ref: get-ready
+    instruction:
+      hi: "सामग्री थाली में सजाकर चौकी के पास रख लें। पूर्व या उत्तर की ओर मुँह करके उसके सामने आसन पर बैठें और जल का लोटा अपनी बाईं ओर रखें। नीचे बैठना कठिन हो तो कुर्सी ले लें।"
+      en: "Lay out your offerings on the thali, the pooja plate, beside the low stand. Sit before the stand on your mat, facing east or north, with the pot of water on your left. If sitting on the floor is difficult, take a chair."
   - ref: light-lamp
   - ref: achamana
   - ref: pavitrikarana
@@ -90,8 +96,8 @@ steps:
     title: { hi: "सिंदूर चढ़ाएँ", en: "Offer sindoor" }
     illustrationId: tilak
     instruction:
-      hi: "बुधवार को गणेश जी को सिंदूर विशेष रूप से चढ़ता है। दाईं अनामिका से एक बिंदी उनके माथे पर और एक चरणों में लगाएँ। आगे बढ़ने से पहले उँगली धो लें।"
-      en: "Sindoor, the vermilion powder, is a special Wednesday offering. With your right ring finger, put one dot on his forehead and one at his feet. Wash the finger before you go on."
+      hi: "बुधवार को गणेश जी को सिंदूर विशेष रूप से चढ़ता है। दाईं अनामिका से एक बिंदी उनके माथे पर और एक चरणों में लगाएँ। फिर कटोरी के ऊपर उँगली धो लें, ताकि सिंदूर भोग में न लगे।"
+      en: "Sindoor, the vermilion powder, is a special Wednesday offering. With your right ring finger, put one dot on his forehead and one at his feet. Then rinse the finger over the bowl, to keep sindoor out of the food."
     mantraId: sindoor-offering
     pauseSec: 15
   - ref: offer-akshat
@@ -130,6 +136,15 @@ steps:
       en: "Set the mung laddus or halwa on the stand, between Ganesha and Budha. Trickle a spoonful of water in a ring around the dish. Join your palms and invite them both to eat."
     mantraId: naivedya-offering
     pauseSec: 15
+  - id: chant-ganesh-mantra
+    title: { hi: "गणेश मंत्र जपें", en: "Chant Ganesha's mantra" }
+    illustrationId: mala
+    instruction:
+      hi: "जप में भी पहला स्थान गणेश जी का है। उनके मस्तक की दूर्वा पर दृष्टि टिकाएँ और मेरे साथ उनका मंत्र ग्यारह बार बोलें।"
+      en: "Ganesha comes first in the chanting too. Rest your eyes on the durva you gave him, and say his mantra with me eleven times."
+    mantraId: ganesh-mantra
+    repeatCount: 11
+    pauseSec: 5
   - id: chant-budha-mantra
     title: { hi: "बुध का मंत्र जपें", en: "Chant Budha's mantra" }
     illustrationId: mala
@@ -158,6 +173,7 @@ steps:
   - ref: sing-aarti
     title: { hi: "गणेश जी की आरती", en: "Sing Ganesha's aarti" }
     textId: ganesh-aarti
+  - ref: receive-aarti
   - ref: pradakshina
     instruction:
       hi: "दीपक से थोड़ा हटकर हाथ जोड़ें। अपनी जगह पर दाईं ओर से तीन बार घूमें, क्योंकि गणेश जी की तीन परिक्रमा होती हैं। फिर बैठ जाएँ।"
@@ -168,8 +184,9 @@ steps:
     title: { hi: "मूँग का दान निकालें", en: "Set the beans aside to give" }
     illustrationId: thali
     instruction:
-      hi: "बुधदेव को प्रणाम करके विदा करें और सुपारी उठा लें। कटोरी की मूँग आज किसी ज़रूरतमंद को या मंदिर में देने के लिए अलग रख दें। कई लोग आज गाय को हरा चारा भी खिलाते हैं।"
-      en: "Bow in farewell to Budha and lift off the betel nut. Put the mung beans aside to give today to someone in need, a food bank or a temple. Many people also feed green fodder to a cow."
+      hi: "सुपारी पर चुटकी भर अक्षत छोड़कर बुधदेव को विदा करें, फिर उसे उठा लें; गणेश जी घर में ही विराजे रहेंगे। कटोरी की मूँग आज किसी ज़रूरतमंद को या मंदिर में देने के लिए अलग रख दें। कई लोग आज गाय को हरा चारा भी खिलाते हैं।"
+      en: "Bid Budha farewell with a pinch of rice on the betel nut, then lift it off; Ganesha stays in your home. Put the mung beans aside to give today to someone in need, a food bank or a temple. Many people also feed green fodder to a cow."
+    mantraId: visarjan-mantra
     pauseSec: 15
   - id: keep-fast
     title: { hi: "व्रत का नियम", en: "If you are fasting" }
