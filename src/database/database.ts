@@ -82,6 +82,8 @@ export async function openDatabase(
     await connection.execute(
       'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000',
     );
+    // Without this, a row that REPLACE removes fires no delete trigger.
+    await connection.execute('PRAGMA recursive_triggers = ON');
     await applyMigrations(database, migrations);
     return database;
   } catch (error) {
