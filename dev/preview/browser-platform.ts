@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { captureView } from '@/platform/native/capture-view';
 import { clock } from '@/platform/native/clock';
 import { database } from '@/platform/native/database';
 import { keepAwake } from '@/platform/native/keep-awake';
@@ -60,6 +61,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     catalogUrl: process.env.EXPO_PUBLIC_CATALOG_URL ?? window.location.origin,
     appVersion: packageJson.version,
     createUuid: () => crypto.randomUUID(),
+    captureView,
     audio: createBrowserAudio(),
     clock,
     database,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { ClockTime } from '@/time/zoned-time';
 
@@ -11,6 +12,8 @@ export interface PlatformServices {
   catalogUrl: string;
   appVersion: string;
   createUuid(): string;
+  /** Resolves to a base64 PNG of `view`, which must have `collapsable={false}`. */
+  captureView(view: View): Promise<string>;
   audio: AudioService;
   clock: Clock;
   database: DatabaseService;

@@ -27,6 +27,7 @@ export function createFakePlatform() {
     catalogUrl: CATALOG_URL,
     appVersion: '1.0.0',
     createUuid: () => randomUUID(),
+    captureView: async () => Buffer.from('captured view').toString('base64'),
     audio: new FakeAudio(),
     clock,
     database: new FakeDatabaseService(),

@@ -5,6 +5,7 @@ import { fetch } from 'expo/fetch';
 
 import type { PlatformServices } from '../platform-services';
 import { createAudioService } from './audio';
+import { captureView } from './capture-view';
 import { resolveCatalogUrl } from './catalog-url';
 import { clock } from './clock';
 import { database } from './database';
@@ -27,6 +28,7 @@ export const nativePlatform: PlatformServices = {
   }),
   appVersion: Constants.expoConfig?.version ?? '',
   createUuid: randomUUID,
+  captureView,
   audio: createAudioService(),
   clock,
   database,

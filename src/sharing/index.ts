@@ -1,0 +1,2 @@
+export * from './shared-directory';
+export * from './use-file-sharing';
