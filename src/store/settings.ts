@@ -46,6 +46,7 @@ export const settingsSchema = z.object({
   isWordByWordShown: z.boolean(),
   translationId: z.string(),
   recitationRate: z.number().min(0.5).max(2),
+  lineRepeatCount: z.int().min(1).max(3),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -76,6 +77,7 @@ export const DEFAULT_SETTINGS: Settings = {
   isWordByWordShown: false,
   translationId: 'simple',
   recitationRate: 1,
+  lineRepeatCount: 3,
 };
 
 /** Keeps the known, valid fields of `fields`, so that one bad value does not reset the others. */
