@@ -48,6 +48,7 @@ export async function saveDownloads(transaction: Transaction, downloads: Downloa
 }
 
 export async function deleteDownloads(transaction: Transaction, contentIds: string[]) {
+  if (contentIds.length === 0) return;
   await transaction.run(
     'DELETE FROM downloads WHERE contentId IN (SELECT value FROM json_each(?))',
     [JSON.stringify(contentIds)],

@@ -48,7 +48,6 @@ export function DownloadButton({ itemId }: { itemId: string }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    minWidth: 88,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,6 +55,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
   },
   outline: {
+    // If a tap shrank the button, a double tap would press its neighbour.
+    minWidth: 136,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     borderWidth: 1,

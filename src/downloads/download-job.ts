@@ -22,13 +22,12 @@ async function collectEntries(
 ): Promise<{ entries: CatalogEntry[]; jsonBytes: number }> {
   async function obtainEntry(id: string, kind: Kind, embeddedEntity?: Entity) {
     const item = await catalog.resolveItem(id, [kind]);
-    const isCurrent = hasCurrentVersion(catalog.store.getState(), id);
-    const storedEntity = isCurrent ? await readEntity(database, item) : undefined;
-    if (storedEntity) return createEntry(item, storedEntity);
     if (embeddedEntity && embeddedEntity.version >= item.version) {
       return createEntry(item, embeddedEntity);
     }
-    return createEntry(item, await catalog.fetchEntity(item, signal));
+    const isCurrent = hasCurrentVersion(catalog.store.getState(), id);
+    const storedEntity = isCurrent ? await readEntity(database, item) : undefined;
+    return createEntry(item, storedEntity ?? (await catalog.fetchEntity(item, signal)));
   }
 
   const rootEntry = await obtainEntry(download.contentId, download.kind);
