@@ -118,12 +118,14 @@ samagri:
     quantity: { hi: "1", en: "1" }
 steps:
   - id: choose-safe-place
+    isSafetyCritical: true
     title: { hi: "खुली, सुरक्षित जगह पर कुंड रखें", en: "Set the kund in a safe, airy place" }
     illustrationId: havan-kund
     instruction:
       hi: "हवन खुले में, तेज़ हवा से बचाकर करें; भीतर करना हो तो खिड़की-दरवाज़े पूरे खोल दें। कुंड को समतल ज़मीन पर ईंटों के ऊपर ऐसे रखें कि वह हिले नहीं; कालीन या लकड़ी के फ़र्श पर कभी न रखें। उसके ऊपर और चारों ओर तीन कदम तक पर्दे या सूखे पत्ते जैसी कोई जलने वाली चीज़ न हो। धुएँ का अलार्म कभी बंद न करें, न ढकें; उसके बजने की आशंका हो तो हवन बाहर करें।"
       en: "Hold the havan outdoors, out of the wind, or else with doors and windows wide open. Stand the kund, the fire vessel, firmly on bricks on level ground, never on carpet, a wooden floor or a deck. Clear away curtains, dry leaves and anything else that could catch, overhead and for three paces around. Never switch off or cover a smoke alarm; if it is likely to sound, go outside."
   - id: fire-safety
+    isSafetyCritical: true
     title: { hi: "अग्नि सुरक्षा: ढक्कन और रेत पास रखें", en: "Fire safety: keep a lid and sand at hand" }
     illustrationId: havan-kund
     instruction:
@@ -173,12 +175,14 @@ steps:
       en: "With the handle of the ladle, draw three lines in the sand, each running away from you. With your right thumb and ring finger, lift a pinch of sand from each line and drop it outside. Then sprinkle the sand with a few drops of water."
     pauseSec: 30
   - id: stack-wood
+    isSafetyCritical: true
     title: { hi: "समिधा सजाएँ", en: "Stack the wood" }
     illustrationId: havan-kund
     instruction:
       hi: "कुंड में छह से आठ पतली लकड़ियाँ आड़ी-खड़ी करके चौकोर सजाएँ, ताकि बीच में हवा की जगह रहे। ढेर कुंड के किनारे से नीचा रखें। बीच में कपूर की दो टिकियाँ रखें और लकड़ियों पर एक करछी घी डालें। बाकी लकड़ी और कपूर को कुंड से और बच्चों से दूर रख दें।"
       en: "Lay six to eight thin sticks criss-cross in the kund, in a square with room for air in the middle. Keep the pile below the rim. Put two camphor tablets in the centre and drizzle one ladle of ghee over the wood. Move the spare wood and camphor well away from the kund and from children."
   - id: establish-fire
+    isSafetyCritical: true
     title: { hi: "अग्नि स्थापित करें", en: "Light the sacred fire" }
     illustrationId: havan-kund
     instruction:
@@ -186,6 +190,7 @@ steps:
       en: "Keeping your face back, light the camphor with a long match. Never use lighter fluid or any other liquid fuel, and do not fan the flame. Welcome Agni as the mantra plays. Go on only when the wood itself is burning steadily."
     mantraId: havan-agni-sthapana
   - id: lay-kusha
+    isSafetyCritical: true
     title: { hi: "चारों ओर कुश बिछाएँ", en: "Lay kusha on the four sides" }
     illustrationId: havan-kund
     instruction:
@@ -289,12 +294,14 @@ steps:
     ahutiTarget: 9
     pauseSec: 8
   - id: prepare-purna-ahuti
+    isSafetyCritical: true
     title: { hi: "पूर्णाहुति का नारियल तैयार करें", en: "Prepare the coconut for Purna Ahuti" }
     illustrationId: thali
     instruction:
       hi: "सूखे नारियल के आधे गोले में सुपारी, लौंग, इलायची और थोड़ा मिश्रण भरकर ऊपर एक करछी घी डालें। बाकी मिश्रण एक साथ अग्नि में न डालें, उसे अगले हवन के लिए रख लें। नारियल तेज़ जलता है, इसलिए कुंड छोटा हो या आप घर के भीतर हों, तो उसका छोटा टुकड़ा ही लें। उसे चिमटे से अच्छी तरह पकड़कर देख लें।"
       en: "Fill the dry coconut half with the betel nut, cloves, cardamom and some of the mixture, and add one ladle of ghee. Do not tip the leftover mixture into the fire; keep it for your next havan. Coconut burns strongly, so use only a small piece if your kund is small or you are indoors. Check that you can grip it firmly with the tongs."
   - id: purna-ahuti
+    isSafetyCritical: true
     type: ahuti
     title: { hi: "पूर्णाहुति", en: "Purna Ahuti" }
     illustrationId: havan-kund
@@ -311,6 +318,7 @@ steps:
       en: "Gather in your clothes and join your palms. Walk once around the kund, two paces away, keeping the fire on your right. If space is tight, turn on the spot instead, and then sit down."
     mantraId: pradakshina-mantra
   - id: collect-ash
+    isSafetyCritical: true
     title: { hi: "भस्म निकालकर ठंडी करें", en: "Take a little ash and let it cool" }
     illustrationId: havan-kund
     instruction:

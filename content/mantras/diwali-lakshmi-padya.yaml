@@ -1,4 +1,4 @@
-title: { hi: "लक्ष्मी जी को पाद्य अर्पण", en: "Water for Lakshmi's Feet" }
+title: { hi: "देवी को पाद्य अर्पण", en: "Water for the Goddess's Feet" }
 deity: lakshmi
 original: |
   गङ्गादितीर्थसम्भूतं गन्धपुष्पादिभिर्युतम्।

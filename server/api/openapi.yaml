@@ -272,6 +272,7 @@ components:
         pauseSec: { type: integer, description: Absent where the step must wait for the user. }
         ahutiTarget: { type: integer, description: Each line of the mantra that ends in स्वाहा is one ahuti. }
         isAhutiTargetAdjustable: { type: boolean }
+        isSafetyCritical: { type: boolean, description: The instruction is given in full even to an experienced user. }
         audio: { $ref: '#/components/schemas/LocalizedAudio' }
         titleAudio: { $ref: '#/components/schemas/LocalizedAudio' }
     Pooja:

@@ -15,7 +15,7 @@ const (
 var (
 	sharedStepKeys = []string{
 		"id", "type", "title", "illustrationId", "instruction", "mantraId", "repeatCount", "textId", "pauseSec",
-		"ahutiTarget", "isAhutiTargetAdjustable",
+		"ahutiTarget", "isAhutiTargetAdjustable", "isSafetyCritical",
 	}
 	stepKeys = append([]string{"ref"}, sharedStepKeys...)
 )
@@ -38,15 +38,16 @@ func (l *loader) readSteps(v value) []api.Step {
 
 func (l *loader) readStep(fields mapping, ids idSet) api.Step {
 	step := api.Step{
-		ID:             ids.readUniqueID(fields.get("id")),
-		Type:           readOrDefault(fields.get("type"), readEnum[api.StepType], api.StepTypeStandard),
-		Title:          fields.get("title").readLocalizedText(),
-		IllustrationID: readEnum[api.IllustrationID](fields.get("illustrationId")),
-		Instruction:    fields.get("instruction").readLocalizedText(),
-		MantraID:       readOptional(fields.get("mantraId"), l.mantras.readReference),
-		RepeatCount:    fields.get("repeatCount").readOptionalInteger(1, maxRepetitionCount),
-		TextID:         readOptional(fields.get("textId"), l.texts.readReference),
-		PauseSec:       fields.get("pauseSec").readOptionalInteger(0, maxPauseSec),
+		ID:               ids.readUniqueID(fields.get("id")),
+		Type:             readOrDefault(fields.get("type"), readEnum[api.StepType], api.StepTypeStandard),
+		Title:            fields.get("title").readLocalizedText(),
+		IllustrationID:   readEnum[api.IllustrationID](fields.get("illustrationId")),
+		Instruction:      fields.get("instruction").readLocalizedText(),
+		MantraID:         readOptional(fields.get("mantraId"), l.mantras.readReference),
+		RepeatCount:      fields.get("repeatCount").readOptionalInteger(1, maxRepetitionCount),
+		TextID:           readOptional(fields.get("textId"), l.texts.readReference),
+		PauseSec:         fields.get("pauseSec").readOptionalInteger(0, maxPauseSec),
+		IsSafetyCritical: readOptional(fields.get("isSafetyCritical"), value.readBoolean),
 	}
 	if step.MantraID == nil {
 		fields.get("repeatCount").requireAbsent("without mantraId")

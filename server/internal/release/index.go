@@ -75,7 +75,7 @@ func buildTextItem(text *api.Text, sizes sizeCalculator) api.IndexItem {
 		VerseCount:   &verseCount,
 	}
 	if text.Category != api.TextCategoryKatha {
-		item.FirstLine = new(getFirstLine(text.Chapters[0].Verses[0].Original))
+		item.FirstLine = new(getFirstLine(findOpeningVerse(text.Chapters[0].Verses).Original))
 	}
 	return item
 }
@@ -89,6 +89,16 @@ func buildFestivalItem(festival *api.Festival, sizes sizeCalculator) api.IndexIt
 		Title:   festival.Name,
 		Deity:   festival.Deity,
 	}
+}
+
+// findOpeningVerse skips a viniyoga or dhyana, by which nobody knows a text. verses is not empty.
+func findOpeningVerse(verses []api.Verse) api.Verse {
+	for _, verse := range verses {
+		if verse.Label == nil || (*verse.Label != api.VerseLabelViniyoga && *verse.Label != api.VerseLabelDhyana) {
+			return verse
+		}
+	}
+	return verses[0]
 }
 
 func getFirstLine(text string) string {
