@@ -5,6 +5,7 @@ import { getUtcOffsetMinutes, isTimeZone, MS_PER_DAY } from '@/time/zoned-time';
 import { getCityName, type City } from './city-list';
 
 const KM_PER_DEGREE = 111.2;
+const SEASON_DURATION_MS = 91 * MS_PER_DAY;
 /** Further than this from every listed city, the list is no evidence of the time zone. */
 const MAX_CITY_DISTANCE_KM = 200;
 /** A well-known city is preferred to one of its suburbs that is up to this much nearer. */
@@ -36,12 +37,12 @@ function listNearbyCities(cities: City[], position: Coordinates): NearbyCity[] {
     .sort((left, right) => left.distanceKm - right.distanceKm);
 }
 
-/** Compares offsets in both seasons, since one zone can have two names (Kolkata and Calcutta). */
+/** Compares offsets in each season, since one zone can have two names (Kolkata and Calcutta). */
 function hasSameOffsets(leftTz: string, rightTz: string, nowMs: number): boolean {
-  return [nowMs, nowMs + 182 * MS_PER_DAY].every(
-    (instantMs) =>
-      getUtcOffsetMinutes(instantMs, leftTz) === getUtcOffsetMinutes(instantMs, rightTz),
-  );
+  return [0, 1, 2, 3].every((seasonIndex) => {
+    const instantMs = nowMs + seasonIndex * SEASON_DURATION_MS;
+    return getUtcOffsetMinutes(instantMs, leftTz) === getUtcOffsetMinutes(instantMs, rightTz);
+  });
 }
 
 function filterByTimeZone(nearbyCities: NearbyCity[], tz: string, nowMs: number): NearbyCity[] {
