@@ -17,7 +17,7 @@ export function BrandPicture({ height }: PictureProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasFullWordmark = height >= MIN_WORDMARK_PICTURE_HEIGHT;
-  const diyaSize = height * (hasFullWordmark ? 0.32 : 0.27);
+  const diyaSize = height * (hasFullWordmark ? 0.32 : 0.23);
   return (
     <LinearGradient
       colors={DUSK_COLORS}

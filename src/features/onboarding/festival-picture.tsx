@@ -11,9 +11,9 @@ import { useTheme } from '@/styles/theme-context';
 import type { PictureProps } from './onboarding-page';
 
 const APP_ICON_SIZE = 44;
-/** A shorter picture has no room for the kalash between the toran and the alert. */
-const MIN_KALASH_PICTURE_HEIGHT = 300;
-const TORAN_AND_ALERT_HEIGHT = 180;
+const TORAN_AND_ALERT_HEIGHT = 152;
+/** The kalash is omitted when the picture has no room for its minimum size. */
+const KALASH_SIZE_RANGE = { min: 72, max: 228 };
 
 /** An illustration of a notification, so its text does not scale. */
 function ExampleAlert() {
@@ -43,7 +43,7 @@ function ExampleAlert() {
 export function FestivalPicture({ height }: PictureProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const kalashSize = height - insets.top - TORAN_AND_ALERT_HEIGHT;
+  const kalashSize = Math.min(KALASH_SIZE_RANGE.max, height - insets.top - TORAN_AND_ALERT_HEIGHT);
   return (
     <LinearGradient
       aria-hidden
@@ -52,7 +52,7 @@ export function FestivalPicture({ height }: PictureProps) {
       style={[styles.picture, { height, paddingTop: insets.top, marginBottom: height * 0.07 }]}
     >
       <Toran style={styles.toran} />
-      {height >= MIN_KALASH_PICTURE_HEIGHT && (
+      {kalashSize >= KALASH_SIZE_RANGE.min && (
         <View style={styles.kalash}>
           <Mandala size={kalashSize * 1.4} />
           <Artwork artId="kalash" size={kalashSize} />

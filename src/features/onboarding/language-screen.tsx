@@ -91,7 +91,7 @@ export function LanguageScreen() {
           />
         ))}
       </View>
-      <AppText variant="bodySmall" color="textSecondary" align="center">
+      <AppText variant="bodySmall" color="textSecondary" align="center" maxScale={1.3}>
         {t('language.privacy')}
       </AppText>
     </OnboardingPage>
