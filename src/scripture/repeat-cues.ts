@@ -4,7 +4,7 @@ import type { AudioFile } from '@/catalog/types';
 import { getLineRanges } from './line-timing';
 
 /** Playback stops up to one progress event late, so a line ends inside the pause after it. */
-const LINE_END_MARGIN_MS = 200;
+export const LINE_END_MARGIN_MS = 200;
 
 /** "Repeat after me": each line and then a silence as long as it took, `repeatCount` times. */
 export function buildRepeatCues(
