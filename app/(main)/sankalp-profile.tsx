@@ -1,0 +1,1 @@
+export { SankalpProfileScreen as default } from '@/features/player/sankalp/sankalp-profile-screen';

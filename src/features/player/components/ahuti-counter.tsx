@@ -1,0 +1,98 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { AppPressable, AppText, Artwork, Glow } from '@/components';
+import { spacing } from '@/styles/theme';
+
+import { AhutiRing } from './ahuti-ring';
+
+const PULSE_SCALE = 1.15;
+const PULSE_OPTIONS = { duration: 200 };
+/** A fade is kept under reduced motion. */
+const FADE_OPTIONS = { duration: 600, reduceMotion: ReduceMotion.Never };
+const RESTING_OPACITY = 0.6;
+/** A smaller counter has no room for large digits under the kund. */
+const MIN_SIZE_FOR_LARGE_DIGITS = 270;
+
+interface AhutiCounterProps {
+  count: number;
+  target: number;
+  size: number;
+  onPress(): void;
+}
+
+/** Swells with each ahuti, and brightens at the target. */
+function FireGlow({ count, target, size }: Omit<AhutiCounterProps, 'onPress'>) {
+  const scale = useSharedValue(1);
+  const opacity = useSharedValue(RESTING_OPACITY);
+  const previousCount = useRef(count);
+
+  useEffect(() => {
+    if (count > previousCount.current) {
+      scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_OPTIONS), withTiming(1, PULSE_OPTIONS)));
+    }
+    previousCount.current = count;
+    opacity.set(withTiming(count === target ? 1 : RESTING_OPACITY, FADE_OPTIONS));
+  }, [count, opacity, scale, target]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ scale: scale.get() }],
+  }));
+  return (
+    <Animated.View style={[styles.glow, animatedStyle]}>
+      <Glow size={size * 1.25} opacity={0.7} />
+    </Animated.View>
+  );
+}
+
+export function AhutiCounter({ count, target, size, onPress }: AhutiCounterProps) {
+  const { t } = useTranslation('player');
+  const hasLargeDigits = size >= MIN_SIZE_FOR_LARGE_DIGITS;
+  return (
+    <AppPressable
+      aria-label={t('ahuti.counterLabel', { offered: count, target })}
+      aria-live="polite"
+      accessibilityHint={t('ahuti.counterHint')}
+      onPress={onPress}
+      style={[styles.counter, { width: size, height: size }]}
+    >
+      <FireGlow count={count} target={target} size={size} />
+      <AhutiRing count={count} target={target} size={size} />
+      <Artwork artId="havan-kund" size={size * 0.58} />
+      <View style={[styles.countRow, { marginTop: -size * 0.06 }]}>
+        <AppText variant={hasLargeDigits ? 'wordmark' : 'display'} maxScale={1}>
+          {count}
+        </AppText>
+        <AppText variant={hasLargeDigits ? 'heading' : 'label'} maxScale={1}>
+          {t('ahuti.target', { target })}
+        </AppText>
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: spacing.sm,
+  },
+  glow: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  countRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+});

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Mantra } from '@/catalog';
+import { AppText, TextSpan } from '@/components';
+import { useLanguage } from '@/locales/use-language';
+import { getTransliteration, MeaningText, splitLines, useRecitedLineIndex } from '@/scripture';
+import { useSetting } from '@/store/use-settings';
+import { spacing, type ColorName } from '@/styles/theme';
+import { useIsLargeText } from '@/styles/theme-context';
+
+import { getAhutiChant, type AhutiChant } from '../rules/ahuti-chant';
+import { getAhutiCount, getStep } from '../rules/player-state';
+import { AhutiCounter } from './ahuti-counter';
+import { AutoScrollView, ScrollTarget } from './auto-scroll';
+import type { StepProps } from './player-props';
+import { PronunciationButton } from './pronunciation-sheet';
+import { StepInstruction } from './step-instruction';
+
+const MAX_COUNTER_SIZE = 340;
+/** The part of the step's height that the counter takes. The text scrolls in the rest. */
+const COUNTER_HEIGHT_FRACTIONS = { regularText: 0.58, largeText: 0.48 };
+
+/** The lines run on, so that a whole chant fits above the counter. */
+function ChantLines({ mantra, chant }: { mantra: Mantra; chant: AhutiChant }) {
+  const transliterationStyle = useSetting('transliterationStyle');
+  const recitedLineIndex = useRecitedLineIndex(mantra);
+
+  function renderLines(text: string, color: ColorName) {
+    const lines = splitLines(text).slice(chant.startLineIndex, chant.endLineIndex);
+    return lines.map((line, index) => (
+      <TextSpan
+        key={index}
+        color={chant.startLineIndex + index === recitedLineIndex ? 'textAccent' : color}
+      >
+        {index === 0 ? line : ` ${line}`}
+      </TextSpan>
+    ));
+  }
+
+  return (
+    <View>
+      <AppText variant="scriptureCompact" align="center" accessibilityLanguage="hi" maxScale={1.3}>
+        {renderLines(mantra.original, 'textPrimary')}
+      </AppText>
+      <AppText variant="transliteration" align="center">
+        {renderLines(getTransliteration(mantra, transliterationStyle), 'textSecondary')}
+      </AppText>
+    </View>
+  );
+}
+
+/** The counter lies outside the scrolling text, so that it never moves under a finger. */
+export function AhutiStep({ session, state, onOpenPronunciation }: StepProps) {
+  const language = useLanguage();
+  const heightFraction = COUNTER_HEIGHT_FRACTIONS[useIsLargeText() ? 'largeText' : 'regularText'];
+  const [counterSize, setCounterSize] = useState(MAX_COUNTER_SIZE);
+  const { segment } = state;
+  const step = getStep(state);
+  const count = getAhutiCount(state);
+  const chant =
+    segment.type === 'ahuti'
+      ? segment.chant
+      : getAhutiChant(step, Math.min(count, step.ahutiTarget - 1));
+
+  function fitCounter({ width, height }: { width: number; height: number }) {
+    setCounterSize(Math.min(MAX_COUNTER_SIZE, width - 2 * spacing.gutter, height * heightFraction));
+  }
+
+  return (
+    <View onLayout={({ nativeEvent }) => fitCounter(nativeEvent.layout)} style={styles.step}>
+      <AutoScrollView>
+        <ScrollTarget isActive={segment.type === 'instruction'} style={styles.instruction}>
+          <AppText role="heading" variant="heading" align="center">
+            {step.title[language]}
+          </AppText>
+          <StepInstruction state={state} align="center" />
+        </ScrollTarget>
+        {step.mantra && (
+          <ScrollTarget isActive={segment.type !== 'instruction' || count > 0}>
+            <ChantLines mantra={step.mantra} chant={chant} />
+            <MeaningText meaning={step.mantra.meaning} color="textSecondary" align="center" />
+            <PronunciationButton onPress={onOpenPronunciation} />
+          </ScrollTarget>
+        )}
+      </AutoScrollView>
+      <AhutiCounter
+        count={count}
+        target={step.ahutiTarget}
+        size={counterSize}
+        onPress={session.tapAhuti}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ step: { flex: 1 }, instruction: { gap: 0 } });

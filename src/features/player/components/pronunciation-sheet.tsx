@@ -1,0 +1,128 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  findAudioFile,
+  isRunning,
+  usePlayback,
+  usePlaybackState,
+  usePlaybackStatus,
+  type Cue,
+} from '@/audio';
+import type { AudioFile, LocalizedText } from '@/catalog';
+import { ActionButton, AppText, OptionsSheet, ToggleSwitch } from '@/components';
+import { buildRepeatCues, isUserTurn, MantraCard, type Passage } from '@/scripture';
+import { spacing } from '@/styles/theme';
+
+import { getStep, type PlayerState } from '../rules/player-state';
+
+const SLOW_RATE = 0.75;
+const MODES = [
+  { mode: 'listen', icon: 'volume-high' },
+  { mode: 'repeat', icon: 'repeat' },
+] as const;
+
+type PracticeMode = (typeof MODES)[number]['mode'];
+
+/** The step's mantra and, in a sankalp, its purpose. */
+function listPassages(state: PlayerState): (Passage & { meaning: LocalizedText })[] {
+  const { type, mantra } = getStep(state);
+  const purpose = type === 'sankalp' ? state.rite.sankalpPurpose : undefined;
+  const purposePassage = purpose && { ...purpose, language: 'sa' as const };
+  return [mantra, purposePassage].filter((passage) => passage !== undefined);
+}
+
+function PracticeControls({ passage, audioFile }: { passage: Passage; audioFile: AudioFile }) {
+  const { t } = useTranslation(['player', 'audio']);
+  const playback = usePlayback();
+  const requestId = `pronunciation${audioFile.path}`;
+  const status = usePlaybackStatus(requestId);
+  const isRepeating = usePlaybackState(requestId, ({ cue }) => isUserTurn(cue));
+  const [rate, setRate] = useState(SLOW_RATE);
+  const [lastMode, setLastMode] = useState<PracticeMode>('listen');
+  const runningMode = isRunning(status) ? lastMode : null;
+
+  useEffect(() => () => playback.stop(requestId), [playback, requestId]);
+
+  function startPractice(mode: PracticeMode, newRate = rate) {
+    const cues: Cue[] =
+      mode === 'repeat'
+        ? buildRepeatCues(audioFile, passage.lineOffsetsMs, { rate: newRate })
+        : [{ type: 'clip', path: audioFile.path, rate: newRate }];
+    setLastMode(mode);
+    playback.play({ id: requestId, cues });
+  }
+
+  function changeRate(newRate: number) {
+    setRate(newRate);
+    if (runningMode) startPractice(runningMode, newRate);
+  }
+
+  const hintKey = isRepeating ? 'pronunciation.yourTurn' : 'pronunciation.hint';
+  const hintColor = isRepeating ? 'textAccent' : 'textSecondary';
+  return (
+    <View>
+      <View style={styles.buttons}>
+        {MODES.map(({ mode, icon }) => (
+          <ActionButton
+            key={mode}
+            variant={mode === runningMode ? 'primary' : 'tonal'}
+            icon={mode === runningMode ? 'stop' : icon}
+            label={t(mode === runningMode ? 'pronunciation.stop' : `pronunciation.${mode}`)}
+            onPress={() => (mode === runningMode ? playback.stop(requestId) : startPractice(mode))}
+            style={styles.button}
+          />
+        ))}
+      </View>
+      <ToggleSwitch
+        label={t('pronunciation.slow', { rate: SLOW_RATE })}
+        isOn={rate === SLOW_RATE}
+        onChange={(isSlow) => changeRate(isSlow ? SLOW_RATE : 1)}
+      />
+      <AppText
+        aria-live="polite"
+        variant="label"
+        color={status === 'failed' ? 'warning' : hintColor}
+      >
+        {t(status === 'failed' ? 'audio:playbackFailed' : hintKey)}
+      </AppText>
+    </View>
+  );
+}
+
+export function PronunciationSheet({ state, onClose }: { state: PlayerState; onClose(): void }) {
+  const { t } = useTranslation('player');
+  return (
+    <OptionsSheet isOpen title={t('pronunciation.title')} onClose={onClose}>
+      {listPassages(state).map((passage) => {
+        const audioFile = findAudioFile(state.rite, passage.audioUrl);
+        return (
+          <View key={passage.original} style={styles.passage}>
+            {audioFile && <PracticeControls passage={passage} audioFile={audioFile} />}
+            <MantraCard mantra={passage} isSyllabified />
+          </View>
+        );
+      })}
+    </OptionsSheet>
+  );
+}
+
+export function PronunciationButton({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation('player');
+  return (
+    <ActionButton
+      variant="text"
+      isCompact
+      icon="ear-outline"
+      label={t('pronunciation.title')}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  passage: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

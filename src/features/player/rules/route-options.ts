@@ -1,0 +1,16 @@
+import type { RiteOptions } from './rite';
+
+const MAIN_AHUTI_TARGETS = [11, 21, 51, 108];
+
+export type PlayerParams = { id: string; restart?: string; experienced?: string; ahutis?: string };
+
+/** Only a havan has these options. An `ahutis` that is not on offer keeps the step's own target. */
+export function parseRiteOptions(
+  { experienced, ahutis }: Pick<PlayerParams, 'experienced' | 'ahutis'>,
+  isHavan: boolean,
+): RiteOptions {
+  return {
+    isExperienced: isHavan && experienced === '1',
+    mainAhutiTarget: MAIN_AHUTI_TARGETS.find((target) => String(target) === ahutis) ?? null,
+  };
+}
