@@ -147,3 +147,12 @@ func BenchmarkBuild(b *testing.B) {
 		}
 	}
 }
+
+func TestStepKeepsItsSafetyFlag(t *testing.T) {
+	fixture := contenttest.NewFixture(t)
+	fixture.ReplaceText("havans/simple-havan.yaml", "ahutiTarget: 4", "ahutiTarget: 4\n    isSafetyCritical: true")
+
+	built := buildRelease(t, fixture, release.Manifest{}, firstVersion)
+
+	assertEqual(t, new(true), decodeDocument[api.Pooja](t, built, "havan/simple-havan").Steps[1].IsSafetyCritical)
+}

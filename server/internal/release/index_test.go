@@ -45,3 +45,20 @@ func TestPoojaBytesIncludeItsTextsAndClips(t *testing.T) {
 	jsonBytes := len(findDocument(t, built, "pooja/ganesh-pooja").JSON) + len(findDocument(t, built, "text/ganesh-aarti").JSON)
 	assertEqual(t, int64(jsonBytes+clipCount*contenttest.FakeClipBytes), decodeIndexItems(t, built)["ganesh-pooja"].Bytes)
 }
+
+func TestFirstLineSkipsADhyanaVerse(t *testing.T) {
+	fixture := contenttest.NewFixture(t)
+	fixture.ReplaceText("texts/ganesh-aarti.yaml", "  - verses:\n", `  - verses:
+      - label: dhyana
+        original: "ध्यान"
+        transliteration: "Dhyan"
+        translations:
+          simple: { hi: "ध्यान करें।", en: "Meditate." }
+          kids: { hi: "सोचो।", en: "Think." }
+        words: "ध्यान | ध्यान | meditation"
+`)
+
+	items := decodeIndexItems(t, buildRelease(t, fixture, release.Manifest{}, firstVersion))
+
+	assertEqual(t, new("जय गणेश, जय गणेश देवा।"), items["ganesh-aarti"].FirstLine)
+}
