@@ -9,6 +9,7 @@ export * from './atoms/icon-button';
 export * from './atoms/icon';
 export * from './atoms/ornaments';
 export * from './atoms/progress';
+export * from './atoms/row-group-item';
 export * from './atoms/skeleton';
 export * from './atoms/toggle-switch';
 export * from './molecules/checklist-row';

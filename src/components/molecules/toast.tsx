@@ -23,6 +23,10 @@ export function showToast(content: ToastContent) {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function ToastView({ message, action }: ToastContent) {
   const styles = useStyles();
   return (
