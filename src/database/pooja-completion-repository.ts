@@ -44,3 +44,14 @@ export function completePooja(database: Database, completion: PoojaCompletion): 
     await deletePoojaProgress(transaction, completion.poojaId);
   });
 }
+
+export async function findLastCompletionDate(
+  database: Database,
+  poojaId: string,
+): Promise<IsoDate | null> {
+  const row = await database.getFirst<Pick<PoojaCompletion, 'localDate'>>(
+    'SELECT localDate FROM pooja_completions WHERE poojaId = ? ORDER BY localDate DESC LIMIT 1',
+    [poojaId],
+  );
+  return row?.localDate ?? null;
+}

@@ -74,6 +74,12 @@ export function createFormatters(t: TFunction) {
     return `${formatWeekday(getIsoWeekday(date), length)}, ${formatDayAndMonth(date, length)}`;
   }
 
+  /** Adds the year of `date` to `dateText`, unless it is also the year of `todayDate`. */
+  function appendYear(dateText: string, date: IsoDate, todayDate: IsoDate): string {
+    const { year } = parseIsoDate(date);
+    return year === parseIsoDate(todayDate).year ? dateText : `${dateText} ${year}`;
+  }
+
   /** "640 KB", "2.4 MB", "86 MB" */
   function formatBytes(bytes: number): string {
     const kilobytes = Math.ceil(bytes / 1000);
@@ -82,6 +88,7 @@ export function createFormatters(t: TFunction) {
   }
 
   return {
+    appendYear,
     formatBytes,
     formatClock,
     formatDate,

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@/time/zoned-time';
 
-import { containsDay, getYearRange, toIsoDate, type DayRange } from './civil-day';
+import { containsDay, getYearRange, toEpochDay, toIsoDate, type DayRange } from './civil-day';
 import { validateLocation, type GeoLocation } from './geo-location';
 import { getPaksha } from './lunar-date';
 import { getLunarMonth } from './lunar-month';
@@ -53,6 +53,17 @@ export function findEkadashis(range: DayRange, location: GeoLocation): Ekadashi[
     .filter(({ epochDay }) => containsDay(range, epochDay))
     .sort((first, second) => first.epochDay - second.epochDay)
     .map(({ id, epochDay }) => ({ id, date: toIsoDate(epochDay) }));
+}
+
+/** The Smarta Ekadashis from `firstDate` through `lastDate`, in date order. */
+export function findEkadashisBetween(
+  firstDate: IsoDate,
+  lastDate: IsoDate,
+  location: GeoLocation,
+): Ekadashi[] {
+  validateLocation(location);
+  const range = { firstDay: toEpochDay(firstDate), lastDay: toEpochDay(lastDate) };
+  return findEkadashis(range, location);
 }
 
 /** The Smarta Ekadashis of `year` at `location` with their name ids, in date order. */
