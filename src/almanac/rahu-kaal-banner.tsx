@@ -10,11 +10,13 @@ import { useToday } from './use-today';
 interface RahuKaalBannerProps {
   /** The current time, or a planned start. */
   instantMs: number;
+  /** False leaves only the title, for a banner that is pinned on a small screen. */
+  hasDetail?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing outside Rahu Kaal, or while there is no location. */
-export function RahuKaalBanner({ instantMs, style }: RahuKaalBannerProps) {
+export function RahuKaalBanner({ instantMs, hasDetail = true, style }: RahuKaalBannerProps) {
   const { t } = useTranslation('panchang');
   const { formatTime, formatTimeRange } = useFormatters();
   const { nowMs, tz, location } = useToday();
@@ -28,7 +30,7 @@ export function RahuKaalBanner({ instantMs, style }: RahuKaalBannerProps) {
       tone="warning"
       icon="hourglass-outline"
       title={t(`rahuKaalWarning.${timing}.title`, times)}
-      detail={t(`rahuKaalWarning.${timing}.detail`, times)}
+      detail={hasDetail ? t(`rahuKaalWarning.${timing}.detail`, times) : undefined}
       style={style}
     />
   );
