@@ -1,31 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
-  AppPressable,
   AppText,
-  Icon,
   IconButton,
   OptionsSheet,
+  RadioRow,
   RowGroup,
   SegmentedControl,
   StatusBanner,
 } from '@/components';
-import { LANGUAGE_NAMES } from '@/locales/i18n';
+import { LANGUAGE_OPTIONS } from '@/locales/i18n';
 import { settingsSchema } from '@/store/settings';
 import { useSetting, useUpdateSettings } from '@/store/use-settings';
-import { spacing } from '@/styles/theme';
 
 import { isRunning } from './playback-state';
 import type { VoiceSetting } from './playback-types';
 import { usePlayback, usePlaybackStatus, useVoiceLanguage } from './use-playback';
-
-const LANGUAGE_OPTIONS = settingsSchema.shape.language.options.map((language) => ({
-  value: language,
-  label: LANGUAGE_NAMES[language],
-}));
 
 export function VoiceLanguageControl() {
   const { t } = useTranslation('audio');
@@ -71,27 +63,13 @@ function VoiceRow({ voice, isMissing }: { voice: VoiceSetting; isMissing: boolea
   const updateSettings = useUpdateSettings();
   const isSelected = useSetting('voice') === voice;
   return (
-    <View style={styles.row}>
-      <AppPressable
-        role="radio"
-        aria-checked={isSelected}
-        onPress={() => updateSettings({ voice })}
-        style={styles.option}
-      >
-        <Icon
-          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-          size={26}
-          color={isSelected ? 'accent' : 'borderStrong'}
-        />
-        <View style={styles.text}>
-          <AppText variant="subtitle">{t(`voices.${voice}.name`)}</AppText>
-          <AppText variant="bodySmall" color="textSecondary">
-            {isMissing ? t('voiceSheet.noPhoneVoice') : t(`voices.${voice}.detail`)}
-          </AppText>
-        </View>
-      </AppPressable>
-      <SampleButton voice={voice} />
-    </View>
+    <RadioRow
+      title={t(`voices.${voice}.name`)}
+      detail={isMissing ? t('voiceSheet.noPhoneVoice') : t(`voices.${voice}.detail`)}
+      isSelected={isSelected}
+      trailing={<SampleButton voice={voice} />}
+      onSelect={() => updateSettings({ voice })}
+    />
   );
 }
 
@@ -143,16 +121,3 @@ export function VoiceSheet({ isOpen, onClose, children }: VoiceSheetProps) {
     </OptionsSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  option: {
-    flex: 1,
-    minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  text: { flex: 1 },
-});

@@ -21,6 +21,11 @@ const resources: Record<Language, typeof en> = { en, hi };
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = { hi: 'हिन्दी', en: 'English' };
 
+export const LANGUAGE_OPTIONS = (['hi', 'en'] as const).map((language) => ({
+  value: language,
+  label: LANGUAGE_NAMES[language],
+}));
+
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();
   void i18n.init({
