@@ -77,6 +77,8 @@ export type FilePath = `${'documents' | 'cache'}/${string}`;
 export interface PickedFile {
   bytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Present where the picker has copied the file into the app's storage. */
+  deleteCopy?(): void;
 }
 
 /** Operations that create a file also create its directory and replace an existing file. */

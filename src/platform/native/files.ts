@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FilePath, FileService } from '../platform-services';
 
@@ -52,6 +53,9 @@ export const files: FileService = {
   },
   async pickFile() {
     const { result: file } = await File.pickFileAsync({});
-    return file && { bytes: file.size, readBytes: () => file.bytes() };
+    if (!file) return null;
+    // iOS returns a copy in the temporary directory. Android returns the user's own file.
+    const deleteCopy = Platform.OS === 'ios' ? () => file.delete() : undefined;
+    return { bytes: file.size, readBytes: () => file.bytes(), deleteCopy };
   },
 };
