@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,6 +75,7 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
       backdropComponent={SheetScrim}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
+      backgroundStyle={styles.background}
       // The library animates an unmounted sheet out and then reports a dismissal, which is stale.
       onDismiss={() => sheetRef.current && onClose()}
     >
@@ -108,8 +110,8 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
 }
 
 /** Replaces the library's background, for the same reason as SheetHandle. */
-function SheetBackground() {
-  return <View style={useStyles().background} />;
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} />;
 }
 
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
