@@ -1,11 +1,17 @@
-import { Children, useContext, type ReactNode } from 'react';
+import {
+  Children,
+  isValidElement,
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { hasDevanagari } from '@/locales/scripts';
 import type { ColorName } from '@/styles/theme';
 import { FontScaleContext, useTheme } from '@/styles/theme-context';
 import { getBaselineShiftEm, TEXT_VARIANTS, type TextVariant } from '@/styles/typography';
 
-const DEVANAGARI_PATTERN = /[\u0900-\u097f]/;
 const MAX_TEXT_SCALE = 2;
 /** Text of this size or more is already large, and at MAX_TEXT_SCALE one word overflows a phone. */
 const HEADLINE_FONT_SIZE = 26;
@@ -19,9 +25,11 @@ export interface AppTextProps extends TextProps {
   maxScale?: number;
 }
 
-function hasDevanagari(children: ReactNode): boolean {
-  return Children.toArray(children).some(
-    (child) => typeof child === 'string' && DEVANAGARI_PATTERN.test(child),
+function hasDevanagariChild(children: ReactNode): boolean {
+  return Children.toArray(children).some((child) =>
+    isValidElement<PropsWithChildren>(child)
+      ? hasDevanagariChild(child.props.children)
+      : typeof child === 'string' && hasDevanagari(child),
   );
 }
 
@@ -39,7 +47,8 @@ export function AppText({
     maxScale ?? (fontSize >= HEADLINE_FONT_SIZE ? MAX_HEADLINE_SCALE : MAX_TEXT_SCALE);
   const scale = Math.min(useContext(FontScaleContext), scaleLimit);
   // Sans Devanagari looks smaller than Latin at the same size.
-  const sizeIncrement = fontFamily.startsWith('sans') && hasDevanagari(textProps.children) ? 1 : 0;
+  const sizeIncrement =
+    fontFamily.startsWith('sans') && hasDevanagariChild(textProps.children) ? 1 : 0;
   const scaledFontSize = (fontSize + sizeIncrement) * scale;
 
   return (

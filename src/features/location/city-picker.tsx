@@ -7,12 +7,12 @@ import { ActionButton, AppText, ScreenScrollView, SearchField } from '@/componen
 import { useLanguage } from '@/locales/use-language';
 import type { UserLocation } from '@/store/settings';
 import { spacing } from '@/styles/theme';
+import { useIsCompactLayout } from '@/styles/use-is-compact-layout';
 
 import { getCityLocation, getCityName, type City } from './city-list';
 import { CityResults } from './city-results';
 import { SunPreview } from './sun-preview';
 import { useCitySearch } from './use-city-search';
-import { useIsCompactLayout } from './use-is-compact-layout';
 
 const MAX_QUERY_LENGTH = 60;
 

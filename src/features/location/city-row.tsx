@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable, AppText, Icon, TextSpan } from '@/components';
+import { hasDevanagari } from '@/locales/scripts';
 import { useLanguage } from '@/locales/use-language';
 import { spacing } from '@/styles/theme';
 
 import { getCityName, type City } from './city-list';
-import { hasDevanagari } from './name-folding';
 
 interface CityRowProps {
   city: City;

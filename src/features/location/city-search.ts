@@ -1,5 +1,7 @@
+import { hasDevanagari } from '@/locales/scripts';
+
 import type { Area, City, CityList } from './city-list';
-import { foldPronunciation, foldSpelling, hasDevanagari, listPronunciations } from './name-folding';
+import { foldPronunciation, foldSpelling, listPronunciations } from './name-folding';
 
 const MAX_RESULT_COUNT = 12;
 

@@ -71,7 +71,3 @@ export function foldPronunciation(spelling: string): string {
 export function listPronunciations(spelling: string): string[] {
   return [...new Set([spelling, spelling.replace(FLAP_PATTERN, '$1र')])].map(foldPronunciation);
 }
-
-export function hasDevanagari(text: string): boolean {
-  return text.search(DEVANAGARI_WORD_PATTERN) >= 0;
-}

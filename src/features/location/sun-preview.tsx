@@ -6,11 +6,11 @@ import { AppText, Skyline } from '@/components';
 import { useFormatters } from '@/locales/use-formatters';
 import { getCachedPanchang, type GeoLocation } from '@/panchang';
 import { radii, SKY_STOPS, spacing } from '@/styles/theme';
+import { useIsCompactLayout } from '@/styles/use-is-compact-layout';
 import { useTheme } from '@/styles/theme-context';
 import { useNowMs } from '@/time/use-now';
 import { getZonedDate } from '@/time/zoned-time';
 
-import { useIsCompactLayout } from './use-is-compact-layout';
 
 const MAX_TEXT_SCALE = 1.25;
 const SUN_EVENTS = [

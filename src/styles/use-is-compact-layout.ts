@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '@/styles/theme-context';
+import { useIsLargeText } from './theme-context';
 
 const MIN_REGULAR_HEIGHT = 720;
 
