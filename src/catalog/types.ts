@@ -26,6 +26,7 @@ export type SamagriItem = Schemas['SamagriItem'];
 export type SankalpPurpose = Schemas['SankalpPurpose'];
 export type SearchDocument = Schemas['SearchDocument'];
 export type SearchDocuments = Schemas['SearchDocuments'];
+export type SearchPassage = Schemas['SearchPassage'];
 export type Step = Schemas['Step'];
 export type Text = Schemas['Text'];
 export type TextCategory = Schemas['TextCategory'];

@@ -1,0 +1,76 @@
+import { scoreName } from './name-matching';
+import { foldPhrase } from './phonetic-keys';
+import { createVariant, listRequiredTerms, parseQuery, QUALITY } from './query';
+import type { ItemMatcher, Query, Term, VocabularyWord } from './types';
+
+// A shorter string is one edit away from too many others.
+const MIN_SPELLING_LENGTH = 4;
+const MIN_KEY_LENGTH = 5;
+const MIN_TITLE_LENGTH = 6;
+
+const MIN_COMPOUND_PART_LENGTH = 3;
+const MISSPELT_TITLE_QUALITY = 0.75;
+
+/** An edit inserts, deletes or replaces a character, or swaps two adjacent ones. */
+export function isWithinOneEdit(left: string, right: string): boolean {
+  const lengthDifference = left.length - right.length;
+  if (lengthDifference > 1 || lengthDifference < -1) return false;
+  let index = 0;
+  while (index < left.length && left[index] === right[index]) index++;
+  if (lengthDifference > 0) return left.endsWith(right.slice(index));
+  if (lengthDifference < 0) return right.endsWith(left.slice(index));
+  const isSwap = left[index] === right[index + 1] && left[index + 1] === right[index];
+  return left.endsWith(right.slice(index + (isSwap ? 2 : 1)));
+}
+
+function isCorrectable({ role, spelling }: Term): boolean {
+  return role === 'specific' && spelling.length >= MIN_SPELLING_LENGTH;
+}
+
+/** Returns "rudra abhishek" for "rudrabhishek", and the spelling of any other term unchanged. */
+function splitCompound(term: Term, vocabulary: VocabularyWord[]): string {
+  if (!isCorrectable(term) || term.key.length < 2 * MIN_COMPOUND_PART_LENGTH) return term.spelling;
+  const prefixWords = vocabulary.filter((word) => term.key.startsWith(word.key));
+  if (prefixWords.some((word) => word.key === term.key)) return term.spelling;
+
+  for (const firstWord of prefixWords) {
+    const phraseKey = foldPhrase([term.key.slice(firstWord.key.length)]);
+    if (Math.min(firstWord.key.length, phraseKey.length) < MIN_COMPOUND_PART_LENGTH) continue;
+    const secondWord = vocabulary.find((word) => word.phraseKey === phraseKey);
+    if (secondWord) return `${firstWord.spelling} ${secondWord.spelling}`;
+  }
+  return term.spelling;
+}
+
+/** Compares spellings as well as keys, since one wrong letter can change several of a key. */
+function addCorrections(term: Term, vocabulary: VocabularyWord[]): Term {
+  if (!isCorrectable(term)) return term;
+  const { spelling, key, variants } = term;
+  const corrections = vocabulary.filter(
+    (word) =>
+      isWithinOneEdit(word.spelling, spelling) ||
+      (key.length >= MIN_KEY_LENGTH && isWithinOneEdit(word.key, key)),
+  );
+  const correctedVariants = [...new Set(corrections.map((word) => word.key))].map((correctedKey) =>
+    createVariant(correctedKey, QUALITY.correction),
+  );
+  return { ...term, variants: [...variants, ...correctedVariants] };
+}
+
+/** Splits run-together words, and lets each term also match the words that are one edit away. */
+export function correctQuery(typedQuery: Query, vocabulary: VocabularyWord[]): Query {
+  const spellings = typedQuery.terms.map((term) => splitCompound(term, vocabulary));
+  const query = parseQuery(spellings.join(' ')) ?? typedQuery;
+  const terms = query.terms.map((term) => addCorrections(term, vocabulary));
+  return { ...query, terms, requiredTerms: listRequiredTerms(terms) };
+}
+
+/** Matches a whole title with one edit, even in a short word or one that becomes another word. */
+export const matchMisspeltTitle: ItemMatcher = ({ names, titleSpellings }, { spelling }) => {
+  if (spelling.length < MIN_TITLE_LENGTH) return null;
+  const titleIndex = titleSpellings.findIndex((title) => isWithinOneEdit(title, spelling));
+  const field = titleIndex < 0 ? undefined : names[titleIndex];
+  return field
+    ? { field, score: scoreName(field, MISSPELT_TITLE_QUALITY, 1), isExact: true }
+    : null;
+};
