@@ -4,7 +4,7 @@ import type { Language } from '@/store/settings';
 import { isProse } from './passage';
 
 /** Every verse has this translation. */
-const DEFAULT_TRANSLATION_ID = 'simple';
+export const DEFAULT_TRANSLATION_ID = 'simple';
 
 export type Meaning = Partial<LocalizedText>;
 

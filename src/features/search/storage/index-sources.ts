@@ -1,0 +1,66 @@
+import { mapById, type CatalogState } from '@/catalog/catalog-state';
+import type { IndexItem, SearchDocument } from '@/catalog/types';
+import type { AppServices } from '@/services/app-services';
+
+import type { SearchIndex } from '../engine/types';
+import { loadDeviceDocument } from './device-documents';
+import { buildStoredIndex, loadStoredIndex, type StoredIndex } from './index-storage';
+
+// Search reads two stored indexes. The host index covers one whole release, and its revision is the
+// release's version. The device index covers what the host index lacks, from what is on the phone.
+
+export type CatalogSnapshot = Pick<CatalogState, 'index' | 'databaseItemsById' | 'storedItemIds'>;
+
+export interface DeviceIndexPlan {
+  items: IndexItem[];
+  revision: string;
+}
+
+export function coversVersion(hostIndex: StoredIndex | null, version: number): boolean {
+  return hostIndex !== null && Number(hostIndex.revision) >= version;
+}
+
+export async function fetchHostIndex(services: AppServices): Promise<StoredIndex> {
+  const { version, documents } = await services.catalog.fetchSearchDocuments();
+  return buildStoredIndex(services, 'host', { revision: String(version), documents });
+}
+
+/** Selects the items that `hostIndex` lacks, or holds at an older version than the phone. */
+export function planDeviceIndex(
+  { index, databaseItemsById, storedItemIds }: CatalogSnapshot,
+  hostIndex: StoredIndex | null,
+): DeviceIndexPlan {
+  const hostItemsById = mapById(hostIndex?.items ?? []);
+  const getStoredVersion = (id: string) => databaseItemsById.get(id)?.version ?? 0;
+  const items = index.items.filter(
+    ({ id, kind }) =>
+      kind !== 'festival' &&
+      !(hostItemsById.has(id) && coversVersion(hostIndex, getStoredVersion(id))),
+  );
+  const itemRevisions = items.map(({ id, version }) =>
+    storedItemIds.has(id) ? `${id}:content:${getStoredVersion(id)}` : `${id}:title:${version}`,
+  );
+  return { items, revision: itemRevisions.join(' ') };
+}
+
+/** Builds the index only when the stored one has another revision. */
+export async function loadDeviceIndex(
+  services: AppServices,
+  { items, revision }: DeviceIndexPlan,
+): Promise<StoredIndex> {
+  const storedIndex = await loadStoredIndex(services, 'device');
+  if (storedIndex?.revision === revision) return storedIndex;
+
+  const documents: SearchDocument[] = [];
+  for (const item of items) documents.push(await loadDeviceDocument(services.catalog, item));
+  return buildStoredIndex(services, 'device', { revision, documents });
+}
+
+/** Returns an index of `items` only. A later one of `indexes` overrides an earlier one. */
+export function combineIndexes(indexes: SearchIndex[], items: IndexItem[]): SearchIndex {
+  const indexedItemsById = mapById(indexes.flatMap((index) => index.items));
+  return {
+    items: items.flatMap(({ id }) => indexedItemsById.get(id) ?? []),
+    vocabulary: indexes.flatMap((index) => index.vocabulary),
+  };
+}
