@@ -1,6 +1,8 @@
+import { EXPERIENCED_AHUTI_COUNTS } from '@/practice/ahuti-counts';
+
 import type { RiteOptions } from './rite';
 
-const MAIN_AHUTI_TARGETS = [11, 21, 51, 108];
+const MAIN_AHUTI_TARGETS = [11, ...EXPERIENCED_AHUTI_COUNTS];
 
 export type PlayerParams = { id: string; restart?: string; experienced?: string; ahutis?: string };
 
