@@ -8,34 +8,31 @@ import { IconButton } from '../atoms/icon-button';
 interface StepperProps {
   value: number;
   range: { min: number; max: number };
-  step?: number;
-  /** Defaults to `value`. */
-  valueLabel?: string;
   /** Read by screen readers, as is `increaseLabel`. */
   decreaseLabel: string;
   increaseLabel: string;
   onChange(value: number): void;
 }
 
-export function Stepper({ value, range, step = 1, onChange, ...labels }: StepperProps) {
+export function Stepper({ value, range, decreaseLabel, increaseLabel, onChange }: StepperProps) {
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="remove"
-        label={labels.decreaseLabel}
+        label={decreaseLabel}
         hasSurface
         disabled={value <= range.min}
-        onPress={() => onChange(Math.max(range.min, value - step))}
+        onPress={() => onChange(value - 1)}
       />
       <AppText aria-live="polite" variant="subtitle" maxScale={1.6}>
-        {labels.valueLabel ?? value}
+        {value}
       </AppText>
       <IconButton
         icon="add"
-        label={labels.increaseLabel}
+        label={increaseLabel}
         hasSurface
         disabled={value >= range.max}
-        onPress={() => onChange(Math.min(range.max, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </View>
   );

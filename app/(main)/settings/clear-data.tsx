@@ -1,0 +1,1 @@
+export { ClearDataScreen as default } from '@/features/settings/clear-data/clear-data-screen';

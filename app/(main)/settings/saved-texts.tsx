@@ -1,0 +1,1 @@
+export { SavedTextsScreen as default } from '@/features/settings/downloads/saved-texts-screen';

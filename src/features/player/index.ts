@@ -1,0 +1,1 @@
+export { getGotraName } from './sankalp/gotras';

@@ -1,0 +1,2 @@
+export { formatCount } from './format-count';
+export { SadhanaTile } from './sadhana-tile';

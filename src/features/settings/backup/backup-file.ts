@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { instantSchema, userRecordsSchema } from '@/database/backup-schema';
+import { pickValidSettings } from '@/store/settings';
+
+const BACKUP_FORMAT = 'vidhivat-backup';
+const BACKUP_VERSION = 1;
+/** Every exported file starts with this. */
+const FILE_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
+
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().catch(0) });
+
+const backupSchema = z.object({
+  version: z.literal(BACKUP_VERSION),
+  exportedAt: instantSchema,
+  settings: z.record(z.string(), z.unknown()).transform(pickValidSettings),
+  records: userRecordsSchema,
+});
+
+export type Backup = Omit<z.infer<typeof backupSchema>, 'version'>;
+
+export interface BackupRejection {
+  failure:
+    | 'tooLarge'
+    | 'unreadable'
+    | 'undecodable'
+    | 'truncated'
+    | 'foreign'
+    | 'newerVersion'
+    | 'invalidField';
+  /** Of the first invalid field, such as `records.bookmarks[3].verse`. */
+  fieldPath?: string;
+}
+
+export type BackupReadResult = { backup: Backup } | BackupRejection;
+
+export function serializeBackup(backup: Backup): string {
+  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
+}
+
+function validateBackup(value: unknown): BackupReadResult {
+  const header = headerSchema.safeParse(value);
+  if (!header.success) return { failure: 'foreign' };
+  if (header.data.version > BACKUP_VERSION) return { failure: 'newerVersion' };
+
+  const { data: backup, error } = backupSchema.safeParse(value);
+  if (backup) return { backup };
+  return { failure: 'invalidField', fieldPath: z.core.toDotPath(error.issues[0]?.path ?? []) };
+}
+
+export function parseBackup(bytes: Uint8Array): BackupReadResult {
+  let text: string;
+  try {
+    // With `stream`, a file that ends inside a character decodes, and is reported as truncated.
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch {
+    return { failure: 'undecodable' };
+  }
+
+  let value: unknown;
+  try {
+    value = JSON.parse(text);
+  } catch {
+    const isPartOfBackup = text.includes(`"${BACKUP_FORMAT}"`) || FILE_PREFIX.startsWith(text);
+    return { failure: isPartOfBackup ? 'truncated' : 'foreign' };
+  }
+  return validateBackup(value);
+}
