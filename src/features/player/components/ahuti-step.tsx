@@ -69,15 +69,19 @@ export function AhutiStep({ session, state, onOpenPronunciation }: StepProps) {
 
   return (
     <View onLayout={({ nativeEvent }) => fitCounter(nativeEvent.layout)} style={styles.step}>
-      <AutoScrollView>
-        <ScrollTarget isActive={segment.type === 'instruction'} style={styles.instruction}>
+      <AutoScrollView requestId={session.requestId}>
+        <ScrollTarget
+          isActive={segment.type === 'instruction'}
+          spokenFraction={1}
+          style={styles.instruction}
+        >
           <AppText role="heading" variant="heading" align="center">
             {step.title[language]}
           </AppText>
           <StepInstruction state={state} align="center" />
         </ScrollTarget>
         {step.mantra && (
-          <ScrollTarget isActive={segment.type !== 'instruction' || count > 0}>
+          <ScrollTarget isActive={segment.type !== 'instruction'} spokenFraction={0}>
             <ChantLines mantra={step.mantra} chant={chant} />
             <MeaningText meaning={step.mantra.meaning} color="textSecondary" align="center" />
             <PronunciationButton onPress={onOpenPronunciation} />

@@ -1,60 +1,121 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import {
   createContext,
   useCallback,
   useContext,
   useEffect,
+  useMemo,
   useRef,
   useState,
-  type PropsWithChildren,
+  type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { getCueFraction, usePlaybackState } from '@/audio';
 import { spacing } from '@/styles/theme';
+import { useTheme } from '@/styles/theme-context';
+
+import { calculateScrollOffset } from '../rules/scroll-offset';
 
 const TOP_PADDING = spacing.sm;
+const BOTTOM_PADDING = spacing.lg;
 
-const ScrollContext = createContext<(offset: number) => void>(() => undefined);
+const AutoScrollContext = createContext({
+  requestId: '',
+  viewportHeight: 0,
+  scrollToOffset: (_offset: number): void => undefined,
+});
 
-/** Keeps what is being recited in view, since a hands-free user cannot scroll. */
-export function AutoScrollView({ children }: PropsWithChildren) {
-  const scrollViewRef = useRef<ScrollView>(null);
+/** Keeps what request `requestId` is playing in view, since a hands-free user cannot scroll. */
+export function AutoScrollView({
+  requestId,
+  children,
+}: {
+  requestId: string;
+  children: ReactNode;
+}) {
+  const { background } = useTheme().colors;
   const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
   const scrollToOffset = useCallback(
     (offset: number) =>
       scrollViewRef.current?.scrollTo({ y: offset - TOP_PADDING, animated: !isMotionReduced }),
     [isMotionReduced],
   );
+  const context = useMemo(
+    () => ({ requestId, viewportHeight, scrollToOffset }),
+    [requestId, scrollToOffset, viewportHeight],
+  );
+  const transparentBackground = `${background}00`;
+
   return (
-    <ScrollView ref={scrollViewRef} persistentScrollbar contentContainerStyle={styles.content}>
-      <ScrollContext value={scrollToOffset}>{children}</ScrollContext>
-    </ScrollView>
+    <View style={styles.container}>
+      <ScrollView
+        ref={scrollViewRef}
+        persistentScrollbar
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height - TOP_PADDING - BOTTOM_PADDING)
+        }
+        contentContainerStyle={styles.content}
+      >
+        <AutoScrollContext value={context}>{children}</AutoScrollContext>
+      </ScrollView>
+      <LinearGradient
+        colors={[background, transparentBackground]}
+        style={[styles.fade, styles.topFade]}
+      />
+      <LinearGradient
+        colors={[transparentBackground, background]}
+        style={[styles.fade, styles.bottomFade]}
+      />
+    </View>
   );
 }
 
-/** Scrolls to the top when it becomes active. No View may lie between it and the AutoScrollView. */
-export function ScrollTarget({ isActive, style, ...viewProps }: ViewProps & { isActive: boolean }) {
-  const scrollToOffset = useContext(ScrollContext);
-  const [offset, setOffset] = useState<number | null>(null);
+interface ScrollTargetProps extends ViewProps {
+  isActive: boolean;
+  /** The part of its height, from the top, that the current cue reads out. */
+  spokenFraction: number;
+}
+
+/** Is kept in view while `isActive`. No View may lie between it and the AutoScrollView. */
+export function ScrollTarget({ isActive, spokenFraction, style, ...viewProps }: ScrollTargetProps) {
+  const { requestId, viewportHeight, scrollToOffset } = useContext(AutoScrollContext);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const offset = usePlaybackState(requestId, (state) =>
+    isActive && layout
+      ? calculateScrollOffset(layout, viewportHeight, getCueFraction(state) * spokenFraction)
+      : null,
+  );
   useEffect(() => {
-    if (isActive && offset !== null) scrollToOffset(offset);
-  }, [isActive, offset, scrollToOffset]);
+    if (offset !== null) scrollToOffset(offset);
+  }, [offset, scrollToOffset]);
+
   return (
     <View
       {...viewProps}
-      onLayout={({ nativeEvent }) => setOffset(nativeEvent.layout.y)}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       style={[styles.target, style]}
     />
   );
 }
 
+/** The approximate part of a verse card that its original takes. */
+export const ORIGINAL_HEIGHT_FRACTION = 0.45;
+
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.md,
     paddingTop: TOP_PADDING,
-    paddingBottom: spacing.lg,
+    paddingBottom: BOTTOM_PADDING,
     paddingHorizontal: spacing.gutter,
   },
+  fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  topFade: { top: 0, height: TOP_PADDING },
+  bottomFade: { bottom: 0, height: BOTTOM_PADDING },
   target: { gap: spacing.sm },
 });

@@ -137,7 +137,7 @@ export function PlayerControls({ session, state, onNext }: PlayerProps & { onNex
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'column',
-    gap: 0,
+    gap: spacing.xs,
     paddingTop: spacing.xs,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
@@ -150,7 +150,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   replayIcon: { marginLeft: -spacing.sm },
   replayButton: { paddingHorizontal: spacing.xs },
-  handsFreeSwitch: { flexShrink: 1, minHeight: 56, paddingVertical: 0 },
+  handsFreeSwitch: { flexShrink: 1, paddingVertical: 0 },
   mainRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stepButton: {
     flex: 1,

@@ -10,6 +10,8 @@ import type { PlayerState } from '../rules/player-state';
 
 /** With more steps than this, the usual gap would be as wide as a segment. */
 const MAX_WIDE_SEGMENT_COUNT = 24;
+/** A longer title takes the margin that otherwise centres it against the two actions. */
+const MAX_CENTERED_TITLE_LENGTH = 20;
 
 function StepProgress({ stepIndex, stepCount }: { stepIndex: number; stepCount: number }) {
   const styles = useStyles();
@@ -36,17 +38,19 @@ export function PlayerHeader({ state, onOpenSteps, onOpenVoice }: PlayerHeaderPr
   const isLargeText = useIsLargeText();
   const { rite, stepIndex } = state;
   const stepCount = rite.steps.length;
+  const title = rite.title[language];
+  const isCentered = !isLargeText && title.length <= MAX_CENTERED_TITLE_LENGTH;
   return (
     <>
       <ScreenHeader
-        title={rite.title[language]}
+        title={title}
         subtitle={t('stepPosition', { stepNumber: stepIndex + 1, stepCount })}
         leading={
           <IconButton
             icon="close"
             label={t('common:close')}
             onPress={navigateBack}
-            style={!isLargeText && styles.centeringMargin}
+            style={isCentered && styles.centeringMargin}
           />
         }
         actions={

@@ -27,8 +27,7 @@ type PracticeMode = (typeof MODES)[number]['mode'];
 
 /** The step's mantra and, in a sankalp, its purpose. */
 function listPassages(state: PlayerState): (Passage & { meaning: LocalizedText })[] {
-  const { type, mantra } = getStep(state);
-  const purpose = type === 'sankalp' ? state.rite.sankalpPurpose : undefined;
+  const { mantra, purpose } = getStep(state);
   const purposePassage = purpose && { ...purpose, language: 'sa' as const };
   return [mantra, purposePassage].filter((passage) => passage !== undefined);
 }

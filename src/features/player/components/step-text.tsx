@@ -10,7 +10,7 @@ import { createThemedStyles } from '@/styles/theme-context';
 
 import { getStepText } from '../rules/player-state';
 import { listVerses } from '../rules/rite';
-import { ScrollTarget } from './auto-scroll';
+import { ORIGINAL_HEIGHT_FRACTION, ScrollTarget } from './auto-scroll';
 import type { PlayerProps } from './player-props';
 
 const OUTLINE_WIDTH = 2;
@@ -30,7 +30,10 @@ const StepVerse = memo(function StepVerse(props: StepVerseProps) {
   const styles = useStyles();
   const meaning = getVerseMeaning(verse);
   return (
-    <ScrollTarget isActive={isCurrent}>
+    <ScrollTarget
+      isActive={isCurrent}
+      spokenFraction={isProse(verse) ? 1 : ORIGINAL_HEIGHT_FRACTION}
+    >
       {heading !== undefined && (
         <AppText role="heading" variant="heading" color="textGold" align="center">
           {heading}
@@ -64,7 +67,7 @@ export function StepText({ session, state }: PlayerProps) {
   if (text === undefined) return <Skeleton height={220} />;
   if (text === null) {
     return (
-      <ScrollTarget isActive={segment.type === 'loadingText'}>
+      <ScrollTarget isActive={segment.type === 'loadingText'} spokenFraction={0}>
         <StatusBanner
           tone="warning"
           icon="cloud-offline-outline"

@@ -1,5 +1,5 @@
 import { findAudioFile } from '@/audio/cues';
-import type { AudioFile, Mantra, Pooja, Step, Text, Verse } from '@/catalog/types';
+import type { AudioFile, Mantra, Pooja, SankalpPurpose, Step, Text, Verse } from '@/catalog/types';
 import type { PoojaProgress } from '@/database/pooja-progress-repository';
 
 export type RiteOptions = Pick<PoojaProgress, 'isExperienced' | 'mainAhutiTarget'>;
@@ -7,6 +7,8 @@ export type RiteOptions = Pick<PoojaProgress, 'isExperienced' | 'mainAhutiTarget
 export interface RiteStep extends Step {
   mantra: Mantra | undefined;
   mantraAudioFile: AudioFile | undefined;
+  /** Only for a sankalp step. */
+  purpose: SankalpPurpose | undefined;
   /** 0 for a step without ahutis. */
   ahutiTarget: number;
   /** Guidance gives the title in place of the instruction. */
@@ -26,6 +28,7 @@ export function createRite(pooja: Pooja, { isExperienced, mainAhutiTarget }: Rit
       ...step,
       mantra,
       mantraAudioFile: findAudioFile(pooja, mantra?.audioUrl),
+      purpose: step.type === 'sankalp' ? pooja.sankalpPurpose : undefined,
       ahutiTarget: chosenTarget ?? step.ahutiTarget ?? 0,
       isAbridged: isExperienced && !step.isSafetyCritical,
     };

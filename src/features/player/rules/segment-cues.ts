@@ -67,7 +67,7 @@ function buildUnpacedCues(state: PlayerState, language: Language): Cue[] {
     case 'vow':
       return [{ type: 'silence', durationMs: VOW_READING_MS }];
     case 'purpose':
-      return buildClipCues(rite.sankalpPurpose?.audioUrl);
+      return buildClipCues(step.purpose?.audioUrl);
     case 'loadingText':
       return [{ type: 'silence', durationMs: TEXT_TIMEOUT_MS }];
     case 'verse':
@@ -98,11 +98,10 @@ export function buildSegmentCues(state: PlayerState, { language, pace }: Guidanc
 
 function listStepAudioFiles({ rite, texts }: PlayerState, step: RiteStep, language: Language) {
   const text = step.textId === undefined ? null : texts[step.textId];
-  const purposePath = step.type === 'sankalp' ? rite.sankalpPurpose?.audioUrl : undefined;
   return [
     buildInstructionCue(rite, step, language).audioFile,
     step.mantraAudioFile,
-    findAudioFile(rite, purposePath),
+    findAudioFile(rite, step.purpose?.audioUrl),
     ...(text ? listVerses(text).map((verse) => findVerseAudioFile(text, verse, language)) : []),
   ].filter((audioFile) => audioFile !== undefined);
 }

@@ -1,0 +1,128 @@
+import type { Page } from '@playwright/test';
+
+import type { Pooja } from '@/catalog/types';
+
+import { captureScreens } from '../support/capture-screens';
+import { fetchRite, skipClip } from '../support/player';
+
+function createPlayerDriver(page: Page, t: (key: string, values?: object) => string, rite: Pooja) {
+  async function pressButton(key: string) {
+    // The last match is the one in an open sheet.
+    const buttons = page.getByRole('button', { name: t(key), exact: true });
+    await buttons.last().click();
+  }
+
+  async function selectStep(stepId: string) {
+    const stepNumber = rite.steps.find(({ id }) => id === stepId).order;
+    const name = t('player:stepList.step', { stepNumber, title: '' });
+    await pressButton('player:stepList.title');
+    await page.getByRole('button', { name }).click();
+    await page.getByRole('button', { name }).waitFor({ state: 'detached' });
+  }
+
+  return { pressButton, selectStep };
+}
+
+captureScreens('pooja player', async ({ page, t, openPath, saveScreenshot }) => {
+  const rite = await fetchRite(page, 'pooja', 'ganesh-pooja');
+  const { pressButton, selectStep } = createPlayerDriver(page, t, rite);
+  const settings = { userName: 'सुनीता', grammaticalGender: 'feminine' } as const;
+
+  await openPath('/player/ganesh-pooja', { settings, time: '2027-10-26T15:00:00+05:30' });
+  await skipClip(page);
+  await saveScreenshot('player-01-waiting-in-rahu-kaal');
+
+  await selectStep('meditate-on-ganesha');
+  await saveScreenshot('player-02-instruction');
+  await skipClip(page);
+  await saveScreenshot('player-03-mantra');
+
+  await pressButton('player:pronunciation.title');
+  await saveScreenshot('player-04-pronunciation');
+  await pressButton('common:close');
+
+  await pressButton('player:stepList.title');
+  await saveScreenshot('player-05-steps');
+  await pressButton('common:close');
+
+  await selectStep('sankalp');
+  await skipClip(page);
+  await skipClip(page);
+  await saveScreenshot('player-06-sankalp');
+
+  await pressButton('player:voiceAndPace');
+  await saveScreenshot('player-07-voice');
+  await pressButton('common:close');
+
+  await selectStep('sing-aarti');
+  await skipClip(page);
+  await saveScreenshot('player-08-aarti');
+
+  await selectStep('share-prasad');
+  await page.locator('audio').dispatchEvent('error', { bubbles: false });
+  await saveScreenshot('player-09-audio-failed');
+
+  await pressButton('player:finish');
+  await saveScreenshot('player-10-complete');
+});
+
+captureScreens('havan player', async ({ page, t, openPath, saveScreenshot }) => {
+  const rite = await fetchRite(page, 'havan', 'sankalp-havan');
+  const { pressButton, selectStep } = createPlayerDriver(page, t, rite);
+
+  await openPath('/player/sankalp-havan');
+  await selectStep('fire-safety');
+  await saveScreenshot('player-11-havan-safety');
+
+  await selectStep('ghee-ahutis');
+  await saveScreenshot('player-12-ahuti-instruction');
+
+  await selectStep('main-ahutis');
+  for (let offered = 0; offered < 7; offered += 1) {
+    const name = t('player:ahuti.counterLabel', { offered, target: 11 });
+    await page.getByRole('button', { name }).click();
+  }
+  await skipClip(page);
+  await saveScreenshot('player-13-ahuti-counter');
+
+  await pressButton('player:next');
+  await saveScreenshot('player-14-ahutis-remain');
+  await pressButton('player:skipAhutis.cancel');
+
+  await pressButton('common:close');
+  await saveScreenshot('player-15-leave');
+  await pressButton('player:leave.cancel');
+
+  await selectStep('shanti-path');
+  await skipClip(page);
+  await skipClip(page);
+  await page.waitForFunction(() => document.querySelector('audio').currentTime > 2);
+  await saveScreenshot('player-16-countdown');
+
+  await pressButton('player:finish');
+  await saveScreenshot('player-17-havan-complete');
+});
+
+captureScreens('player texts and profile', async ({ page, t, openPath, saveScreenshot }) => {
+  const rite = await fetchRite(page, 'pooja', 'wednesday-ganesha');
+  const { selectStep } = createPlayerDriver(page, t, rite);
+  const findTextStepId = (id: string) => rite.steps.find(({ textId }) => textId === id).id;
+  await page.route('**/catalog/text/ganesh-aarti', (route) => route.abort());
+
+  await openPath('/player/wednesday-ganesha');
+  await selectStep(findTextStepId('wednesday-vrat-katha'));
+  await skipClip(page);
+  await saveScreenshot('player-18-katha');
+
+  await selectStep(findTextStepId('ganesh-aarti'));
+  await skipClip(page);
+  await saveScreenshot('player-19-text-failed');
+
+  await page.goto('/sankalp-profile');
+  await page.getByRole('textbox', { name: t('sankalp:profile.name') }).fill('सुनीता');
+  await page.getByRole('radio', { name: t('sankalp:profile.wordings.feminine') }).click();
+  await saveScreenshot('player-20-name-and-gotra');
+
+  await page.getByRole('button', { name: `${t('sankalp:profile.gotra')}:` }).click();
+  await saveScreenshot('player-21-gotra-list');
+});
