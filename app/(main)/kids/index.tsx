@@ -1,0 +1,1 @@
+export { KidsScreen as default } from '@/features/library/kids/kids-screen';

@@ -1,0 +1,1 @@
+export { ChapterListScreen as default } from '@/features/library/chapters/chapter-list-screen';

@@ -1,0 +1,1 @@
+export { TextListScreen as default } from '@/features/library/texts/text-list-screen';

@@ -1,0 +1,53 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TextOutline } from '@/catalog';
+import { showToast } from '@/components';
+import { advanceChapterProgress } from '@/database/chapter-progress-repository';
+import { saveReadingProgress, type VersePosition } from '@/database/reading-progress-repository';
+import { useServices } from '@/services/services-context';
+
+import { calculatePercent } from './reading-position';
+import { READING_QUERY_PREFIX } from './use-reading-progress';
+
+/** Stays usable after its component has unmounted, since a recitation outlives the reader. */
+export interface ProgressRecorder {
+  /** For a jump to a verse, which does not count the verses before it as read. */
+  savePosition(position: VersePosition): void;
+  /** For a verse that was reached by scrolling or by recitation. */
+  saveReadVerse(position: VersePosition): void;
+}
+
+/** Of consecutive failures, only the first is shown. */
+export function useProgressRecorder(outline: TextOutline): ProgressRecorder {
+  const { t } = useTranslation();
+  const { database, platform, queryClient } = useServices();
+  const hasFailedRef = useRef(false);
+
+  return useMemo(() => {
+    async function saveProgress(position: VersePosition, { isRead }: { isRead: boolean }) {
+      const updatedAt = platform.clock.getNowMs();
+      const percent = calculatePercent(outline, position);
+      try {
+        await Promise.all([
+          saveReadingProgress(database, { ...position, percent, updatedAt }),
+          isRead &&
+            advanceChapterProgress(database, {
+              ...position,
+              furthestVerse: position.verse,
+              updatedAt,
+            }),
+        ]);
+        hasFailedRef.current = false;
+        await queryClient.invalidateQueries({ queryKey: [READING_QUERY_PREFIX] });
+      } catch {
+        if (!hasFailedRef.current) showToast({ message: t('saveFailed') });
+        hasFailedRef.current = true;
+      }
+    }
+    return {
+      savePosition: (position) => void saveProgress(position, { isRead: false }),
+      saveReadVerse: (position) => void saveProgress(position, { isRead: true }),
+    };
+  }, [database, outline, platform, queryClient, t]);
+}

@@ -1,0 +1,134 @@
+import type { ScrollView } from 'react-native';
+import { createStore } from 'zustand';
+
+import type { Clock } from '@/platform/platform-services';
+
+import { findCurrentIndex, isSameOffset, resolveFrames, type VerseFrame } from './verse-offsets';
+
+/**
+ * A scroll command that has not arrived after this time is repeated. Android can run one before it
+ * mounts the layout that the command refers to, and no animation runs under a locked screen.
+ */
+export const SEEK_TIMEOUT_MS = 700;
+
+interface VerseScrollerOptions {
+  clock: Clock;
+  startIndex: number;
+  verseCount: number;
+}
+
+export interface VerseScrollerState {
+  currentIndex: number;
+  /** Whether the user scrolled to `currentIndex`, as opposed to a call of `selectVerse`. */
+  isScrolledByUser: boolean;
+  /** False until the scroll view has first reached the current verse. */
+  isPositioned: boolean;
+  viewportHeight: number;
+}
+
+/**
+ * Keeps a scroll view and its current verse in agreement. Normally the verse follows the offset.
+ * While seeking, which is on opening, after `selectVerse` and after a change of layout, the offset
+ * follows the verse.
+ */
+export function createVerseScroller({ clock, startIndex, verseCount }: VerseScrollerOptions) {
+  const store = createStore<VerseScrollerState>(() => ({
+    currentIndex: startIndex,
+    isScrolledByUser: false,
+    isPositioned: startIndex === 0,
+    viewportHeight: 0,
+  }));
+  const reportedFrames: (VerseFrame | undefined)[] = [];
+  let frames: VerseFrame[] = [];
+  let scrollView: Pick<ScrollView, 'scrollTo'> | null = null;
+  let scrollOffset = 0;
+  let contentHeight = 0;
+  let isSeeking = startIndex > 0;
+  let isLayoutPending = false;
+  let cancelSeekTimeout: (() => void) | undefined;
+
+  function finishSeek() {
+    cancelSeekTimeout?.();
+    isSeeking = false;
+    store.setState({ isPositioned: true });
+  }
+
+  /** Null while too little content is mounted to bring the current verse to the top. */
+  function getSeekOffset(): number | null {
+    const { currentIndex, viewportHeight } = store.getState();
+    const frame = frames[currentIndex];
+    if (!frame) return null;
+    return frames.length === verseCount || frame.y + viewportHeight <= contentHeight
+      ? frame.y
+      : null;
+  }
+
+  function seekCurrentVerse({ animated }: { animated: boolean }) {
+    cancelSeekTimeout?.();
+    const y = getSeekOffset();
+    if (y === null) return;
+    if (isSameOffset(y, scrollOffset)) return finishSeek();
+    cancelSeekTimeout = clock.startTimer(() => {
+      scrollOffset = y;
+      scrollView?.scrollTo({ y, animated: false });
+      finishSeek();
+    }, SEEK_TIMEOUT_MS);
+    scrollView?.scrollTo({ y, animated });
+  }
+
+  function followScrollOffset() {
+    if (frames.length === 0) return;
+    const state = store.getState();
+    const currentIndex = findCurrentIndex(frames, scrollOffset, state.viewportHeight);
+    if (currentIndex !== state.currentIndex)
+      store.setState({ currentIndex, isScrolledByUser: true });
+  }
+
+  /** The events of one layout pass arrive in no fixed order, so they are applied together. */
+  function scheduleLayoutUpdate() {
+    if (isLayoutPending) return;
+    isLayoutPending = true;
+    clock.startTimer(() => {
+      isLayoutPending = false;
+      frames = resolveFrames(reportedFrames);
+      if (isSeeking) seekCurrentVerse({ animated: false });
+      else followScrollOffset();
+    }, 0);
+  }
+
+  return {
+    store,
+    /** Gives control to the user's finger. */
+    cancelSeek: finishSeek,
+    attachScrollView(instance: typeof scrollView) {
+      scrollView = instance;
+    },
+    selectVerse(index: number, options: { animated: boolean }) {
+      isSeeking = true;
+      store.setState({ currentIndex: index, isScrolledByUser: false });
+      seekCurrentVerse(options);
+    },
+    handleVerseLayout(index: number, { y, height }: VerseFrame) {
+      const hasMovedCurrentVerse =
+        reportedFrames[index] !== undefined && index <= store.getState().currentIndex;
+      if (hasMovedCurrentVerse && scrollOffset > 0) isSeeking = true;
+      reportedFrames[index] = { y, height };
+      scheduleLayoutUpdate();
+    },
+    handleContentHeight(height: number) {
+      contentHeight = height;
+      scheduleLayoutUpdate();
+    },
+    handleViewportHeight: (viewportHeight: number) => store.setState({ viewportHeight }),
+    /** An event whose `eventContentHeight` is not the known one belongs to another layout. */
+    handleScroll(offset: number, eventContentHeight: number) {
+      scrollOffset = offset;
+      if (isLayoutPending || !isSameOffset(eventContentHeight, contentHeight)) return;
+      if (!isSeeking) return followScrollOffset();
+      const seekOffset = getSeekOffset();
+      if (seekOffset !== null && isSameOffset(offset, seekOffset)) finishSeek();
+    },
+  };
+}
+
+export type VerseScroller = ReturnType<typeof createVerseScroller>;
