@@ -1,0 +1,73 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText, ScreenScrollView, Skeleton } from '@/components';
+import { radii, spacing } from '@/styles/theme';
+
+import { AvailabilityBanner } from './availability-banner';
+import { NoResults } from './no-results';
+import { ResultList } from './result-list';
+import { searchCatalog } from './search-index';
+import { SearchSuggestions } from './search-suggestions';
+import { useSearchIndex } from './use-search-index';
+
+interface SearchContentProps {
+  queryText: string;
+  onChangeQuery(queryText: string): void;
+}
+
+/** Memoized, so that a keystroke renders the field at once and the results afterwards. */
+export const SearchContent = memo(function SearchContent({
+  queryText,
+  onChangeQuery,
+}: SearchContentProps) {
+  const { t } = useTranslation('search');
+  const { searchIndex, isLoading, availability, retryHost } = useSearchIndex();
+  const results = useMemo(() => searchCatalog(searchIndex, queryText), [searchIndex, queryText]);
+  const banner = <AvailabilityBanner availability={availability} retryHost={retryHost} />;
+
+  function selectSuggestion(suggestion: string) {
+    Keyboard.dismiss();
+    onChangeQuery(suggestion);
+  }
+
+  if (queryText === '') {
+    return (
+      <ScreenScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.suggestions}>
+        {banner}
+        <SearchSuggestions hasExamples={availability === 'complete'} onSelect={selectSuggestion} />
+      </ScreenScrollView>
+    );
+  }
+
+  const isPartial = Object.values(results).some(([bestResult]) => bestResult?.isPartial);
+  return (
+    <ResultList
+      queryText={queryText}
+      results={results}
+      header={
+        <View style={styles.notices}>
+          {banner}
+          {(isLoading || isPartial) && (
+            <AppText aria-live="polite" variant="bodySmall" color="textSecondary">
+              {t(isLoading ? 'loading' : 'partialMatch')}
+            </AppText>
+          )}
+        </View>
+      }
+      emptyContent={
+        isLoading ? (
+          <Skeleton height={208} borderRadius={radii.card} />
+        ) : (
+          <NoResults isOffline={availability === 'offline'} onClear={() => onChangeQuery('')} />
+        )
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  suggestions: { paddingTop: spacing.xs },
+  notices: { gap: spacing.sm, paddingVertical: spacing.xs },
+});
