@@ -12,6 +12,7 @@ export * from './atoms/progress';
 export * from './atoms/row-group-item';
 export * from './atoms/skeleton';
 export * from './atoms/toggle-switch';
+export * from './atoms/use-scroll-threshold';
 export * from './molecules/checklist-row';
 export * from './molecules/confirmation-sheet';
 export * from './molecules/content-row';

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radii, spacing, type ColorName } from '@/styles/theme';
@@ -26,6 +27,8 @@ interface ActionButtonProps extends Omit<AppPressableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** A drawing that takes the position of `icon`. */
+  leading?: ReactNode;
   trailingIcon?: IconName;
   /** A 48 pt pill, for use inside a card or a row. */
   isCompact?: boolean;
@@ -36,6 +39,7 @@ export function ActionButton({
   label,
   variant = 'primary',
   icon,
+  leading,
   trailingIcon,
   isCompact = false,
   isBusy = false,
@@ -60,7 +64,7 @@ export function ActionButton({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} />}
-      {!isBusy && icon && <Icon name={icon} size={iconSize} color={labelColor} />}
+      {!isBusy && (leading ?? (icon && <Icon name={icon} size={iconSize} color={labelColor} />))}
       <AppText
         variant={isCompact ? 'bodyStrong' : 'subtitle'}
         color={labelColor}
