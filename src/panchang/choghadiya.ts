@@ -69,3 +69,8 @@ export function getDayChoghadiya(day: DatedSunTimes): Choghadiya[] {
 export function getNightChoghadiya(day: DatedSunTimes): Choghadiya[] {
   return listChoghadiya(day, getNighttime(day), NIGHT_NAMES_BY_WEEKDAY);
 }
+
+/** True for Amrit, Shubh and Labh outside Rahu Kaal. */
+export function isAuspiciousChoghadiya({ rating, isRahuKaal }: Choghadiya): boolean {
+  return !isRahuKaal && (rating === 'best' || rating === 'good');
+}

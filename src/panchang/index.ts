@@ -1,9 +1,9 @@
 export { calculateMoonElongationDeg } from './angles';
-export { getDayChoghadiya, getNightChoghadiya } from './choghadiya';
+export { getDayChoghadiya, getNightChoghadiya, isAuspiciousChoghadiya } from './choghadiya';
 export type { Choghadiya, ChoghadiyaName, ChoghadiyaRating } from './choghadiya';
 export { calculateFestivalDates } from './date-rule';
 export { calculateDayWindow } from './day-window';
-export { calculateEkadashiDates, calculateEkadashis } from './ekadashi';
+export { calculateEkadashiDates, calculateEkadashis, findEkadashisBetween } from './ekadashi';
 export type { Ekadashi, EkadashiId } from './ekadashi';
 export {
   findFestivalsBetween,
@@ -11,6 +11,8 @@ export {
   resolveFestivalDates,
 } from './festival-dates';
 export type { FestivalOccurrence, FestivalSchedule } from './festival-dates';
+export { calculateFestivalWindow } from './festival-window';
+export type { FestivalWindow } from './festival-window';
 export type { GeoLocation } from './geo-location';
 export { getHinduDate, getHinduWeekday } from './hindu-day';
 export { getGulikaKaal, getRahuKaal, getYamaganda } from './kaal';
@@ -25,7 +27,7 @@ export {
 } from './lunar-date';
 export type { LunarDate, MonthSystem, Paksha } from './lunar-date';
 export type { LunarMonth } from './lunar-month';
-export { calculateMonthGrid } from './month-grid';
+export { calculateMonthGrid, calculateWeekGrid, DAYS_PER_WEEK } from './month-grid';
 export type { MonthGridDay } from './month-grid';
 export { getAbhijitMuhurat, getBrahmaMuhurat } from './muhurats';
 export type { Muhurat, MuhuratName } from './muhurats';
@@ -37,5 +39,11 @@ export { findSegmentAt } from './segments';
 export type { PanchangElement, Segment, SegmentList } from './segments';
 export { getDaytime } from './sun-times';
 export type { SunTimes } from './sun-times';
-export { containsInstant, hasOverlap } from './time-range';
+export {
+  containsInstant,
+  getDurationMs,
+  getElapsedFraction,
+  hasOverlap,
+  subtractRange,
+} from './time-range';
 export type { TimeRange } from './time-range';

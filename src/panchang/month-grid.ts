@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/time/zoned-time';
 
 import { listIntegers } from './arithmetic';
-import { getMonthRange, toIsoDate } from './civil-day';
+import { getMonthRange, toEpochDay, toIsoDate, type DayRange } from './civil-day';
 import { findEkadashis, type EkadashiId } from './ekadashi';
 import { validateLocation, type GeoLocation } from './geo-location';
 import { getHinduDayRange } from './hindu-day';
@@ -25,14 +25,10 @@ export type MonthGridDay = LunarDate & {
   ekadashiId: EkadashiId | null;
 };
 
-/** One entry for each date of the civil `month` (1 to 12). */
-export function calculateMonthGrid(
-  year: number,
-  month: number,
-  location: GeoLocation,
-): MonthGridDay[] {
+export const DAYS_PER_WEEK = 7;
+
+function calculateGridDays(range: DayRange, location: GeoLocation): MonthGridDay[] {
   validateLocation(location);
-  const range = getMonthRange(year, month);
   const ekadashis = findEkadashis(range, location);
   return listIntegers(range.firstDay, range.lastDay).map((epochDay) => {
     const date = toIsoDate(epochDay);
@@ -49,4 +45,19 @@ export function calculateMonthGrid(
       ekadashiId: ekadashis.find((ekadashi) => ekadashi.date === date)?.id ?? null,
     };
   });
+}
+
+/** One entry for each date of the civil `month` (1 to 12). */
+export function calculateMonthGrid(
+  year: number,
+  month: number,
+  location: GeoLocation,
+): MonthGridDay[] {
+  return calculateGridDays(getMonthRange(year, month), location);
+}
+
+/** One entry for each of the seven dates from `firstDate`. */
+export function calculateWeekGrid(firstDate: IsoDate, location: GeoLocation): MonthGridDay[] {
+  const firstDay = toEpochDay(firstDate);
+  return calculateGridDays({ firstDay, lastDay: firstDay + DAYS_PER_WEEK - 1 }, location);
 }

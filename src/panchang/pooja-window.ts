@@ -2,7 +2,7 @@ import type { TimeOfDay } from '@/catalog/types';
 import { getIsoWeekday, MS_PER_HOUR, MS_PER_MINUTE, type IsoDate } from '@/time/zoned-time';
 
 import { listIntegers } from './arithmetic';
-import { getDayChoghadiya } from './choghadiya';
+import { getDayChoghadiya, isAuspiciousChoghadiya } from './choghadiya';
 import { toIsoDate } from './civil-day';
 import { calculateLocalDay, findDayWindow, type LocalDay } from './day-window';
 import { validateLocation, type GeoLocation } from './geo-location';
@@ -64,7 +64,7 @@ function listPeriods(reason: PoojaWindowReason, day: DatedLocalDay): (TimeRange 
     case 'abhijit':
       return [getAbhijitMuhurat(day)];
     case 'choghadiya':
-      return getDayChoghadiya(day).filter(({ rating }) => rating === 'best' || rating === 'good');
+      return getDayChoghadiya(day).filter(isAuspiciousChoghadiya);
     default:
       return [findDayWindow(reason, day)];
   }

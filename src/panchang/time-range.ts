@@ -13,11 +13,23 @@ export function hasOverlap(first: TimeRange, second: TimeRange): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 
+/** The duration of the result is negative when the ranges are disjoint. */
+export function intersectRanges(first: TimeRange, second: TimeRange): TimeRange {
+  return {
+    startMs: Math.max(first.startMs, second.startMs),
+    endMs: Math.min(first.endMs, second.endMs),
+  };
+}
+
 /** The fraction of `range` that lies inside `cover`; 0 or 1 when `range` is an instant. */
 export function calculateCoverage(range: TimeRange, cover: TimeRange): number {
   if (getDurationMs(range) === 0) return containsInstant(cover, range.startMs) ? 1 : 0;
-  const overlapMs = Math.min(range.endMs, cover.endMs) - Math.max(range.startMs, cover.startMs);
-  return Math.max(0, overlapMs) / getDurationMs(range);
+  return Math.max(0, getDurationMs(intersectRanges(range, cover))) / getDurationMs(range);
+}
+
+/** 0 until `range` starts, and 1 once it has ended. */
+export function getElapsedFraction(range: TimeRange, instantMs: number): number {
+  return calculateCoverage(range, { startMs: range.startMs, endMs: instantMs });
 }
 
 export function getInstantAtFraction(range: TimeRange, fraction: number): number {

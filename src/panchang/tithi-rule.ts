@@ -24,7 +24,7 @@ type CandidateDay = { epochDay: EpochDay; coverage: number };
 
 const TITHI_WIDTH_DEG = 12;
 
-function calculateTithiRange(lunation: number, tithi: number): TimeRange {
+export function calculateTithiRange(lunation: number, tithi: number): TimeRange {
   const findBoundaryMs = (elongationDeg: number) => {
     const estimateMs = estimateCrossingMs(MEAN_ELONGATION, lunation, elongationDeg);
     return findCrossingMs(MOON_ELONGATION, elongationDeg, estimateMs);
