@@ -1,6 +1,13 @@
-export { findRahuKaalAt, getPanchangAt, isDuringPeriod } from './day-periods';
+export * from './day-periods';
+export * from './festival-occurrences';
+export * from './moon-phase';
 export type { PanchangNames, PeriodId } from './panchang-names';
-export { RahuKaalBanner } from './rahu-kaal-banner';
-export { TimeZoneNote } from './time-zone-note';
-export { usePanchangNames } from './use-panchang-names';
-export { useToday } from './use-today';
+export * from './polar-day-banner';
+export * from './rahu-kaal-banner';
+export * from './star-field';
+export * from './supported-dates';
+export * from './time-zone-note';
+export * from './timing-note';
+export * from './use-festival-labels';
+export * from './use-panchang-names';
+export * from './use-today';

@@ -18,6 +18,9 @@ import {
 export type PeriodId =
   DayWindow | PoojaWindowReason | 'brahma' | 'rahuKaal' | 'yamaganda' | 'gulika';
 
+/** A Panchang and a LunarDate are both of this type. */
+type NamedMonth = Pick<LunarMonth, 'amantaMonth' | 'isAdhika'>;
+
 /** Every `tithi` is 1 to 30, and every `index` is one-based, as in a Panchang's segments. */
 export function createPanchangNames(t: TFunction<'panchang'>, monthSystem: MonthSystem) {
   function getListedName(
@@ -46,10 +49,15 @@ export function createPanchangNames(t: TFunction<'panchang'>, monthSystem: Month
     return t('pakshaName', { paksha: t(`pakshas.${getPaksha(tithi)}`) });
   }
 
-  /** "Kartika", "Adhika Jyeshtha". A Panchang and a LunarDate are both a `lunarMonth`. */
-  function getMonthName(lunarMonth: LunarMonth, tithi: number): string {
+  /** "Kartika", "Adhika Jyeshtha" */
+  function getMonthName(lunarMonth: NamedMonth, tithi: number): string {
     const month = getListedName('months', getMonthNumber(lunarMonth, tithi, monthSystem));
     return lunarMonth.isAdhika ? t('adhikaMonth', { month }) : month;
+  }
+
+  /** "Kartika Krishna Dwadashi", "Kartika Amavasya" */
+  function getLunarDateName(lunarMonth: NamedMonth, tithi: number): string {
+    return `${getMonthName(lunarMonth, tithi)} ${getFullTithiName(tithi)}`;
   }
 
   /** A tithi is named with its paksha. */
@@ -79,6 +87,7 @@ export function createPanchangNames(t: TFunction<'panchang'>, monthSystem: Month
   return {
     getEkadashiName,
     getFullTithiName,
+    getLunarDateName,
     getMonthName,
     getPakshaName,
     getPeriodName,

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { usePlatform } from '@/services/services-context';
-import { spacing } from '@/styles/theme';
 import { getUtcOffsetMinutes } from '@/time/zoned-time';
 
+import { TimingNote } from './timing-note';
 import { useToday } from './use-today';
 
 /** "+5:30", "−4:00" */
@@ -31,18 +29,6 @@ export function TimeZoneNote() {
   const offsetMinutes = getUtcOffsetMinutes(nowMs, tz);
   if (offsetMinutes === getUtcOffsetMinutes(nowMs, deviceTz)) return null;
 
-  const city = location.cityName[language];
-  return (
-    <View style={styles.note}>
-      <Icon name="globe-outline" size={18} color="textSecondary" />
-      <AppText variant="bodySmall" color="textSecondary" style={styles.text}>
-        {t('timeZoneNote', { city, offset: formatUtcOffset(offsetMinutes) })}
-      </AppText>
-    </View>
-  );
+  const values = { city: location.cityName[language], offset: formatUtcOffset(offsetMinutes) };
+  return <TimingNote icon="globe-outline" text={t('timeZoneNote', values)} />;
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
-});
