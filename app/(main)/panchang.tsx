@@ -1,0 +1,1 @@
+export { PanchangScreen as default } from '@/features/calendar/panchang-screen';
