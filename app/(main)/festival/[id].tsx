@@ -1,0 +1,1 @@
+export { FestivalScreen as default } from '@/features/festivals/festival-screen';
