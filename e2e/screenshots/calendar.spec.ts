@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+import { TROMSO } from '@test/locations';
+
+import { captureScreens } from '../support/capture-screens';
+
+async function scrollToText(page: Page, text: string) {
+  const element = page.getByText(text, { exact: true }).first();
+  await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+}
+
+captureScreens('Today', async ({ page, t, openPath, saveScreenshot }) => {
+  await openPath('/');
+  await page.getByText(t('today:fullPanchang')).waitFor();
+  await saveScreenshot('today-morning');
+  await scrollToText(page, t('today:shortcuts.aarti'));
+  await saveScreenshot('today-scrolled');
+
+  const timesByName = { 'rahu-kaal': '14:52', 'brahma-muhurat': '04:32' };
+  for (const [name, time] of Object.entries(timesByName)) {
+    await openPath('/', { time: `2027-10-26T${time}:00+05:30` });
+    await page.getByText(t('today:fullPanchang')).waitFor();
+    await saveScreenshot(`today-${name}`);
+  }
+  await page.getByText(t('today:fullPanchang')).click();
+  await saveScreenshot('panchang-before-sunrise');
+});
+
+captureScreens('Panchang and festivals', async ({ page, t, openPath, saveScreenshot }) => {
+  await openPath('/panchang');
+  await page.getByText(t('calendar:tapTerm')).waitFor();
+  await saveScreenshot('panchang-day');
+  await scrollToText(page, t('calendar:tapTerm'));
+  await saveScreenshot('panchang-elements');
+  await scrollToText(page, t('calendar:terms.udveg.name'));
+  await saveScreenshot('panchang-muhurats');
+  await page.getByText(t('calendar:terms.choghadiya.name'), { exact: true }).click();
+  await saveScreenshot('panchang-term');
+  await page.getByRole('button', { name: t('close'), exact: true }).click();
+
+  await page.getByRole('radio', { name: t('calendar:viewModes.month') }).click();
+  await saveScreenshot('panchang-month');
+  await page.getByText(t('calendar:upcoming')).evaluate((node) => node.scrollIntoView());
+  await saveScreenshot('panchang-month-lists');
+  await page.getByText(/ 2027$/).click();
+  await saveScreenshot('panchang-date-picker');
+
+  await openPath('/festival/diwali');
+  await page.getByText(t('festivals:prepare'), { exact: true }).waitFor();
+  await saveScreenshot('festival-diwali');
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(3).click();
+  await saveScreenshot('festival-checklist');
+  await openPath('/festival/holika-dahan?date=2027-03-21');
+  await page.getByText(t('festivals:prepare'), { exact: true }).waitFor();
+  await saveScreenshot('festival-bhadra');
+});
+
+captureScreens('No location', async ({ page, t, openPath, saveScreenshot }) => {
+  const pathsByName = { today: '/', panchang: '/panchang', festival: '/festival/karwa-chauth' };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await openPath(path, { settings: { location: null } });
+    await page.getByRole('button', { name: t('panchang:setLocation') }).waitFor();
+    await saveScreenshot(`${name}-no-location`);
+  }
+});
+
+captureScreens('Polar night', async ({ page, t, openPath, saveScreenshot }) => {
+  await openPath('/', { settings: { location: TROMSO }, time: '2027-12-09T12:00:00+01:00' });
+  await page.getByText(t('today:fullPanchang')).waitFor();
+  await saveScreenshot('today-polar-night');
+  await page.getByText(t('today:fullPanchang')).click();
+  await saveScreenshot('panchang-polar-night');
+});
