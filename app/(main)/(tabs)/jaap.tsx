@@ -1,0 +1,1 @@
+export { JaapCenterScreen as default } from '@/features/jaap/center/jaap-center-screen';

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components';
+import { countMalas } from '@/practice/mala';
+
+import { Mala } from '../mala/mala';
+import { MALA_CENTER, MALA_SIZE } from '../mala/mala-geometry';
+import { ActiveDuration } from './active-duration';
+import { CountReadout } from './count-readout';
+import { selectTotalCount, type JaapCounter } from './jaap-counter';
+
+/** A larger mala would blur, since Android scales the bitmap of each Svg. */
+const MAX_SCALE = 1.15;
+/** The centre line of the figures beside the tassel, in mala units. */
+const FIGURE_CENTER_Y = 404;
+const MAX_TEXT_SCALE = 1.15;
+
+/** The mala at the largest size that fits, with the count inside it and two figures below. */
+export function CounterMala({ counter }: { counter: JaapCounter }) {
+  const { t } = useTranslation('jaap', { keyPrefix: 'counter' });
+  const totalCount = useStore(counter.store, selectTotalCount);
+  const goal = useStore(counter.store, (state) => state.session.goal);
+  const isPaused = useStore(counter.store, (state) => state.isPaused);
+  const [scale, setScale] = useState(1);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height === 0) return;
+    setScale(Math.min(MAX_SCALE, layout.width / MALA_SIZE.width, layout.height / MALA_SIZE.height));
+  }
+
+  const centerAt = (y: number) => ({
+    transform: [{ translateY: (y - MALA_SIZE.height / 2) * scale }],
+  });
+
+  return (
+    <View onLayout={handleLayout} style={styles.area}>
+      <View style={[styles.layer, { opacity: isPaused ? 0.5 : 1, transform: [{ scale }] }]}>
+        <Mala totalCount={totalCount} isGoalReached={totalCount >= goal} />
+      </View>
+      <View style={[styles.layer, centerAt(MALA_CENTER.y)]}>
+        <CountReadout totalCount={totalCount} goal={goal} isPaused={isPaused} scale={scale} />
+      </View>
+      <View style={[styles.layer, styles.figures, centerAt(FIGURE_CENTER_Y)]}>
+        <View style={styles.figure}>
+          <AppText variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
+            {countMalas(totalCount)}
+          </AppText>
+          <AppText
+            variant="bodySmall"
+            color="textSecondary"
+            align="center"
+            maxScale={MAX_TEXT_SCALE}
+          >
+            {t('malas')}
+          </AppText>
+        </View>
+        <View style={styles.figure}>
+          <AppText variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
+            <ActiveDuration counter={counter} />
+          </AppText>
+          <AppText
+            variant="bodySmall"
+            color="textSecondary"
+            align="center"
+            maxScale={MAX_TEXT_SCALE}
+          >
+            {t('time')}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  layer: { position: 'absolute' },
+  figures: { width: '100%', maxWidth: 460, flexDirection: 'row', gap: 80 },
+  figure: { flex: 1 },
+});
