@@ -1,0 +1,1 @@
+export { SadhanaScreen as default } from '@/features/sadhana/sadhana-screen';
