@@ -7,9 +7,16 @@ import { AppText } from './app-text';
 interface FilterChipProps extends Omit<AppPressableProps, 'children'> {
   label: string;
   isSelected: boolean;
+  maxLabelScale?: number;
 }
 
-export function FilterChip({ label, isSelected, style, ...pressableProps }: FilterChipProps) {
+export function FilterChip({
+  label,
+  isSelected,
+  maxLabelScale,
+  style,
+  ...pressableProps
+}: FilterChipProps) {
   const styles = useStyles();
   return (
     <AppPressable
@@ -19,7 +26,11 @@ export function FilterChip({ label, isSelected, style, ...pressableProps }: Filt
       {...pressableProps}
       style={[styles.chip, isSelected && styles.selectedChip, style]}
     >
-      <AppText variant="bodyStrong" color={isSelected ? 'onAccent' : 'textSecondary'}>
+      <AppText
+        variant="bodyStrong"
+        color={isSelected ? 'onAccent' : 'textSecondary'}
+        maxScale={maxLabelScale}
+      >
         {label}
       </AppText>
     </AppPressable>
