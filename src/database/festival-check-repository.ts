@@ -17,22 +17,14 @@ export async function readFestivalChecks(
   return row ? JSON.parse(row.checkedItemIds) : [];
 }
 
-/** Returns the checked ids. One transaction reads and writes, so rapid taps lose nothing. */
-export function toggleFestivalCheck(
-  database: Database,
-  key: FestivalChecklistKey,
-  itemId: string,
+export async function saveFestivalChecks(
+  transaction: Transaction,
+  { festivalId, year }: FestivalChecklistKey,
+  checkedItemIds: string[],
   nowMs: number,
-): Promise<string[]> {
-  return database.runTransaction(async (transaction) => {
-    const previousIds = await readFestivalChecks(transaction, key);
-    const checkedItemIds = previousIds.includes(itemId)
-      ? previousIds.filter((id) => id !== itemId)
-      : [...previousIds, itemId];
-    await transaction.run(
-      'REPLACE INTO festival_checks (festivalId, year, checkedItemIds, updatedAt) VALUES (?, ?, ?, ?)',
-      [key.festivalId, key.year, JSON.stringify(checkedItemIds), nowMs],
-    );
-    return checkedItemIds;
-  });
+) {
+  await transaction.run(
+    'REPLACE INTO festival_checks (festivalId, year, checkedItemIds, updatedAt) VALUES (?, ?, ?, ?)',
+    [festivalId, year, JSON.stringify(checkedItemIds), nowMs],
+  );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ChecklistRow, RowGroup, SectionHeader, StatusBanner } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import type { FestivalOccurrence } from '@/panchang';
-import { usePlatform } from '@/services/services-context';
 import { parseIsoDate } from '@/time/zoned-time';
 
 import { useFestivalChecks } from './use-festival-checks';
@@ -14,7 +13,6 @@ export function PreparationChecklist({
   occurrence: FestivalOccurrence;
 }) {
   const { t } = useTranslation(['festivals', 'common']);
-  const { haptics } = usePlatform();
   const language = useLanguage();
   const { query, toggleItem } = useFestivalChecks({
     festivalId: festival.id,
@@ -23,11 +21,6 @@ export function PreparationChecklist({
   const checkedItemIds = new Set(query.data);
   const items = festival.preparationChecklist;
   const checkedCount = items.filter(({ id }) => checkedItemIds.has(id)).length;
-
-  function handleToggle(itemId: string) {
-    haptics.playPulse('selection');
-    toggleItem(itemId);
-  }
 
   return (
     <>
@@ -49,7 +42,7 @@ export function PreparationChecklist({
             key={id}
             label={text[language]}
             isChecked={checkedItemIds.has(id)}
-            onToggle={() => handleToggle(id)}
+            onToggle={() => toggleItem(id)}
           />
         ))}
       </RowGroup>
