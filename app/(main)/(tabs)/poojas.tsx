@@ -1,0 +1,1 @@
+export { PoojaListScreen as default } from '@/features/poojas/list/pooja-list-screen';

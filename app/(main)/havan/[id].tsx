@@ -1,0 +1,1 @@
+export { PoojaScreen as default } from '@/features/poojas/detail/pooja-screen';

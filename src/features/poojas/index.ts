@@ -1,0 +1,1 @@
+export { ResumePoojaBanner } from './resume-pooja-banner';
