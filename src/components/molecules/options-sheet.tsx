@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -63,6 +63,12 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
     sheetRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => subscription.remove();
+  }, []);
+
+  // Without a dismissal, a sheet that is unmounted during its opening animation stays on screen.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    return () => sheet?.dismiss();
   }, []);
 
   return (
