@@ -13,12 +13,15 @@ interface DownloadControlProps {
   itemId: string;
   /** For a grid card: Retry and Update are captioned icons instead of pills. */
   isNarrow?: boolean;
+  /** False in a row whose detail line already says that the download is waiting. */
+  hasQueuedCaption?: boolean;
 }
 
 /** The trailing state of a row or card. It is a button, so it belongs outside the card's own. */
 export const DownloadControl = memo(function DownloadControl({
   itemId,
   isNarrow = false,
+  hasQueuedCaption = true,
 }: DownloadControlProps) {
   const { t } = useTranslation('downloads');
   const styles = useStyles();
@@ -30,7 +33,7 @@ export const DownloadControl = memo(function DownloadControl({
   return (
     <DownloadPressable itemId={itemId} style={[styles.control, isPill && styles.pill]}>
       {!isPill && <DownloadIcon itemId={itemId} state={state} />}
-      {(needsAction || state === 'queued') && (
+      {(needsAction || (state === 'queued' && hasQueuedCaption)) && (
         <AppText
           variant={isPill ? 'bodyStrong' : 'caption'}
           color={needsAction ? 'textAccent' : 'textSecondary'}

@@ -37,7 +37,7 @@ export const DownloadRow = memo(function DownloadRow({ item, onDelete }: Downloa
       detailColor={state === 'failed' ? 'warning' : 'textSecondary'}
       trailing={
         <View style={styles.controls}>
-          {!isCurrent && <DownloadControl itemId={item.id} isNarrow />}
+          {!isCurrent && <DownloadControl itemId={item.id} isNarrow hasQueuedCaption={false} />}
           {!isCancellable && (
             <IconButton
               icon="trash-outline"
