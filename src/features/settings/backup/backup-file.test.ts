@@ -33,6 +33,13 @@ test('a file cut at any byte is truncated', () => {
   expect(results).toEqual(Array(bytes.length).fill({ failure: 'truncated' }));
 });
 
+test.each([
+  ['a trailing comma', FILE_TEXT.replace(/}$/, ',}')],
+  ['a comment', `// Old phone\n${FILE_TEXT}`],
+])('a whole file with %s is malformed', (_, text) => {
+  expect(parseText(text)).toEqual({ failure: 'malformed' });
+});
+
 test.each(['date,count\n2027-10-26,108', 'null', '[]', '{"format":"other-app","version":9}'])(
   '%j is foreign',
   (text) => {

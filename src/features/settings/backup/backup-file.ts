@@ -7,6 +7,8 @@ const BACKUP_FORMAT = 'vidhivat-backup';
 const BACKUP_VERSION = 1;
 /** Every exported file starts with this. */
 const FILE_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
+/** Closes the last table, `records` and the file. */
+const FILE_END_PATTERN = /\][\s,]*\}[\s,]*\}/;
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().catch(0) });
 
@@ -25,6 +27,7 @@ export interface BackupRejection {
     | 'unreadable'
     | 'undecodable'
     | 'truncated'
+    | 'malformed'
     | 'foreign'
     | 'newerVersion'
     | 'invalidField';
@@ -34,8 +37,14 @@ export interface BackupRejection {
 
 export type BackupReadResult = { backup: Backup } | BackupRejection;
 
-export function serializeBackup(backup: Backup): string {
-  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
+export function serializeBackup({ exportedAt, settings, records }: Backup): string {
+  const header = { format: BACKUP_FORMAT, version: BACKUP_VERSION };
+  return JSON.stringify({ ...header, exportedAt, settings, records });
+}
+
+function classifyInvalidJson(text: string): BackupRejection['failure'] {
+  if (!text.includes(`"${BACKUP_FORMAT}"`) && !FILE_PREFIX.startsWith(text)) return 'foreign';
+  return FILE_END_PATTERN.test(text) ? 'malformed' : 'truncated';
 }
 
 function validateBackup(value: unknown): BackupReadResult {
@@ -61,8 +70,7 @@ export function parseBackup(bytes: Uint8Array): BackupReadResult {
   try {
     value = JSON.parse(text);
   } catch {
-    const isPartOfBackup = text.includes(`"${BACKUP_FORMAT}"`) || FILE_PREFIX.startsWith(text);
-    return { failure: isPartOfBackup ? 'truncated' : 'foreign' };
+    return { failure: classifyInvalidJson(text) };
   }
   return validateBackup(value);
 }
