@@ -4,6 +4,8 @@ import { captureScreens } from '../support/capture-screens';
 import { fetchRite } from '../support/player';
 
 const DURING_RAHU_KAAL = '2027-10-26T14:52:00+05:30';
+/** The player ignores a tap that closely follows a change of its content. */
+const TAP_DELAY_MS = 600;
 
 const scrollToCenter = (locator: Locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -50,34 +52,44 @@ captureScreens('pooja detail', async ({ page, t, openPath, saveScreenshot }) => 
   await getButton('poojas:start.pooja').click();
   await getButton('player:stepList.title').click();
   await getButton('player:stepList.step', { stepNumber: 7, title: '' }).click();
-  await page
-    .getByText(t('player:stepPosition', { stepNumber: 7, stepCount: steps.length }))
-    .waitFor();
+  // The covered detail screen shows the step once it is saved.
+  await page.getByText(t('poojas:resume.atStep', { stepNumber: 7 })).waitFor({ state: 'attached' });
   await page.goto('/poojas');
   await resumeButton.waitFor();
   await saveScreenshot('poojas-07-resume-banner');
+  await page.getByRole('tab', { name: t('common:tabs.today') }).click();
+  await scrollToCenter(resumeButton);
+  await saveScreenshot('poojas-07-resume-banner-today');
 
   await page.clock.setSystemTime(DURING_RAHU_KAAL);
   await page.goto('/pooja/ganesh-pooja');
   await getButton('poojas:start.over').waitFor();
   await saveScreenshot('poojas-08-resume-in-rahu-kaal');
+
+  await resumeButton.click();
+  await getButton('player:stepList.title').click();
+  await getButton('player:stepList.step', { stepNumber: steps.length, title: '' }).click();
+  await getButton('player:finish').click({ delay: TAP_DELAY_MS });
+  await getButton('common:done').click({ delay: TAP_DELAY_MS });
+  await scrollToCenter(page.getByText(t('poojas:lastCompleted.today')));
+  await saveScreenshot('poojas-09-completed');
 });
 
 captureScreens('festival pooja', async ({ page, t, openPath, saveScreenshot }) => {
   await openPath('/pooja/saraswati-pooja');
   await scrollToCenter(page.getByText(t('poojas:plannedStart.title')));
-  await saveScreenshot('poojas-09-festival-window');
+  await saveScreenshot('poojas-10-festival-window');
 });
 
 captureScreens('havan preparation', async ({ page, t, openPath, saveScreenshot }) => {
   await openPath('/havan/sankalp-havan', { settings: { location: null } });
   await page.getByRole('button', { name: t('poojas:start.havan') }).waitFor();
-  await saveScreenshot('poojas-10-havan');
+  await saveScreenshot('poojas-11-havan');
 
   await page.getByRole('radio', { name: t('poojas:havan.guidance.experienced.name') }).click();
   await scrollToCenter(page.getByText(t('poojas:havan.safety.title')));
-  await saveScreenshot('poojas-11-havan-safety');
+  await saveScreenshot('poojas-12-havan-safety');
 
   await scrollToCenter(page.getByText(t('poojas:suggestion.noLocation.detail')));
-  await saveScreenshot('poojas-12-no-location');
+  await saveScreenshot('poojas-13-no-location');
 });
