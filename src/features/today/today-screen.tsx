@@ -2,6 +2,7 @@ import { TimeZoneNote } from '@/almanac';
 import { SummaryTileRow } from '@/components';
 import { ContinueReadingTile, ShlokaOfTheDay } from '@/features/library';
 import { ResumePoojaBanner } from '@/features/poojas';
+import { SadhanaTile } from '@/features/sadhana';
 
 import { MorningJaapButton } from './morning-jaap-button';
 import { NextFestivalCard } from './next-festival-card';
@@ -18,6 +19,7 @@ export function TodayScreen() {
       <MorningJaapButton />
       <NextFestivalCard />
       <SummaryTileRow>
+        <SadhanaTile />
         <ContinueReadingTile />
       </SummaryTileRow>
       <WeekdayDeitySection />
