@@ -9,7 +9,7 @@ import { formatVerseNumber } from '@/scripture';
 import type { ArtId } from '@/styles/artwork';
 import { useIsLargeText } from '@/styles/theme-context';
 
-import { isPassageField } from './engine/field-matching';
+import { isInQueryScript, isPassageField } from './engine/field-matching';
 import { highlightExcerpt, highlightTitle, type TextSegment } from './engine/highlighting';
 import { getResultPath } from './result-path';
 import type { SearchResult } from './search-index';
@@ -53,7 +53,10 @@ export function ResultRow({ item, result }: { item: IndexItem; result: SearchRes
     formatVerseNumber(location.chapter, location.verse, chapterCount);
   const isPassage = isPassageField(field);
   // Another name is shown only to explain a result whose title lacks the query.
-  const isNameShown = field.type !== 'title' && !titleSegments.some((segment) => segment.isMatch);
+  const isNameShown =
+    field.text !== item.title[language] &&
+    isInQueryScript(field, query) &&
+    !titleSegments.some((segment) => segment.isMatch);
   const excerpt = (isPassage || isNameShown) && renderSegments(highlightExcerpt(result, query));
 
   function openResult() {

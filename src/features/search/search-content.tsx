@@ -69,5 +69,5 @@ export const SearchContent = memo(function SearchContent({
 
 const styles = StyleSheet.create({
   suggestions: { paddingTop: spacing.xs },
-  notices: { gap: spacing.sm, paddingVertical: spacing.xs },
+  notices: { gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { Kind, SearchDocuments } from '@/catalog/types';
 
-import { isPassageField } from './engine/field-matching';
+import { hasTypedWord, isPassageField } from './engine/field-matching';
 import { appendSegment, createEmptyIndex, generateSegments } from './engine/index-segments';
 import { matchNames, matchNamesPartially } from './engine/name-matching';
 import {
@@ -45,20 +45,20 @@ const GROUP_BY_KIND: Partial<Record<Kind, ResultGroup>> = {
 /** Exceeds every score, so that any name ranks above any passage. */
 const NAME_BOOST = 1000;
 const JAAP_BOOST = 12;
+const MIN_CERTAIN_PHRASE_LENGTH = 10;
 
-const matchAsTyped: ItemMatcher = (item, query) => {
+/** An alias that quotes a verse keeps its rank, and opens at that verse. */
+const matchNamesOrNumber: ItemMatcher = (item, query) => {
   const match = matchVerseNumber(item, query) ?? matchNames(item, query);
-  if (!match) {
-    return (
-      matchMisspeltTitle(item, query) ??
-      matchPassagePhrase(item, query) ??
-      matchPassageWords(item, query)
-    );
-  }
-  // An alias that quotes a verse keeps its rank, and opens at that verse.
-  const isQuotable = item.kind === 'text' && match.field.type === 'alias';
-  return isQuotable ? { ...match, location: matchPassagePhrase(item, query)?.location } : match;
+  if (item.kind !== 'text' || match?.field.type !== 'alias') return match;
+  return { ...match, location: matchPassagePhrase(item, query)?.location };
 };
+
+const matchAsTyped: ItemMatcher = (item, query) =>
+  matchNamesOrNumber(item, query) ??
+  matchMisspeltTitle(item, query) ??
+  matchPassagePhrase(item, query) ??
+  matchPassageWords(item, query);
 
 function findMatches(index: SearchIndex, query: Query, matchItem: ItemMatcher): ItemMatch[] {
   const matches: ItemMatch[] = [];
@@ -75,19 +75,31 @@ function findMatches(index: SearchIndex, query: Query, matchItem: ItemMatcher): 
   );
 }
 
+/** False for a match on a stem or on part of a word, which a misspelling can make by chance. */
+function isCertainMatch({ item, match }: ItemMatch, { requiredTerms }: Query): boolean {
+  const { field, phraseRange } = match;
+  const phraseLength = phraseRange ? phraseRange.end - phraseRange.start : 0;
+  if (phraseLength >= MIN_CERTAIN_PHRASE_LENGTH) return true;
+  return requiredTerms.every((term) => hasTypedWord(field, term) || hasTypedWord(item, term));
+}
+
 /** Tries the query as typed, then as a misspelling, then without some of its words. */
 function findClosestMatches(index: SearchIndex, typedQuery: Query) {
   const typedMatches = findMatches(index, typedQuery, matchAsTyped);
-  if (typedMatches.length > 0)
+  if (typedMatches.some((match) => isCertainMatch(match, typedQuery))) {
     return { matches: typedMatches, query: typedQuery, isPartial: false };
+  }
 
   const query = correctQuery(typedQuery, index.vocabulary);
-  const matchSimilarPhrase = createSimilarPhraseMatcher(query);
+  const typedMatchesByItem = new Map(typedMatches.map(({ item, match }) => [item, match]));
+  const matchUncorrected: ItemMatcher =
+    typedMatches.length > 0
+      ? (item) => typedMatchesByItem.get(item) ?? null
+      : createSimilarPhraseMatcher(query);
   const fuzzyMatches = findMatches(
     index,
     query,
-    (item) =>
-      matchVerseNumber(item, query) ?? matchNames(item, query) ?? matchSimilarPhrase(item, query),
+    (item) => matchNamesOrNumber(item, query) ?? matchUncorrected(item, query),
   );
   if (fuzzyMatches.length > 0) return { matches: fuzzyMatches, query, isPartial: false };
 

@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
     paddingLeft: spacing.sm,
     paddingRight: spacing.gutter,
   },

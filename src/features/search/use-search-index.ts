@@ -78,9 +78,10 @@ function useDeviceIndex(hostIndex: StoredIndex | null | undefined) {
   const { data, isPending, isPlaceholderData } = useQuery({
     ...INDEX_QUERY_OPTIONS,
     queryKey: ['search-index', 'device', plan?.revision],
-    queryFn: plan ? () => loadDeviceIndex(services, plan) : skipToken,
+    queryFn: plan ? ({ signal }) => loadDeviceIndex(services, plan, signal) : skipToken,
     placeholderData: keepPreviousData,
   });
+  if (plan?.items.length === 0) return { deviceIndex: undefined, isCurrent: true };
   return { deviceIndex: data, isCurrent: !isPending && !isPlaceholderData };
 }
 

@@ -10,6 +10,10 @@ export function isPassageField({ type }: Field): boolean {
   return type === 'original' || type === 'meaning';
 }
 
+export function isInQueryScript({ text }: Field, { spelling }: Query): boolean {
+  return hasDevanagari(text) === hasDevanagari(spelling);
+}
+
 /** The quality of the best variant of `term` that occurs in `wordKeys`, or 0. */
 export function getWordQuality(wordKeys: string, { variants }: Term): number {
   let quality = 0;
@@ -22,6 +26,11 @@ export function getWordQuality(wordKeys: string, { variants }: Term): number {
     quality = Math.max(quality, isWholeWord ? variant.wordQuality : variant.prefixQuality);
   }
   return quality;
+}
+
+/** Whether a word begins with `term` itself, as opposed to one of its other variants. */
+export function hasTypedWord({ wordKeys }: FoldedText, { variants: [variant] }: Term): boolean {
+  return variant !== undefined && wordKeys.includes(variant.prefixPattern);
 }
 
 /** Whether `term` occurs as a whole word, or is long enough for an inexact match to count. */
@@ -51,9 +60,7 @@ export function selectBetterMatch(
 ): Match | null {
   if (!match || !laterMatch) return match ?? laterMatch;
   if (match.score !== laterMatch.score) return match.score > laterMatch.score ? match : laterMatch;
-  const isInQueryScript = ({ field }: Match) =>
-    hasDevanagari(field.text) === hasDevanagari(query.spelling);
-  return !isInQueryScript(match) && isInQueryScript(laterMatch) ? laterMatch : match;
+  return [match, laterMatch].find(({ field }) => isInQueryScript(field, query)) ?? match;
 }
 
 export function findBestMatch<MatchedField extends Field>(

@@ -30,7 +30,7 @@ const WORD_RULES: FoldingRules = [
 
 const PHRASE_RULES: FoldingRules = [
   [/[ah]+/g, ''], // eva adhi, evadhi
-  [/y/g, 'i'], // karmanyeva, karmani eva
+  [/[ey]/g, 'i'], // karmanyeva, karmani eva; kije, kijai
   [/m/g, 'n'], // shubham karoti, shubhankaroti
   [/b/g, 'v'], // basant, vasant
   [/f/g, 'p'], // tap haran, tapharan

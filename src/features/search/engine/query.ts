@@ -23,6 +23,7 @@ export const QUALITY = {
   infix: 0.7,
 };
 
+const isRequired = (term: Term) => term.role !== 'optional';
 const isNumber = (key: string) => /^\d/.test(key);
 const getRole = (key: string) => (isNumber(key) ? 'optional' : getWordRole(key));
 
@@ -53,7 +54,6 @@ function createTerm(spelling: string, key: string, role: TermRole, isLast: boole
 }
 
 function listPhraseKeys(terms: Term[]): string[] {
-  const isRequired = (term: Term) => term.role !== 'optional';
   const innerTerms = terms.slice(terms.findIndex(isRequired), terms.findLastIndex(isRequired) + 1);
   const phraseKeys = [terms, innerTerms].map((phraseTerms) =>
     foldPhrase(phraseTerms.map((term) => term.key)).slice(0, MAX_PHRASE_KEY_LENGTH),
@@ -73,26 +73,26 @@ export function parseQuery(text: string): Query | null {
   // "mata" or "shri" by itself is what the user is looking for.
   const hasOnlyOptionalWords =
     chapter === undefined && keys.every((key) => getRole(key) === 'optional');
-  const allTerms = words.map(({ spelling, key }, wordIndex) => {
+  const terms = words.map(({ spelling, key }, wordIndex) => {
     const role = hasOnlyOptionalWords ? 'specific' : getRole(key);
     return createTerm(spelling, key, role, wordIndex === words.length - 1);
   });
-  const terms = allTerms.slice(0, MAX_TERM_COUNT);
   return {
-    terms,
-    requiredTerms: listRequiredTerms(terms),
-    totalWeight: sumWeights(terms),
-    phraseKeys: listPhraseKeys(allTerms),
+    ...summarizeTerms(terms.slice(0, MAX_TERM_COUNT)),
+    phraseKeys: listPhraseKeys(terms),
     location: chapter === undefined ? null : { chapter, verse },
     spelling: words.map((word) => word.spelling).join(' '),
   };
 }
 
-/** A long term rejects most fields, so it is tested first. */
-export function listRequiredTerms(terms: Term[]): Term[] {
-  return terms
-    .filter((term) => term.role !== 'optional')
+export function summarizeTerms(
+  terms: Term[],
+): Pick<Query, 'terms' | 'requiredTerms' | 'totalWeight'> {
+  // A specific, long term rejects most fields, so it is tested first.
+  const requiredTerms = terms
+    .filter(isRequired)
     .sort((left, right) => right.weight - left.weight || right.key.length - left.key.length);
+  return { terms, requiredTerms, totalWeight: sumWeights(terms) };
 }
 
 export function sumWeights(terms: Term[]): number {

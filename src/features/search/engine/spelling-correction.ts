@@ -1,6 +1,6 @@
 import { scoreName } from './name-matching';
 import { foldPhrase } from './phonetic-keys';
-import { createVariant, listRequiredTerms, parseQuery, QUALITY } from './query';
+import { createVariant, parseQuery, QUALITY, summarizeTerms } from './query';
 import type { ItemMatcher, Query, Term, VocabularyWord } from './types';
 
 // A shorter string is one edit away from too many others.
@@ -23,46 +23,42 @@ export function isWithinOneEdit(left: string, right: string): boolean {
   return left.endsWith(right.slice(index + (isSwap ? 2 : 1)));
 }
 
-function isCorrectable({ role, spelling }: Term): boolean {
-  return role === 'specific' && spelling.length >= MIN_SPELLING_LENGTH;
-}
-
-/** Returns "rudra abhishek" for "rudrabhishek", and the spelling of any other term unchanged. */
-function splitCompound(term: Term, vocabulary: VocabularyWord[]): string {
-  if (!isCorrectable(term) || term.key.length < 2 * MIN_COMPOUND_PART_LENGTH) return term.spelling;
-  const prefixWords = vocabulary.filter((word) => term.key.startsWith(word.key));
-  if (prefixWords.some((word) => word.key === term.key)) return term.spelling;
-
-  for (const firstWord of prefixWords) {
-    const phraseKey = foldPhrase([term.key.slice(firstWord.key.length)]);
-    if (Math.min(firstWord.key.length, phraseKey.length) < MIN_COMPOUND_PART_LENGTH) continue;
-    const secondWord = vocabulary.find((word) => word.phraseKey === phraseKey);
-    if (secondWord) return `${firstWord.spelling} ${secondWord.spelling}`;
-  }
-  return term.spelling;
-}
-
 /** Compares spellings as well as keys, since one wrong letter can change several of a key. */
 function addCorrections(term: Term, vocabulary: VocabularyWord[]): Term {
-  if (!isCorrectable(term)) return term;
-  const { spelling, key, variants } = term;
+  const { spelling, key, role, variants } = term;
+  if (role !== 'specific' || spelling.length < MIN_SPELLING_LENGTH) return term;
   const corrections = vocabulary.filter(
     (word) =>
       isWithinOneEdit(word.spelling, spelling) ||
       (key.length >= MIN_KEY_LENGTH && isWithinOneEdit(word.key, key)),
   );
+  if (corrections.length === 0) return term;
   const correctedVariants = [...new Set(corrections.map((word) => word.key))].map((correctedKey) =>
     createVariant(correctedKey, QUALITY.correction),
   );
   return { ...term, variants: [...variants, ...correctedVariants] };
 }
 
-/** Splits run-together words, and lets each term also match the words that are one edit away. */
-export function correctQuery(typedQuery: Query, vocabulary: VocabularyWord[]): Query {
-  const spellings = typedQuery.terms.map((term) => splitCompound(term, vocabulary));
-  const query = parseQuery(spellings.join(' ')) ?? typedQuery;
-  const terms = query.terms.map((term) => addCorrections(term, vocabulary));
-  return { ...query, terms, requiredTerms: listRequiredTerms(terms) };
+/** Returns "rudra" and "abhishek" for "rudrabhishek", and any other term by itself. */
+function splitCompound(term: Term, vocabulary: VocabularyWord[]): Term[] {
+  if (term.role !== 'specific' || term.key.length < 2 * MIN_COMPOUND_PART_LENGTH) return [term];
+  for (const firstWord of vocabulary.filter((word) => term.key.startsWith(word.key))) {
+    const phraseKey = foldPhrase([term.key.slice(firstWord.key.length)]);
+    if (Math.min(firstWord.key.length, phraseKey.length) < MIN_COMPOUND_PART_LENGTH) continue;
+    const secondWord = vocabulary.find((word) => word.phraseKey === phraseKey);
+    const splitQuery = secondWord && parseQuery(`${firstWord.spelling} ${secondWord.spelling}`);
+    if (splitQuery) return splitQuery.terms;
+  }
+  return [term];
+}
+
+/** Lets each term also match the words that are one edit away, or else splits it into two words. */
+export function correctQuery(query: Query, vocabulary: VocabularyWord[]): Query {
+  const terms = query.terms.flatMap((term) => {
+    const correctedTerm = addCorrections(term, vocabulary);
+    return correctedTerm === term ? splitCompound(term, vocabulary) : correctedTerm;
+  });
+  return { ...query, ...summarizeTerms(terms) };
 }
 
 /** Matches a whole title with one edit, even in a short word or one that becomes another word. */

@@ -77,6 +77,7 @@ export type TermRole = 'specific' | 'generic' | 'optional';
 export interface Term extends VocabularyWord {
   role: TermRole;
   weight: number;
+  /** The typed word, then its stem, synonyms and corrections. */
   variants: TermVariant[];
 }
 

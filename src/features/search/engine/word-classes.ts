@@ -8,8 +8,8 @@ const foldWords = (text: string) => splitWords(text).map(foldWord);
 /** Stop words, honorifics, and what people append to a title out of habit from web search. */
 const OPTIONAL_KEYS: ReadonlySet<string> = new Set(
   foldWords(`
-    a about an and are at be do for from how in is my of on the to what with
-    aur hai ka kaise kare karen karne ke ki ko liye me mein par se wala wali
+    a about an and are at be do for from home how in is my of on the to what with
+    aur ghar hai ka kaise kare karen karne ke ki ko liye me mein par se wala wali
     bhagwan dev devta god goddess ji lord maa माँ mata shri shrimad
     arth audio complete english full hindi lyrics meaning path pdf sahit samagri sampurna sanskrit
     saral song text translation vidhi adhyay chapter verse

@@ -1,4 +1,5 @@
 import { mapById, type CatalogState } from '@/catalog/catalog-state';
+import { assertNotAborted } from '@/catalog/concurrency';
 import type { IndexItem, SearchDocument } from '@/catalog/types';
 import type { AppServices } from '@/services/app-services';
 
@@ -47,12 +48,16 @@ export function planDeviceIndex(
 export async function loadDeviceIndex(
   services: AppServices,
   { items, revision }: DeviceIndexPlan,
+  signal: AbortSignal,
 ): Promise<StoredIndex> {
   const storedIndex = await loadStoredIndex(services, 'device');
   if (storedIndex?.revision === revision) return storedIndex;
 
   const documents: SearchDocument[] = [];
-  for (const item of items) documents.push(await loadDeviceDocument(services.catalog, item));
+  for (const item of items) {
+    documents.push(await loadDeviceDocument(services.catalog, item));
+    assertNotAborted(signal);
+  }
   return buildStoredIndex(services, 'device', { revision, documents });
 }
 
