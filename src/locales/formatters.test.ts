@@ -36,3 +36,13 @@ test.each([
 ])('%d bytes read as %s', (bytes, expected) => {
   expect(english.formatBytes(bytes)).toBe(expected);
 });
+
+test.each([
+  ['en', '11:19 AM – 12:04 PM'],
+  ['hi', 'सुबह 11:19 – 12:04'],
+])('a short range across noon in %s is "%s"', (language, expected) => {
+  const { formatShortTimeRange } = createFormatters(createI18n(language).t);
+  const [startMs, endMs] = ['11:19', '12:04'].map((time) => Date.parse(`2027-10-26T${time}:00Z`));
+
+  expect(formatShortTimeRange({ startMs, endMs }, 'UTC')).toBe(expected);
+});

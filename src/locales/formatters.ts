@@ -51,6 +51,13 @@ export function createFormatters(t: TFunction) {
       : `${t('time.withPeriod', start)} – ${t('time.withPeriod', end)}`;
   }
 
+  /** For a narrow column. Hindi names only the first period: "सुबह 11:19 – 12:04". */
+  function formatShortTimeRange(range: TimeRange, tz: string): string {
+    const [start, end] = [getTimeParts(range.startMs, tz), getTimeParts(range.endMs, tz)];
+    if (start.period === end.period) return formatTimeRange(range, tz);
+    return t('time.shortRange', { start, end });
+  }
+
   /** `weekday` 1 is Monday. */
   function formatWeekday(weekday: number, length: NameLength = 'long'): string {
     const key = length === 'long' ? 'time.weekdays' : 'time.shortWeekdays';
@@ -94,6 +101,7 @@ export function createFormatters(t: TFunction) {
     formatDate,
     formatDayAndMonth,
     formatMonth,
+    formatShortTimeRange,
     formatTime,
     formatTimeRange,
     formatWeekday,
