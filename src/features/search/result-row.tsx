@@ -23,6 +23,8 @@ const ART_ID_BY_CATEGORY: Record<string, ArtId> = {
   katha: 'scripture',
 };
 
+const hasMatch = (segments: TextSegment[]) => segments.some((segment) => segment.isMatch);
+
 function renderSegments(segments: TextSegment[]): ReactNode[] {
   return segments.map(({ text, isMatch }, segmentIndex) =>
     isMatch ? (
@@ -52,12 +54,11 @@ export function ResultRow({ item, result }: { item: IndexItem; result: SearchRes
     chapterCount > 1 &&
     formatVerseNumber(location.chapter, location.verse, chapterCount);
   const isPassage = isPassageField(field);
+  const excerptSegments = highlightExcerpt(result, query);
   // Another name is shown only to explain a result whose title lacks the query.
-  const isNameShown =
-    field.text !== item.title[language] &&
-    isInQueryScript(field, query) &&
-    !titleSegments.some((segment) => segment.isMatch);
-  const excerpt = (isPassage || isNameShown) && renderSegments(highlightExcerpt(result, query));
+  const isExcerptShown =
+    isPassage ||
+    (!hasMatch(titleSegments) && hasMatch(excerptSegments) && isInQueryScript(field, query));
 
   function openResult() {
     Keyboard.dismiss();
@@ -73,7 +74,7 @@ export function ResultRow({ item, result }: { item: IndexItem; result: SearchRes
           {verseNumber && ` ${verseNumber}`}
         </>
       }
-      detail={excerpt || summary}
+      detail={isExcerptShown ? renderSegments(excerptSegments) : summary}
       maxDetailLines={isPassage ? 2 : 1}
       onPress={openResult}
     />

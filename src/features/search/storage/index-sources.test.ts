@@ -61,10 +61,12 @@ test.each([
 });
 
 test('on a full disk the new index is usable and the previous one stays stored', async () => {
-  const previousIndex = await buildStoredIndex(services, 'host', {
+  await buildStoredIndex(services, 'host', {
     revision: '1',
     documents: documents.slice(0, 1),
   });
+  const previousIndex = await loadStoredIndex(services, 'host');
+  expect(previousIndex.revision).toBe('1');
   services.platform.database.failurePattern = /INSERT INTO search_index_chunks/;
 
   const index = await storeHostIndex();
