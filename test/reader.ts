@@ -3,8 +3,10 @@ import { ScrollView } from 'react-native';
 
 import type { FakePlatform } from './fakes/fake-platform';
 
-export const VERSE_HEIGHT = 400;
+const VERSE_HEIGHT = 400;
 const VIEWPORT_HEIGHT = 640;
+const POLL_INTERVAL_MS_PER_VERSE = 10;
+const MOUNT_TIMEOUT_MS = 25_000;
 
 /** Jest has no layout engine, so this reports to the open reader what a scroll view would. */
 export async function layOutReader(
@@ -12,7 +14,11 @@ export async function layOutReader(
   verseCount: number,
   verseHeight = VERSE_HEIGHT,
 ) {
-  await waitFor(() => expect(screen.queryAllByTestId('verse-frame').length).toBe(verseCount));
+  // Each query walks the whole tree, so frequent ones would starve the rendering that they wait for.
+  await waitFor(() => expect(screen.queryAllByTestId('verse-frame').length).toBe(verseCount), {
+    interval: POLL_INTERVAL_MS_PER_VERSE * verseCount,
+    timeout: MOUNT_TIMEOUT_MS,
+  });
   const scrollView = screen.getByTestId('verse-scroll-view');
   const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
   const contentHeight = (verseCount - 1) * verseHeight + VIEWPORT_HEIGHT;
@@ -31,6 +37,7 @@ export async function layOutReader(
     screen
       .getAllByTestId('verse-frame')
       .forEach((frame, verseIndex) => fireLayout(frame, verseIndex * verseHeight, verseHeight));
+    fireLayout(screen.getAllByTestId('verse-frame').at(-1).children[0], 0, verseHeight);
     platform.clock.advanceTime(0);
   });
   const getRequestedOffset = () => (scrollTo.mock.lastCall?.[0] as { y: number })?.y ?? 0;

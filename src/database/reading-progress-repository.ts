@@ -8,7 +8,7 @@ export interface VersePosition {
 }
 
 export interface ReadingProgress extends VersePosition {
-  /** Of the whole text, and exactly 100 at its last verse. */
+  /** Of the whole text, and exactly 100 once its last verse has been reached. */
   percent: number;
   updatedAt: number;
 }

@@ -14,8 +14,8 @@ import { READING_QUERY_PREFIX } from './use-reading-progress';
 export interface ProgressRecorder {
   /** For a jump to a verse, which does not count the verses before it as read. */
   savePosition(position: VersePosition): void;
-  /** For a verse that was reached by scrolling or by recitation. */
-  saveReadVerse(position: VersePosition): void;
+  /** For scrolling and recitation. Counts the chapter as read up to `furthestVerse`. */
+  saveReadVerse(position: VersePosition, furthestVerse?: number): void;
 }
 
 /** Of consecutive failures, only the first is shown. */
@@ -25,18 +25,17 @@ export function useProgressRecorder(outline: TextOutline): ProgressRecorder {
   const hasFailedRef = useRef(false);
 
   return useMemo(() => {
-    async function saveProgress(position: VersePosition, { isRead }: { isRead: boolean }) {
+    async function saveProgress(position: VersePosition, furthestVerse?: number) {
       const updatedAt = platform.clock.getNowMs();
-      const percent = calculatePercent(outline, position);
+      const percent = calculatePercent(outline, {
+        ...position,
+        verse: furthestVerse ?? position.verse,
+      });
       try {
         await Promise.all([
           saveReadingProgress(database, { ...position, percent, updatedAt }),
-          isRead &&
-            advanceChapterProgress(database, {
-              ...position,
-              furthestVerse: position.verse,
-              updatedAt,
-            }),
+          furthestVerse &&
+            advanceChapterProgress(database, { ...position, furthestVerse, updatedAt }),
         ]);
         hasFailedRef.current = false;
         await queryClient.invalidateQueries({ queryKey: [READING_QUERY_PREFIX] });
@@ -46,8 +45,9 @@ export function useProgressRecorder(outline: TextOutline): ProgressRecorder {
       }
     }
     return {
-      savePosition: (position) => void saveProgress(position, { isRead: false }),
-      saveReadVerse: (position) => void saveProgress(position, { isRead: true }),
+      savePosition: (position) => void saveProgress(position),
+      saveReadVerse: (position, furthestVerse = position.verse) =>
+        void saveProgress(position, furthestVerse),
     };
   }, [database, outline, platform, queryClient, t]);
 }

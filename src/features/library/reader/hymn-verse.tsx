@@ -33,6 +33,7 @@ export const HymnVerse = memo(function HymnVerse(row: VerseRowProps) {
             meaning={getVerseMeaning(verse, display.translation?.id)}
             color={display.isTransliterationShown ? 'textPrimary' : 'textSecondary'}
             align="center"
+            style={styles.meaning}
           />
         )}
       </VersePanel>
@@ -51,4 +52,5 @@ const styles = StyleSheet.create({
   },
   bookmark: { width: MIN_TOUCH_SIZE },
   title: { flex: 1 },
+  meaning: { paddingHorizontal: spacing.xs },
 });

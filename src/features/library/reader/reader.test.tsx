@@ -151,6 +151,17 @@ describe('position', () => {
     },
   );
 
+  test('a text counts as read once its end is in view, even if an earlier verse is current', async () => {
+    const platform = createOnboardedPlatform();
+    const { database } = await launchApp(platform, `/reader/${TEXT_ID}`);
+    const { scrollToVerse } = await layOutReader(platform, VERSE_COUNT, 200);
+
+    await scrollToVerse(6);
+
+    expect(await findReadingProgress(database, TEXT_ID)).toMatchObject({ verse: 6, percent: 100 });
+    expect(await listChapterProgress(database, TEXT_ID)).toMatchObject([{ furthestVerse: 8 }]);
+  });
+
   test('a position that cannot be saved is reported', async () => {
     const { platform, scrollToVerse } = await openReader();
     platform.database.failurePattern = /reading_progress/;

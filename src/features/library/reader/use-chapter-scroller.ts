@@ -7,7 +7,7 @@ import { usePlatform } from '@/services/services-context';
 import { getVersePosition } from '../progress/reading-position';
 import type { ProgressRecorder } from '../progress/use-progress-recorder';
 import type { ReaderNavigation } from './use-reader-navigation';
-import { createVerseScroller, type VerseScroller } from './verse-scroller';
+import { createVerseScroller, type VerseScroller, type VerseScrollerState } from './verse-scroller';
 
 /** A longer jump is not animated, since the verses between would only flicker past. */
 const MAX_ANIMATED_DISTANCE = 3;
@@ -40,16 +40,19 @@ export function useChapterScroller(
   });
   useEffect(() => handleTargetChange(), [target]);
 
-  const handleUserScroll = useEffectEvent((verseIndex: number) => {
-    const position = getVersePosition(target.textId, chapter, verseIndex);
+  const handleUserScroll = useEffectEvent(({ currentIndex, isEndReached }: VerseScrollerState) => {
+    const position = getVersePosition(target.textId, chapter, currentIndex);
     reportScrollPosition(position);
-    recorder.saveReadVerse(position);
+    // People stop scrolling once they see the end, before the last verse has become current.
+    recorder.saveReadVerse(position, isEndReached ? chapter.verses.length : position.verse);
   });
   useEffect(
     () =>
-      scroller.store.subscribe(({ currentIndex, isScrolledByUser }, previous) => {
-        if (isScrolledByUser && currentIndex !== previous.currentIndex)
-          handleUserScroll(currentIndex);
+      scroller.store.subscribe((state, previous) => {
+        const hasMoved =
+          state.currentIndex !== previous.currentIndex ||
+          state.isEndReached !== previous.isEndReached;
+        if (state.isScrolledByUser && hasMoved) handleUserScroll(state);
       }),
     [scroller],
   );

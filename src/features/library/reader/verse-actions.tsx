@@ -20,7 +20,7 @@ interface ActionTileProps {
 
 function ActionTile({ icon, label, isActive = false, onPress }: ActionTileProps) {
   const styles = useStyles();
-  const minWidth = useIsLargeText() ? '40%' : '20%';
+  const minWidth = useIsLargeText() ? '45%' : '20%';
   const color = isActive ? 'textAccent' : 'textPrimary';
   return (
     <AppPressable

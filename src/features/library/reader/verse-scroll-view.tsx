@@ -49,6 +49,17 @@ export function VerseScrollView({
   const viewportHeight = useStore(store, (state) => state.viewportHeight);
   const overlayIndex = useStore(store, (state) => (state.isPositioned ? null : state.currentIndex));
 
+  const renderLastVerse = () => (
+    <>
+      <View
+        onLayout={({ nativeEvent }) => scroller.handleLastVerseHeight(nativeEvent.layout.height)}
+      >
+        {renderVerse(verseCount - 1)}
+      </View>
+      {footer}
+    </>
+  );
+
   return (
     <View style={styles.viewport}>
       <ScrollView
@@ -76,8 +87,7 @@ export function VerseScrollView({
               // The last verse must be able to reach the top, or it could not become current.
               style={isLast && { minHeight: viewportHeight }}
             >
-              {renderVerse(verseIndex)}
-              {isLast && footer}
+              {isLast ? renderLastVerse() : renderVerse(verseIndex)}
             </View>
           );
         })}

@@ -21,6 +21,8 @@ export interface VerseScrollerState {
   currentIndex: number;
   /** Whether the user scrolled to `currentIndex`, as opposed to a call of `selectVerse`. */
   isScrolledByUser: boolean;
+  /** Whether the user has scrolled far enough to see all of the last verse. */
+  isEndReached: boolean;
   /** False until the scroll view has first reached the current verse. */
   isPositioned: boolean;
   viewportHeight: number;
@@ -35,6 +37,7 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
   const store = createStore<VerseScrollerState>(() => ({
     currentIndex: startIndex,
     isScrolledByUser: false,
+    isEndReached: false,
     isPositioned: startIndex === 0,
     viewportHeight: 0,
   }));
@@ -42,7 +45,10 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
   let frames: VerseFrame[] = [];
   let scrollView: Pick<ScrollView, 'scrollTo'> | null = null;
   let scrollOffset = 0;
+  /** Where the last seek ended. Null once the user has scrolled away from there. */
+  let seekEndOffset: number | null = 0;
   let contentHeight = 0;
+  let lastVerseHeight = Infinity;
   let isSeeking = startIndex > 0;
   let isLayoutPending = false;
   let cancelSeekTimeout: (() => void) | undefined;
@@ -50,6 +56,7 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
   function finishSeek() {
     cancelSeekTimeout?.();
     isSeeking = false;
+    seekEndOffset = scrollOffset;
     store.setState({ isPositioned: true });
   }
 
@@ -77,11 +84,19 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
   }
 
   function followScrollOffset() {
-    if (frames.length === 0) return;
+    if (
+      frames.length === 0 ||
+      (seekEndOffset !== null && isSameOffset(seekEndOffset, scrollOffset))
+    )
+      return;
+    seekEndOffset = null;
     const state = store.getState();
     const currentIndex = findCurrentIndex(frames, scrollOffset, state.viewportHeight);
-    if (currentIndex !== state.currentIndex)
-      store.setState({ currentIndex, isScrolledByUser: true });
+    const endY = (frames[verseCount - 1]?.y ?? Infinity) + lastVerseHeight;
+    const isEndReached = endY <= scrollOffset + state.viewportHeight;
+    if (currentIndex !== state.currentIndex || isEndReached !== state.isEndReached) {
+      store.setState({ currentIndex, isEndReached, isScrolledByUser: true });
+    }
   }
 
   /** The events of one layout pass arrive in no fixed order, so they are applied together. */
@@ -105,7 +120,7 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
     },
     selectVerse(index: number, options: { animated: boolean }) {
       isSeeking = true;
-      store.setState({ currentIndex: index, isScrolledByUser: false });
+      store.setState({ currentIndex: index, isScrolledByUser: false, isEndReached: false });
       seekCurrentVerse(options);
     },
     handleVerseLayout(index: number, { y, height }: VerseFrame) {
@@ -114,6 +129,10 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
       if (hasMovedCurrentVerse && scrollOffset > 0) isSeeking = true;
       reportedFrames[index] = { y, height };
       scheduleLayoutUpdate();
+    },
+    /** The last frame also holds the footer, which `height` excludes. */
+    handleLastVerseHeight(height: number) {
+      lastVerseHeight = height;
     },
     handleContentHeight(height: number) {
       contentHeight = height;

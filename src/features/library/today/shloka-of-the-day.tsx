@@ -5,16 +5,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/almanac';
 import { ListenButton } from '@/audio';
-import { useCatalogIndex, useChapter, useStoredItemIds } from '@/catalog';
-import { ActionButton, SectionHeader, Skeleton } from '@/components';
+import { useCatalogIndex, useChapter, useStoredItemIds, type Verse } from '@/catalog';
+import { ActionButton, OrnamentDivider, SectionHeader, Skeleton, VerseCard } from '@/components';
 import { useLanguage } from '@/locales/use-language';
-import { getVerseMeaning, MantraCard } from '@/scripture';
+import { getVerseMeaning, MeaningText, OriginalLines, useRecitedLineIndex } from '@/scripture';
 import { useSetting } from '@/store/use-settings';
 import { spacing } from '@/styles/theme';
 
 import { getReaderHref } from '../routes';
 import { ShareSheet } from '../share/share-sheet';
 import { chooseDailyShloka } from './daily-shloka';
+
+function ShlokaLines({ verse }: { verse: Verse }) {
+  return <OriginalLines passage={verse} recitedLineIndex={useRecitedLineIndex(verse)} />;
+}
 
 export function ShlokaOfTheDay() {
   const { t } = useTranslation('library');
@@ -44,9 +48,14 @@ export function ShlokaOfTheDay() {
           />
         }
       />
-      <MantraCard mantra={{ ...verse, meaning: getVerseMeaning(verse) }}>
+      <VerseCard>
+        <ShlokaLines verse={verse} />
+        <OrnamentDivider />
+        <MeaningText meaning={getVerseMeaning(verse)} align="center" style={styles.meaning} />
         <View style={styles.actions}>
-          {verse.audioUrl !== undefined && <ListenButton path={verse.audioUrl} rate={rate} />}
+          {verse.audioUrl !== undefined && (
+            <ListenButton path={verse.audioUrl} rate={rate} style={styles.listen} />
+          )}
           <ActionButton
             variant="tonal"
             isCompact
@@ -55,7 +64,7 @@ export function ShlokaOfTheDay() {
             onPress={() => setIsShareSheetOpen(true)}
           />
         </View>
-      </MantraCard>
+      </VerseCard>
       {isShareSheetOpen && (
         <ShareSheet position={position} verse={verse} onClose={() => setIsShareSheetOpen(false)} />
       )}
@@ -65,6 +74,8 @@ export function ShlokaOfTheDay() {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
+  meaning: { padding: spacing.xs },
+  listen: { alignSelf: 'stretch' },
   link: { paddingRight: 0, gap: 2 },
   actions: {
     flexDirection: 'row',
