@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { calculateMoonElongationDeg } from '@/panchang';
 
-const LIT_COLOR = '#FFF0C8';
+const LIT_COLOR = '#FFEBB5';
 const SHADOW_COLOR = '#342B57';
 const RIM_COLOR = '#5C5183';
 const CRATER_COLOR = '#8C7A6B';
@@ -40,11 +40,12 @@ export function MoonPhase({ instantMs, size }: { instantMs: number; size: number
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-51 -51 102 102">
-        <Circle r={RADIUS} fill={SHADOW_COLOR} stroke={RIM_COLOR} strokeWidth={2} />
+        <Circle r={RADIUS} fill={SHADOW_COLOR} />
         <Path d={createLitPath(litFraction, isWaxing)} fill={LIT_COLOR} />
         {CRATERS.map((crater) => (
           <Circle key={crater.cx} {...crater} fill={CRATER_COLOR} opacity={0.13} />
         ))}
+        <Circle r={RADIUS} fill="none" stroke={RIM_COLOR} strokeWidth={RADIUS / size} />
       </Svg>
     </View>
   );

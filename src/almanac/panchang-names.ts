@@ -60,11 +60,10 @@ export function createPanchangNames(t: TFunction<'panchang'>, monthSystem: Month
     return `${getMonthName(lunarMonth, tithi)} ${getFullTithiName(tithi)}`;
   }
 
-  /** A tithi is named with its paksha. */
   function getSegmentName(element: PanchangElement, index: number): string {
     switch (element) {
       case 'tithi':
-        return getFullTithiName(index);
+        return getTithiName(index);
       case 'nakshatra':
         return getListedName('nakshatras', index);
       case 'yoga':

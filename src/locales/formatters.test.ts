@@ -37,12 +37,9 @@ test.each([
   expect(english.formatBytes(bytes)).toBe(expected);
 });
 
-test.each([
-  ['en', '11:19 AM – 12:04 PM'],
-  ['hi', 'सुबह 11:19 – 12:04'],
-])('a short range across noon in %s is "%s"', (language, expected) => {
-  const { formatShortTimeRange } = createFormatters(createI18n(language).t);
-  const [startMs, endMs] = ['11:19', '12:04'].map((time) => Date.parse(`2027-10-26T${time}:00Z`));
+test('a short range across noon omits the second period in Hindi only', () => {
+  const range = createRange('11:19', '12:04');
 
-  expect(formatShortTimeRange({ startMs, endMs }, 'UTC')).toBe(expected);
+  expect(hindi.formatShortTimeRange(range, 'Asia/Kolkata')).toBe('सुबह 11:19 – 12:04');
+  expect(english.formatShortTimeRange(range, 'Asia/Kolkata')).toBe('11:19 AM – 12:04 PM');
 });

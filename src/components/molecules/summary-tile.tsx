@@ -59,7 +59,7 @@ function TileButton({ label, value, detail, artId, tone, onPress }: SummaryTileP
             </AppText>
           )}
         </View>
-        <Artwork artId={artId} size={50} />
+        <Artwork artId={artId} size={46} />
       </View>
     </AppPressable>
   );
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: spacing.md,
     paddingLeft: 14,
-    paddingRight: spacing.sm,
+    paddingRight: 6,
     borderRadius: radii.card,
   },
   skeleton: { justifyContent: 'space-around' },

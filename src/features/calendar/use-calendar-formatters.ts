@@ -25,7 +25,9 @@ export function useCalendarFormatters() {
   function formatDatedTime(instantMs: number, shownDate: IsoDate, tz: string): string {
     const date = getZonedDate(roundToMinute(instantMs), tz);
     const time = formatTime(instantMs, tz);
-    return date === shownDate ? time : `${time}, ${formatDayAndMonth(date, 'short')}`;
+    return date === shownDate
+      ? time
+      : t('datedTime', { time, date: formatDayAndMonth(date, 'short') });
   }
 
   /** "35 min", "11 h 19 min": the difference between the displayed bounds. */

@@ -13,6 +13,8 @@ import { parseIsoDate, type IsoDate } from '@/time/zoned-time';
 
 /** How far the next card reaches into the hero, with the gap between sections. */
 const CARD_OVERLAP = 52;
+/** A longer line breaks between the civil and the lunar date, not inside one. */
+const MAX_DATE_LINE_LENGTH = 38;
 
 export function FestivalHero({
   occurrence: { festival, date },
@@ -26,11 +28,14 @@ export function FestivalHero({
   const { getArtId, getLunarDateName } = useFestivalLabels();
   const language = useLanguage();
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
-  const artSize = useIsLargeText() ? 96 : 148;
+  const isLargeText = useIsLargeText();
+  const artSize = isLargeText ? 96 : 148;
 
   const { year } = parseIsoDate(date);
   const civilDate =
     year === parseIsoDate(todayDate).year ? formatDate(date) : `${formatDate(date)} ${year}`;
+  const dateNames = [civilDate, getLunarDateName(festival)].filter(Boolean);
+  const dateLine = dateNames.join(' · ');
   return (
     <LinearGradient colors={gradients.maroon} style={[styles.hero, { paddingTop }]}>
       <View style={styles.art}>
@@ -51,7 +56,7 @@ export function FestivalHero({
         )}
       </View>
       <AppText color="onHero" align="center">
-        {[civilDate, getLunarDateName(festival)].filter(Boolean).join(' · ')}
+        {dateLine.length > MAX_DATE_LINE_LENGTH || isLargeText ? dateNames.join('\n') : dateLine}
       </AppText>
     </LinearGradient>
   );

@@ -12,9 +12,10 @@ import { PoojaWindowNotes, PoojaWindowTimes } from './pooja-window';
 
 function Countdown({ dayCount }: { dayCount: number }) {
   const { t } = useTranslation(['festivals', 'panchang']);
+  const flexDirection = useIsLargeText() ? 'row' : 'column';
   const count = Math.abs(dayCount);
   return (
-    <View accessible style={useStyles().countdown}>
+    <View accessible style={[useStyles().countdown, { flexDirection }]}>
       <AppText variant={count === 0 ? 'heading' : 'title'} color="textAccent">
         {count === 0 ? t('panchang:countdown.today') : count}
       </AppText>
@@ -72,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     rowGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  countdown: { alignItems: 'center', justifyContent: 'center' },
+  countdown: { alignItems: 'center', justifyContent: 'center', columnGap: spacing.sm },
   divider: { minWidth: 1, minHeight: 1, backgroundColor: colors.border },
 }));

@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { MoonPhase } from '@/almanac';
+import { Artwork } from '@/components';
 import { useTheme } from '@/styles/theme-context';
 
 const SUNLIGHT_COLOR = '#FFFBE3';
@@ -9,7 +10,7 @@ const BODY_RADIUS = 32;
 const HALO_RADII = [86, 66, 47] as const;
 const SIZE = 2 * HALO_RADII[0];
 const BIRDS_PATH =
-  'M17 77q4 -2 7 4q3 -6 7 -4M5 88q3 -1.5 5 3q2 -4.5 5 -3M28 95q2 -1 4 2.5q2 -3.5 4 -2.5';
+  'M137 67q4 -2 7 4q3 -6 7 -4M125 78q3 -1.5 5 3q2 -4.5 5 -3M146 85q2 -1 4 2.5q2 -3.5 4 -2.5';
 
 interface CelestialBodyProps {
   /** The instant whose moon is drawn. Null draws the sun. */
@@ -22,7 +23,6 @@ export function CelestialBody({ moonInstantMs, isSkyDark, style }: CelestialBody
   const { colors } = useTheme();
   const center = { cx: SIZE / 2, cy: SIZE / 2 };
   const isSun = moonInstantMs === null;
-  const fill = isSun && isSkyDark ? colors.onHeroAccent : SUNLIGHT_COLOR;
   return (
     <View aria-hidden style={[styles.body, style]}>
       <Svg width={SIZE} height={SIZE} style={styles.halo}>
@@ -31,11 +31,11 @@ export function CelestialBody({ moonInstantMs, isSkyDark, style }: CelestialBody
             key={radius}
             {...center}
             r={radius}
-            fill={fill}
+            fill={SUNLIGHT_COLOR}
             opacity={isSkyDark ? 0.06 : 0.26}
           />
         ))}
-        {isSun && <Circle {...center} r={BODY_RADIUS} fill={fill} />}
+        {!isSkyDark && <Circle {...center} r={BODY_RADIUS} fill={SUNLIGHT_COLOR} />}
         {!isSkyDark && (
           <Path
             d={BIRDS_PATH}
@@ -46,6 +46,8 @@ export function CelestialBody({ moonInstantMs, isSkyDark, style }: CelestialBody
           />
         )}
       </Svg>
+      {/* On a dark sky, a plain disc would read as a full moon. */}
+      {isSun && isSkyDark && <Artwork artId="surya" size={3 * BODY_RADIUS} />}
       {!isSun && <MoonPhase instantMs={moonInstantMs} size={2 * BODY_RADIUS} />}
     </View>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,19 +8,26 @@ import {
   getFestivalPath,
   useFestivalLabels,
   useToday,
+  type Today,
 } from '@/almanac';
 import { useFestivals } from '@/catalog';
-import { HeroCard } from '@/components';
+import { HeroCard, Skeleton } from '@/components';
 import { useFormatters } from '@/locales/use-formatters';
 import { useLanguage } from '@/locales/use-language';
+import { radii } from '@/styles/theme';
+
+const CARD_HEIGHT = 114;
 
 export function NextFestivalCard() {
   const { t } = useTranslation('today');
   const { formatDate } = useFormatters();
   const { formatCountdown, getArtId } = useFestivalLabels();
   const language = useLanguage();
-  const today = useToday();
+  // Null in the first frame, which the search for the festival must not delay.
+  const today = useDeferredValue<Today | null>(useToday(), null);
   const majorFestivals = useFestivals().filter(({ isMajor }) => isMajor);
+  if (today === null) return <Skeleton height={CARD_HEIGHT} borderRadius={radii.hero} />;
+
   const occurrence = findNextFestival(majorFestivals, today);
   if (!occurrence) return null;
 

@@ -45,7 +45,7 @@ function PeriodSummary({
 
 function DayTimes({ panchang, daytime, nowMs, tz }: DayTimelineProps) {
   const { t } = useTranslation('today');
-  const { formatTimeRange } = useFormatters();
+  const { formatShortTimeRange } = useFormatters();
   const { getPeriodName } = usePanchangNames();
   const isLargeText = useIsLargeText();
   const auspiciousPeriod = findAuspiciousPeriod(panchang, nowMs);
@@ -66,14 +66,14 @@ function DayTimes({ panchang, daytime, nowMs, tz }: DayTimelineProps) {
           <PeriodSummary
             color="success"
             name={formatPeriodName(auspiciousPeriod)}
-            times={formatTimeRange(auspiciousPeriod, tz)}
+            times={formatShortTimeRange(auspiciousPeriod, tz)}
           />
         )}
         {rahuKaal && (
           <PeriodSummary
             color="warning"
             name={getPeriodName('rahuKaal')}
-            times={formatTimeRange(rahuKaal, tz)}
+            times={formatShortTimeRange(rahuKaal, tz)}
           />
         )}
       </View>

@@ -8,8 +8,8 @@ import { StarField, usePanchangNames, type Today } from '@/almanac';
 import { AppText, Skyline } from '@/components';
 import { useFormatters } from '@/locales/use-formatters';
 import { useLanguage } from '@/locales/use-language';
-import { darkTheme, SKY_STOPS, spacing, type ColorName } from '@/styles/theme';
-import { useTheme } from '@/styles/theme-context';
+import { darkTheme, lightTheme, SKY_STOPS, spacing, type ColorName } from '@/styles/theme';
+import { ThemeContext, useTheme } from '@/styles/theme-context';
 
 import { CelestialBody } from './celestial-body';
 import type { SkyPhase } from './sky-phase';
@@ -66,6 +66,7 @@ export function SkyHeader({ today, skyPhase, children }: SkyHeaderProps) {
   const insets = useSafeAreaInsets();
   // The dark theme keeps the dark sky by day, with the sun in it.
   const isSkyDark = isDark || skyPhase === 'night';
+  const skyTheme = isSkyDark ? darkTheme : lightTheme;
   const skyColors = gradients[GRADIENT_BY_PHASE[isSkyDark ? 'night' : skyPhase]];
   const [zenithColor, , reflectionColor = zenithColor] = skyColors;
 
@@ -80,12 +81,9 @@ export function SkyHeader({ today, skyPhase, children }: SkyHeaderProps) {
           isSkyDark={isSkyDark}
           style={styles.celestialBody}
         />
-        <Skyline
-          color={isSkyDark ? darkTheme.colors.skyline : colors.skyline}
-          style={styles.skyline}
-        />
+        <Skyline color={skyTheme.colors.skyline} style={styles.skyline} />
         <View style={[styles.content, { paddingTop: insets.top }]}>
-          {children}
+          <ThemeContext value={skyTheme}>{children}</ThemeContext>
           <DayHeadline today={today} color={isSkyDark ? 'onHero' : 'onGradient'} />
         </View>
       </LinearGradient>
@@ -99,7 +97,8 @@ const styles = StyleSheet.create({
   overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: '100%' },
   fade: { position: 'absolute', top: '100%', width: '100%', height: 120 },
   celestialBody: { position: 'absolute', right: -12, bottom: 42 },
-  skyline: { position: 'absolute', bottom: 0, width: '100%', justifyContent: 'flex-start' },
+  // Puts the tallest spire between the text and the sun at any screen width.
+  skyline: { position: 'absolute', bottom: 0, left: 0, right: -36, justifyContent: 'flex-end' },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: 90 },
   headline: { marginTop: spacing.sm },
   // Keeps the text clear of the sun or moon.

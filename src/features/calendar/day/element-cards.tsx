@@ -42,9 +42,14 @@ function TermRow({ termId, icon, entries }: TermRowProps) {
         </View>
         {entries.map(({ value, detail }, entryIndex) => (
           <View key={value} style={styles.entry}>
-            <AppText variant={entryIndex === 0 ? 'subtitle' : 'bodySmall'}>{value}</AppText>
+            <AppText variant={entryIndex === 0 ? 'subtitle' : 'label'}>{value}</AppText>
             {detail !== undefined && (
-              <AppText variant={entryIndex === 0 ? 'label' : 'bodySmall'}>{detail}</AppText>
+              <AppText
+                variant={entryIndex === 0 ? 'label' : 'bodySmall'}
+                color={entryIndex === 0 ? 'textPrimary' : 'textSecondary'}
+              >
+                {detail}
+              </AppText>
             )}
           </View>
         ))}
@@ -88,7 +93,7 @@ export function LunarCalendarCard({ panchang, tz }: Omit<DaySectionProps, 'nowMs
   return (
     <RowGroup>
       <TermRow termId="moonrise" icon="cloudy-night" entries={[{ value: moonrise }]} />
-      <TermRow termId="paksha" icon="sync" entries={[{ value: names.getPakshaName(tithi) }]} />
+      <TermRow termId="paksha" icon="ellipse" entries={[{ value: names.getPakshaName(tithi) }]} />
       <TermRow termId="month" icon="calendar" entries={[month]} />
       <TermRow termId="samvat" icon="planet" entries={[{ value: String(panchang.vikramSamvat) }]} />
     </RowGroup>

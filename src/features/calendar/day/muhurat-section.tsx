@@ -86,7 +86,7 @@ type MuhuratSectionProps = DaySectionProps & { isToday: boolean };
 
 function AbhijitTile({ panchang, nowMs, tz, isToday }: MuhuratSectionProps) {
   const { t } = useTranslation('calendar');
-  const { formatTimeRange } = useFormatters();
+  const { formatShortTimeRange } = useFormatters();
   const { formatDuration } = useCalendarFormatters();
   const [abhijit, rahuKaal] = [getAbhijitMuhurat(panchang), getRahuKaal(panchang)];
   if (abhijit === null)
@@ -94,7 +94,7 @@ function AbhijitTile({ panchang, nowMs, tz, isToday }: MuhuratSectionProps) {
 
   const timeUntilStart: TimeRange = { startMs: nowMs, endMs: abhijit.startMs };
   const isUpcoming = isToday && nowMs < abhijit.startMs;
-  const details = [formatTimeRange(abhijit, tz)];
+  const details = [formatShortTimeRange(abhijit, tz)];
   if (rahuKaal && hasOverlap(abhijit, rahuKaal)) details.push(t('muhurat.partlyInRahuKaal'));
   return (
     <PeriodTile
@@ -112,7 +112,7 @@ function AbhijitTile({ panchang, nowMs, tz, isToday }: MuhuratSectionProps) {
 /** For a date that has a sunrise and a sunset. */
 export function MuhuratSection(props: MuhuratSectionProps) {
   const { t } = useTranslation('calendar');
-  const { formatTimeRange } = useFormatters();
+  const { formatShortTimeRange } = useFormatters();
   const { panchang, nowMs, tz } = props;
   return (
     <>
@@ -127,7 +127,7 @@ export function MuhuratSection(props: MuhuratSectionProps) {
                 key={termId}
                 termId={termId}
                 isCurrent={isDuringPeriod(nowMs, period)}
-                details={[formatTimeRange(period, tz)]}
+                details={[formatShortTimeRange(period, tz)]}
               />
             )
           );

@@ -11,6 +11,8 @@ import { TermButton } from '../glossary';
 import { useCalendarFormatters } from '../use-calendar-formatters';
 import type { DaySectionProps } from './day-section-props';
 
+const MOON_SIZE = 82;
+
 type TithiCardProps = Omit<DaySectionProps, 'nowMs'> & { moonInstantMs: number };
 
 export function TithiCard({ panchang, tz, moonInstantMs }: TithiCardProps) {
@@ -18,7 +20,7 @@ export function TithiCard({ panchang, tz, moonInstantMs }: TithiCardProps) {
   const { colors, gradients } = useTheme();
   const { formatDatedTime } = useCalendarFormatters();
   const names = usePanchangNames();
-  const moonSize = useIsLargeText() ? 44 : 82;
+  const isLargeText = useIsLargeText();
   const [tithi] = panchang.tithi;
   const { litFraction, isWaxing } = calculateMoonPhase(moonInstantMs);
   const month = names.getMonthName(panchang, tithi.index);
@@ -40,11 +42,13 @@ export function TithiCard({ panchang, tz, moonInstantMs }: TithiCardProps) {
             {t(isWaxing ? 'waxingMoon' : 'waningMoon', { percent: Math.round(litFraction * 100) })}
           </AppText>
         </View>
-        <View style={styles.sky}>
-          <StarField starCount={14} />
-          <Glow size={moonSize * 2} color={colors.onHero} opacity={0.3} />
-          <MoonPhase instantMs={moonInstantMs} size={moonSize} />
-        </View>
+        {!isLargeText && (
+          <View style={styles.sky}>
+            <StarField starCount={14} />
+            <Glow size={MOON_SIZE * 2} color={colors.onHero} opacity={0.3} />
+            <MoonPhase instantMs={moonInstantMs} size={MOON_SIZE} />
+          </View>
+        )}
       </LinearGradient>
     </TermButton>
   );
@@ -52,6 +56,11 @@ export function TithiCard({ panchang, tz, moonInstantMs }: TithiCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', borderRadius: radii.hero, overflow: 'hidden' },
-  text: { flex: 1, paddingVertical: spacing.gutter, paddingLeft: spacing.gutter },
+  text: {
+    flex: 1,
+    paddingVertical: spacing.gutter,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.xs,
+  },
   sky: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

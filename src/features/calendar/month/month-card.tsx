@@ -117,6 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     flexGrow: 1,
     alignItems: 'center',
+    paddingTop: 2,
     paddingBottom: spacing.xs,
     borderRadius: radii.verse,
     borderWidth: 1,
