@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Pooja } from '@/catalog/types';
 
@@ -16,6 +16,7 @@ function createPlayerDriver(page: Page, t: (key: string, values?: object) => str
     const stepNumber = rite.steps.find(({ id }) => id === stepId).order;
     const name = t('player:stepList.step', { stepNumber, title: '' });
     await pressButton('player:stepList.title');
+    await expect(page.getByRole('heading', { name: t('player:stepList.title') })).toBeInViewport();
     await page.getByRole('button', { name }).click();
     await page.getByRole('button', { name }).waitFor({ state: 'detached' });
   }
@@ -28,9 +29,9 @@ captureScreens('pooja player', async ({ page, t, openPath, saveScreenshot }) => 
   const { pressButton, selectStep } = createPlayerDriver(page, t, rite);
   const settings = { userName: 'सुनीता', grammaticalGender: 'feminine' } as const;
 
-  await openPath('/player/ganesh-pooja', { settings, time: '2027-10-26T15:00:00+05:30' });
+  await openPath('/player/ganesh-pooja', { settings, time: null });
   await skipClip(page);
-  await saveScreenshot('player-01-waiting-in-rahu-kaal');
+  await saveScreenshot('player-01-waiting');
 
   await selectStep('meditate-on-ganesha');
   await saveScreenshot('player-02-instruction');
@@ -63,6 +64,7 @@ captureScreens('pooja player', async ({ page, t, openPath, saveScreenshot }) => 
   await saveScreenshot('player-09-audio-failed');
 
   await pressButton('player:finish');
+  await page.getByText(t('player:completion.streak'), { exact: true }).waitFor();
   await saveScreenshot('player-10-complete');
 });
 
@@ -70,7 +72,7 @@ captureScreens('havan player', async ({ page, t, openPath, saveScreenshot }) => 
   const rite = await fetchRite(page, 'havan', 'sankalp-havan');
   const { pressButton, selectStep } = createPlayerDriver(page, t, rite);
 
-  await openPath('/player/sankalp-havan');
+  await openPath('/player/sankalp-havan', { time: null });
   await selectStep('fire-safety');
   await saveScreenshot('player-11-havan-safety');
 
@@ -100,6 +102,7 @@ captureScreens('havan player', async ({ page, t, openPath, saveScreenshot }) => 
   await saveScreenshot('player-16-countdown');
 
   await pressButton('player:finish');
+  await page.getByText(t('player:completion.streak'), { exact: true }).waitFor();
   await saveScreenshot('player-17-havan-complete');
 });
 
@@ -109,7 +112,7 @@ captureScreens('player texts and profile', async ({ page, t, openPath, saveScree
   const findTextStepId = (id: string) => rite.steps.find(({ textId }) => textId === id).id;
   await page.route('**/catalog/text/ganesh-aarti', (route) => route.abort());
 
-  await openPath('/player/wednesday-ganesha');
+  await openPath('/player/wednesday-ganesha', { time: null });
   await selectStep(findTextStepId('wednesday-vrat-katha'));
   await skipClip(page);
   await saveScreenshot('player-18-katha');
@@ -125,4 +128,8 @@ captureScreens('player texts and profile', async ({ page, t, openPath, saveScree
 
   await page.getByRole('button', { name: `${t('sankalp:profile.gotra')}:` }).click();
   await saveScreenshot('player-21-gotra-list');
+
+  await openPath('/player/tuesday-hanuman', { time: '2027-10-26T15:00:00+05:30' });
+  await skipClip(page);
+  await saveScreenshot('player-22-rahu-kaal');
 });

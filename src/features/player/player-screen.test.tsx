@@ -177,6 +177,31 @@ test.each([
   expect(platform.audio.lockScreen).toBeNull();
 });
 
+test('switching hands-free off during the countdown keeps the step, and is remembered', async () => {
+  const step = await openStep('ganesh-pooja', 'achamana');
+  await skipSound();
+  await skipSound();
+
+  await pressControl('Hands-free', 'switch');
+  await act(() => finishAllSounds(platform));
+
+  expect(await findStepNumber(step.order)).toBeOnTheScreen();
+  expect(getSettings().isHandsFree).toBe(false);
+});
+
+test('a step that failed to save is shown with Retry, and does not stop the rite', async () => {
+  await openPlayer();
+  platform.database.failurePattern = /REPLACE INTO pooja_progress/;
+  await pressAfterGuard('Next');
+  expect(await findStepNumber(2)).toBeOnTheScreen();
+
+  platform.database.failurePattern = null;
+  await pressControl('Retry');
+
+  const progress = await services.database.getFirst('SELECT * FROM pooja_progress');
+  expect(progress.stepId).toBe('light-lamp');
+});
+
 test('restart=1 discards the saved step', async () => {
   await openStep('ganesh-pooja', 'achamana');
   await killApp(platform);

@@ -14,6 +14,7 @@ import { ThemeContext, useTheme } from '@/styles/theme-context';
 import { CompletionView } from './completion/completion-view';
 import { ProgressLoadFailure } from './components/player-banners';
 import { PlayerView } from './components/player-view';
+import { getRiteKind } from './rules/rite';
 import { parseRiteOptions, type PlayerParams } from './rules/route-options';
 import { createPlayerSession, type SessionOptions } from './session/player-session';
 
@@ -31,7 +32,7 @@ function Player(options: SessionOptions) {
 
   if (state.isFinished) return <CompletionView session={session} state={state} />;
   return (
-    <ThemeContext value={state.rite.category === 'havan' ? havanTheme : appTheme}>
+    <ThemeContext value={getRiteKind(state.rite) === 'havan' ? havanTheme : appTheme}>
       <PlayerView session={session} state={state} />
     </ThemeContext>
   );
@@ -61,7 +62,7 @@ export function PlayerScreen() {
         key={params.id}
         pooja={pooja.data}
         progress={params.restart === '1' ? null : progress.data}
-        riteOptions={parseRiteOptions(params, pooja.data.category === 'havan')}
+        riteOptions={parseRiteOptions(params, getRiteKind(pooja.data) === 'havan')}
       />
     );
   }

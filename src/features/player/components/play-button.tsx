@@ -19,6 +19,8 @@ import { createThemedStyles } from '@/styles/theme-context';
 
 const BUTTON_SIZE = 80;
 const RING_PROPS = { size: 96, thickness: 4 };
+/** Limits how often the ring's SVG is redrawn, which is slow on Android. */
+const RING_STEP_COUNT = 100;
 /** Every clip loads briefly, which is not shown as buffering. */
 const BUFFERING_DELAY_MS = 400;
 
@@ -31,7 +33,8 @@ const APPEARANCES = {
 } as const;
 
 function getAudibleFraction(state: PlaybackState): number {
-  return state.cue?.type === 'silence' || state.cue?.type === 'sound' ? 1 : getCueFraction(state);
+  if (state.cue?.type === 'silence' || state.cue?.type === 'sound') return 1;
+  return Math.round(getCueFraction(state) * RING_STEP_COUNT) / RING_STEP_COUNT;
 }
 
 function AudioRing({ requestId }: { requestId: string }) {
