@@ -264,6 +264,16 @@ describe('lock', () => {
     expect(screen.getByRole('button', { name: 'Unlock the screen' })).toBeOnTheScreen();
   });
 
+  test('the native back swipe is disabled', async () => {
+    await openCounterFromList();
+
+    await pressControl('Lock the screen');
+
+    // The earlier matches are the screens of enclosing navigators.
+    const nativeScreen = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true }).at(-1);
+    expect(nativeScreen.props.gestureEnabled).toBe(false);
+  });
+
   test("Android's Back is consumed", async () => {
     await launchOffline(COUNTER_PATH);
     await findMala();

@@ -51,7 +51,6 @@ export const HistoryRow = memo(function HistoryRow({
   );
   const time = useFormatters().formatTime(entry.startedAt, clock.getTimeZone());
   const { amount, detail, status } = describeEntry(entry, t);
-  const lineStyle = [styles.line, isLargeText && styles.wrappingLine];
   const deleteEntry = () => onDelete(entry);
 
   return (
@@ -73,13 +72,13 @@ export const HistoryRow = memo(function HistoryRow({
             !isLargeText && <Thumbnail artId={emblemId} />
           )}
           <View accessible role="listitem" style={styles.fill}>
-            <View style={lineStyle}>
+            <View style={styles.line}>
               <AppText variant="bodyStrong" style={styles.shrinking}>
                 {title}
               </AppText>
               <AppText variant="bodyStrong">{amount}</AppText>
             </View>
-            <View style={lineStyle}>
+            <View style={[styles.line, isLargeText && styles.wrappingLine]}>
               <AppText variant="bodySmall" color="textSecondary" style={styles.shrinking}>
                 {time} · {detail}
               </AppText>

@@ -1,0 +1,50 @@
+import { captureScreens } from '../support/capture-screens';
+import { getMala, tapMala } from '../support/tap-mala';
+
+captureScreens('jaap', async ({ page, language, t, openPath, saveScreenshot }) => {
+  const getButton = (key: string, values?: object) =>
+    page.getByRole('button', { name: t(key, values) });
+  const title = { en: 'Gayatri Mantra', hi: 'गायत्री मंत्र' }[language];
+
+  await openPath('/jaap');
+  await getButton('jaap:beginJaap').waitFor();
+  await saveScreenshot('jaap-01-center-first-use');
+
+  await getButton('jaap:beginJaap').click();
+  await page.getByRole('radio', { name: '108', exact: true }).click();
+  await tapMala(page, 64);
+  await saveScreenshot('jaap-02-counter');
+
+  await getButton('jaap:lock.lock').click();
+  await saveScreenshot('jaap-03-locked');
+  await getButton('jaap:lock.unlock').click({ delay: 2500 });
+
+  await getButton('jaap:finish').click();
+  await saveScreenshot('jaap-04-early-finish');
+  await getButton('jaap:keepCounting').click();
+
+  await tapMala(page, 44);
+  await saveScreenshot('jaap-05-goal');
+
+  await getButton('common:back').click();
+  await page.getByRole('radio', { name: /Gayatri|गायत्री/ }).click();
+  await getButton('jaap:addFavourite', { title }).click();
+  await page.getByText(t('jaap:center.favourites')).waitFor();
+  await page.getByRole('button', { name: /भूर्भुवः/ }).click();
+  await tapMala(page, 7);
+  await getButton('jaap:controls.pause').click();
+  await saveScreenshot('jaap-06-verse-paused');
+
+  await getButton('jaap:options.title').click();
+  await saveScreenshot('jaap-07-options');
+
+  await getButton('jaap:options.meaning').click();
+  await getButton('audio:listen').waitFor();
+  await saveScreenshot('jaap-08-mantra');
+
+  await getButton('jaap:beginJaap').click();
+  await getMala(page).waitFor();
+  await getButton('common:back').click();
+  await page.getByRole('radio', { name: t('common:all'), exact: true }).click();
+  await saveScreenshot('jaap-09-center');
+});
