@@ -1,6 +1,7 @@
 name: { hi: "अहोई अष्टमी", en: "Ahoi Ashtami" }
 aliases: ["अहोई आठें", "होई", "ahoi aathe", "ahoi mata vrat", "hoi ashtami"]
 deity: parvati
+isMajor: true
 publishedDates: ["2027-10-22"]
 dateRule: { type: tithi, amantaMonth: 7, tithi: 23, window: pradosha, tieBreak: larger }
 poojaWindow: pradosha

@@ -1,6 +1,7 @@
 name: { hi: "हरतालिका तीज", en: "Hartalika Teej" }
 aliases: ["हरितालिका तीज", "तीजा", "haritalika teej", "hartalika vrat", "teeja"]
 deity: parvati
+isMajor: true
 publishedDates: ["2027-09-03", "2028-08-22", "2030-08-31", "2032-09-08", "2034-09-15"]
 dateRule: { type: tithi, amantaMonth: 6, tithi: 3, window: sunrise, tieBreak: second }
 poojaWindow: pradosha

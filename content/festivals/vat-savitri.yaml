@@ -2,6 +2,7 @@ name: { hi: "वट सावित्री व्रत", en: "Vat Savitri" }
 aliases: ["बड़ अमावस", "बरगदाही", "वट अमावस्या", "vat savitri vrat", "bad amavas", "bargadahi", "vat amavasya"]
 deity: devi
 illustrationId: thali
+isMajor: true
 publishedDates: ["2027-06-04"]
 dateRule: { type: tithi, amantaMonth: 2, tithi: 30, window: madhyahna, tieBreak: first }
 poojaWindow: madhyahna
