@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -12,6 +10,7 @@ import {
   navigateBack,
   ScreenScrollView,
   TextField,
+  useLeaveConfirmation,
   VerseCard,
 } from '@/components';
 import { MAX_NOTE_LENGTH, type Bookmark } from '@/database/bookmark-repository';
@@ -30,22 +29,16 @@ interface NoteFormProps {
 
 export function NoteForm({ position, verse, bookmark }: NoteFormProps) {
   const { t } = useTranslation(['library', 'common']);
-  const navigation = useNavigation();
   const { saveNote } = useBookmarkActions();
   const storedNote = bookmark?.note ?? '';
   const [draft, setDraft] = useState(storedNote);
   const [status, setStatus] = useState<'editing' | 'saving' | 'saved'>('editing');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const note = draft.trim();
   const lengths = { length: Array.from(note).length, maxLength: MAX_NOTE_LENGTH };
   const isTooLong = lengths.length > MAX_NOTE_LENGTH;
+  const leaveConfirmation = useLeaveConfirmation(status !== 'saved' && note !== storedNote.trim());
 
-  usePreventRemove(status !== 'saved' && note !== storedNote.trim(), ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-
-  // The screen can close only after the render that lifts usePreventRemove.
+  // The screen can close only after the render that disables the leave confirmation.
   useEffect(() => {
     if (status === 'saved') navigateBack();
   }, [status]);
@@ -86,13 +79,11 @@ export function NoteForm({ position, verse, bookmark }: NoteFormProps) {
         />
       </ActionBar>
       <ConfirmationSheet
-        isOpen={blockedAction !== null}
+        {...leaveConfirmation}
         title={t('note.discardTitle')}
         message={t('note.discardMessage')}
         cancelLabel={t('note.keepWriting')}
         confirmLabel={t('note.discard')}
-        onCancel={() => setBlockedAction(null)}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       />
     </>
   );

@@ -3,12 +3,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VoiceSheet } from '@/audio';
-import { ConfirmationSheet, Screen } from '@/components';
+import { ConfirmationSheet, Screen, useLeaveConfirmation } from '@/components';
 import { usePracticeMode } from '@/services/use-practice-mode';
 
 import { countRemainingAhutis, getAhutiCount, getStep } from '../rules/player-state';
 import { getRiteKind } from '../rules/rite';
-import { useLeaveConfirmation } from '../use-leave-confirmation';
 import { useTapGuard } from '../use-tap-guard';
 import { AhutiStep } from './ahuti-step';
 import { PaceControl } from './pace-control';

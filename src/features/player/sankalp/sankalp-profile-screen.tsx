@@ -17,6 +17,7 @@ import {
   SegmentedControl,
   showToast,
   TextField,
+  useLeaveConfirmation,
   VerseCard,
 } from '@/components';
 import { useLanguage } from '@/locales/use-language';
@@ -25,7 +26,6 @@ import { MAX_NAME_LENGTH } from '@/store/settings';
 import { useSetting } from '@/store/use-settings';
 import { spacing } from '@/styles/theme';
 
-import { useLeaveConfirmation } from '../use-leave-confirmation';
 import { composeSpeakerLines, type SankalpProfile } from './compose-sankalp';
 import { GotraField } from './gotra-field';
 import { PhraseText, SCRIPT_TEXT_PROPS } from './phrase-text';
