@@ -1,3 +1,2 @@
-export { TextSizeControl } from './reader/text-size-control';
 export { ContinueReadingTile } from './today/continue-reading-tile';
 export { ShlokaOfTheDay } from './today/shloka-of-the-day';

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlaybackBar } from '@/audio';
 import { useTextOutline, type TextOutline } from '@/catalog';
-import { ActionBar, ActionButton } from '@/components';
+import { ActionBar, ActionButton, HeroScreen } from '@/components';
 import { DownloadButton } from '@/downloads';
 import { useLanguage } from '@/locales/use-language';
 import { useTheme } from '@/styles/theme-context';
 
 import { AboutText } from '../about-text';
-import { HeroScreen } from '../hero-screen';
 import { PendingTextScreen } from '../pending-text-screen';
 import { countReadVerses } from '../progress/reading-position';
 import { useChapterProgress, useResumePosition } from '../progress/use-reading-progress';

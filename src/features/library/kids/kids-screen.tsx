@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PlaybackBar } from '@/audio';
 import { useCatalogIndex, type IndexItem } from '@/catalog';
-import { RowGroup, SectionHeader } from '@/components';
+import { HeroScreen, RowGroup, SectionHeader } from '@/components';
 
-import { HeroScreen } from '../hero-screen';
 import { TextRow } from '../texts/text-row';
 import { DailyPrayerGrid } from './daily-prayer-grid';
 import { FeaturedPrayerCard } from './featured-prayer-card';

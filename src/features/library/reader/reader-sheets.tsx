@@ -2,10 +2,12 @@ import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TextChapter, TextOutline } from '@/catalog';
-import { OptionsSheet } from '@/components';
+import { OptionsSheet, TextSizeControl } from '@/components';
 import type { VersePosition } from '@/database/reading-progress-repository';
 import { useLanguage } from '@/locales/use-language';
 import { ProvenanceRow } from '@/scripture';
+import { FONT_SCALE_RANGE } from '@/store/settings';
+import { useSetting, useUpdateSettings } from '@/store/use-settings';
 import { FontScaleContext } from '@/styles/theme-context';
 
 import { calculatePercent, getVersePosition } from '../progress/reading-position';
@@ -15,7 +17,6 @@ import { getVerseExcerpt } from '../verse-excerpt';
 import { ContentsSheet } from './contents-sheet';
 import { DisplayOptions, RecitationOptions } from './reading-options';
 import { hasRecitation, type RecitationScope } from './recitation';
-import { TextSizeControl } from './text-size-control';
 import { VerseActions } from './verse-actions';
 
 export interface ReaderSheet {
@@ -44,6 +45,8 @@ export function ReaderSheets({
   const { t } = useTranslation('library');
   const language = useLanguage();
   const { listVerseNames } = useVerseLabels();
+  const fontScale = useSetting('fontScale');
+  const updateSettings = useUpdateSettings();
   // The sheet keeps its own text size, so that the size buttons do not move under the finger.
   const [initialFontScale] = useState(useContext(FontScaleContext));
   const { type, verseIndex } = sheet;
@@ -99,7 +102,11 @@ export function ReaderSheets({
           />
         )}
         <DisplayOptions outline={outline} chapter={chapter} />
-        <TextSizeControl />
+        <TextSizeControl
+          fontScale={fontScale}
+          range={FONT_SCALE_RANGE}
+          onChange={(value) => updateSettings({ fontScale: value })}
+        />
         {!isVerseSheet && hasRecitation(chapter) && <RecitationOptions chapter={chapter} />}
         {!isVerseSheet && <ProvenanceRow provenance={outline.provenance} title={t('aboutText')} />}
       </FontScaleContext>

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, OptionsSheet, VerseCard } from '@/components';
-import { TextSizeControl } from '@/features/library';
-import { useSetting } from '@/store/use-settings';
+import { AppText, OptionsSheet, TextSizeControl, VerseCard } from '@/components';
+import { FONT_SCALE_RANGE } from '@/store/settings';
+import { useSetting, useUpdateSettings } from '@/store/use-settings';
 
 import { LinkRow } from '../setting-rows';
 
 export function TextSizeRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'textSize' });
-  const percent = Math.round(useSetting('fontScale') * 100);
+  const fontScale = useSetting('fontScale');
+  const updateSettings = useUpdateSettings();
+  const percent = Math.round(fontScale * 100);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -30,7 +32,11 @@ export function TextSizeRow() {
           </AppText>
         </VerseCard>
         {/* The sheet grows upwards, so buttons below the sample keep their position. */}
-        <TextSizeControl />
+        <TextSizeControl
+          fontScale={fontScale}
+          range={FONT_SCALE_RANGE}
+          onChange={(value) => updateSettings({ fontScale: value })}
+        />
       </OptionsSheet>
     </>
   );

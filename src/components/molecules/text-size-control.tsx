@@ -1,29 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppPressable, AppText, ProgressBar } from '@/components';
-import { FONT_SCALE_RANGE } from '@/store/settings';
-import { useSetting, useUpdateSettings } from '@/store/use-settings';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
 
-const STEP_PERCENT = 10;
-const { min: MIN_SCALE, max: MAX_SCALE } = FONT_SCALE_RANGE;
+import { AppPressable } from '../atoms/app-pressable';
+import { AppText } from '../atoms/app-text';
+import { ProgressBar } from '../atoms/progress';
 
-export function TextSizeControl() {
-  const { t } = useTranslation('library', { keyPrefix: 'options' });
+const STEP_PERCENT = 10;
+
+interface TextSizeControlProps {
+  fontScale: number;
+  range: { min: number; max: number };
+  onChange(fontScale: number): void;
+}
+
+export function TextSizeControl({ fontScale, range, onChange }: TextSizeControlProps) {
+  const { t } = useTranslation('common', { keyPrefix: 'textSize' });
   const styles = useStyles();
-  const fontScale = useSetting('fontScale');
-  const updateSettings = useUpdateSettings();
   const percent = Math.round(fontScale * 100);
 
-  function renderStepButton(labelKey: 'smallerText' | 'largerText', stepPercent: number) {
-    const newScale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, (percent + stepPercent) / 100));
+  function renderStepButton(labelKey: 'smaller' | 'larger', stepPercent: number) {
+    const newScale = Math.min(range.max, Math.max(range.min, (percent + stepPercent) / 100));
     return (
       <AppPressable
         aria-label={t(labelKey)}
         disabled={newScale === fontScale}
-        onPress={() => updateSettings({ fontScale: newScale })}
+        onPress={() => onChange(newScale)}
         style={styles.button}
       >
         <AppText variant={stepPercent < 0 ? 'caption' : 'heading'} maxScale={1}>
@@ -35,19 +39,19 @@ export function TextSizeControl() {
 
   return (
     <View style={styles.row}>
-      {renderStepButton('smallerText', -STEP_PERCENT)}
+      {renderStepButton('smaller', -STEP_PERCENT)}
       <View style={styles.meter}>
         <View style={styles.labels}>
           <AppText variant="label" color="textSecondary" maxScale={1.3}>
-            {t('textSize')}
+            {t('title')}
           </AppText>
           <AppText aria-live="polite" variant="label" color="textSecondary" maxScale={1.3}>
             {`${percent}%`}
           </AppText>
         </View>
-        <ProgressBar fraction={(fontScale - MIN_SCALE) / (MAX_SCALE - MIN_SCALE)} />
+        <ProgressBar fraction={(fontScale - range.min) / (range.max - range.min)} />
       </View>
-      {renderStepButton('largerText', STEP_PERCENT)}
+      {renderStepButton('larger', STEP_PERCENT)}
     </View>
   );
 }

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen, ScreenHeader, ScreenScrollView, useScrollThreshold } from '@/components';
+import { useScrollThreshold } from '../atoms/use-scroll-threshold';
+import { Screen, ScreenScrollView } from './screen';
+import { ScreenHeader } from './screen-header';
 
 /** The header becomes opaque before the hero's text can scroll under the back button. */
 const OPAQUE_HEADER_OFFSET = 16;
@@ -13,6 +15,7 @@ interface HeroScreenProps {
   /** The colour value at the top of the hero. */
   headerColor: string;
   hasDarkHeader?: boolean;
+  headerActions?: ReactNode;
   footer: ReactNode;
   /** The hero, which applies the top inset itself, and the content below it. */
   children: ReactNode;
@@ -23,6 +26,7 @@ export function HeroScreen({
   title,
   headerColor,
   hasDarkHeader,
+  headerActions,
   footer,
   children,
 }: HeroScreenProps) {
@@ -35,6 +39,7 @@ export function HeroScreen({
         <ScreenHeader
           color={hasDarkHeader ? 'onHero' : undefined}
           title={isPastThreshold ? title : undefined}
+          actions={headerActions}
         />
       </View>
       <ScreenScrollView {...scrollProps} bounces={false}>
