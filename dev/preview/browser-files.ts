@@ -55,6 +55,10 @@ export async function createBrowserFiles(): Promise<FileService> {
         name: path.slice(directory.length + 1),
         bytes: blob.size,
       })),
+    summarizeDirectory: async (directory) => ({
+      fileNames: listEntries(directory).map(([path]) => path.slice(directory.length + 1)),
+      totalBytes: listEntries(directory).reduce((total, [, { blob }]) => total + blob.size, 0),
+    }),
     getFreeBytes: () => null,
     async download(url, path, { signal, onProgress }) {
       const response = await fetch(url, { signal });

@@ -117,6 +117,10 @@ export function createClipStore({ catalogUrl, clock, createUuid, files }: Platfo
         prefetchClip(clip, signal).catch(() => undefined),
       ),
 
+    async listClipPaths(): Promise<string[]> {
+      return (await files.summarizeDirectory(SAVED_DIRECTORY)).fileNames.map(getClipPath);
+    },
+
     async readBytesByClipPath(): Promise<Map<string, number>> {
       const savedFiles = await files.listFiles(SAVED_DIRECTORY);
       return new Map(savedFiles.map(({ name, bytes }) => [getClipPath(name), bytes]));
@@ -128,8 +132,8 @@ export function createClipStore({ catalogUrl, clock, createUuid, files }: Platfo
     deleteTemporaryFiles: () => files.deleteDirectory(TEMPORARY_DIRECTORY),
 
     async limitPrefetchedClips() {
-      const prefetchedBytes = sumBytes(await files.listFiles(PREFETCH_DIRECTORY));
-      if (prefetchedBytes > MAX_PREFETCHED_BYTES) await files.deleteDirectory(PREFETCH_DIRECTORY);
+      const { totalBytes } = await files.summarizeDirectory(PREFETCH_DIRECTORY);
+      if (totalBytes > MAX_PREFETCHED_BYTES) await files.deleteDirectory(PREFETCH_DIRECTORY);
     },
   };
 }

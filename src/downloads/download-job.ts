@@ -1,56 +1,34 @@
 import { listAudioFiles } from '@/catalog/audio-files';
-import { createEntry, hasCurrentVersion } from '@/catalog/catalog-state';
-import { assertNotAborted } from '@/catalog/concurrency';
-import type { CatalogEntry, Entity, Kind } from '@/catalog/types';
+import { assertNotAborted, forEachConcurrently } from '@/catalog/concurrency';
+import type { CatalogEntry } from '@/catalog/types';
 import type { Download } from '@/database/download-repository';
-import { readEntity } from '@/database/stored-entity-repository';
 
 import { assertFreeSpace, sumBytes } from './disk-space';
 import type { DownloadContext } from './download-context';
+import { createDownloadResolver, type ResolvedDownload } from './download-resolver';
 import { markDone } from './download-transitions';
 
-function countJsonBytes(entries: CatalogEntry[]): number {
-  const json = entries.map(({ entity }) => JSON.stringify(entity)).join('');
-  return new TextEncoder().encode(json).length;
+const RESOLVE_CONCURRENCY = 4;
+
+const listEntryIds = (entries: CatalogEntry[]) => entries.map(({ item }) => item.id);
+
+const listEntryClips = (entries: CatalogEntry[]) =>
+  listAudioFiles(entries.map(({ entity }) => entity));
+
+const listAudioEntries = ({ download, entries }: ResolvedDownload) =>
+  download.requestedContent === 'textAndAudio' ? entries : [];
+
+function createDoneRow(resolvedDownload: ResolvedDownload): Download {
+  const { download, entries, jsonBytes } = resolvedDownload;
+  const entityIds = listEntryIds(entries);
+  const bytes = jsonBytes + sumBytes(listEntryClips(listAudioEntries(resolvedDownload)));
+  return markDone({ ...download, entityIds, bytes }, download.requestedContent);
 }
 
-/** Returns the item, and a pooja's texts and mantras. Fetches only what is missing or outdated. */
-async function collectEntries(
-  { catalog, database }: DownloadContext,
-  download: Download,
-  signal: AbortSignal,
-): Promise<{ entries: CatalogEntry[]; jsonBytes: number }> {
-  async function obtainEntry(id: string, kind: Kind, embeddedEntity?: Entity) {
-    const item = await catalog.resolveItem(id, [kind]);
-    if (embeddedEntity && embeddedEntity.version >= item.version) {
-      return createEntry(item, embeddedEntity);
-    }
-    const isCurrent = hasCurrentVersion(catalog.store.getState(), id);
-    const storedEntity = isCurrent ? await readEntity(database, item) : undefined;
-    return createEntry(item, storedEntity ?? (await catalog.fetchEntity(item, signal)));
-  }
-
-  const rootEntry = await obtainEntry(download.contentId, download.kind);
-  const pooja = 'steps' in rootEntry.entity ? rootEntry.entity : undefined;
-  const entries = [rootEntry];
-  for (const textId of new Set(pooja?.steps.flatMap((step) => step.textId ?? []))) {
-    entries.push(await obtainEntry(textId, 'text'));
-  }
-  // The pooja's JSON already contains its mantras.
-  const jsonBytes = countJsonBytes(entries);
-  for (const mantra of pooja?.mantras ?? []) {
-    entries.push(await obtainEntry(mantra.id, 'mantra', mantra));
-  }
-  return { entries, jsonBytes };
-}
-
-/**
- * Brings `download` to the state `done`. Safe to repeat after an interruption at any point.
- * A first download stores its text before its clips; a stored entity is replaced only after them.
- */
-export async function runDownloadJob(
+/** A first download stores its text before its clips; a stored entity is replaced only after them. */
+async function storeBatch(
   context: DownloadContext,
-  download: Download,
+  batch: ResolvedDownload[],
   signal: AbortSignal,
 ) {
   const { platform, catalog, clips, storage } = context;
@@ -58,28 +36,31 @@ export async function runDownloadJob(
     catalog.store.getState().databaseItemsById.get(id)?.version;
   const isMissing = ({ item }: CatalogEntry) => getStoredVersion(item.id) === undefined;
   const isChanged = ({ item }: CatalogEntry) => getStoredVersion(item.id) !== item.version;
-  const { entries, jsonBytes } = await collectEntries(context, download, signal);
+  const allEntries = batch.flatMap(({ entries }) => entries);
+  const distinctEntries = [...new Map(allEntries.map((entry) => [entry.item.id, entry])).values()];
+  const jsonBytes = batch.reduce((total, member) => total + member.jsonBytes, 0);
 
-  function commitStage(isIncluded: (entry: CatalogEntry) => boolean, nextDownload: Download) {
+  /** Writes `rows`, and those of their entities that `isIncluded` accepts. */
+  function commitStage(rows: Download[], isIncluded: (entry: CatalogEntry) => boolean) {
+    const entityIds = new Set(rows.flatMap((row) => row.entityIds));
     return storage.runExclusively(async () => {
       assertNotAborted(signal);
-      const includedEntries = entries.filter(isIncluded);
-      const isUpdate = !includedEntries.every(isMissing);
-      if (includedEntries.length > 0) assertFreeSpace(platform.files, jsonBytes);
-      await storage.commitChanges({ entries: includedEntries, downloads: [nextDownload] });
+      const entries = distinctEntries
+        .filter(({ item }) => entityIds.has(item.id))
+        .filter(isIncluded);
+      const isUpdate = !entries.every(isMissing);
+      if (entries.length > 0) assertFreeSpace(platform.files, jsonBytes);
+      await storage.commitChanges({ entries, downloads: rows });
       if (isUpdate) await storage.deleteUnusedContent();
     });
   }
 
-  const includesAudio = download.requestedContent === 'textAndAudio';
   const { audioEntityIds } = storage.store.getState();
-  // Replacing an entity must not leave another download without its audio.
-  const audioFiles = listAudioFiles(
-    entries
-      .filter((entry) => includesAudio || (isChanged(entry) && audioEntityIds.has(entry.item.id)))
-      .map(({ entity }) => entity),
-  );
-  const entityIds = entries.map(({ item }) => item.id);
+  const audioFiles = listEntryClips([
+    ...batch.flatMap(listAudioEntries),
+    // Replacing an entity must not leave another download without its audio.
+    ...distinctEntries.filter((entry) => isChanged(entry) && audioEntityIds.has(entry.item.id)),
+  ]);
   const totalBytes = jsonBytes + sumBytes(audioFiles);
 
   function reportProgress(remainingBytes: number) {
@@ -90,14 +71,40 @@ export async function runDownloadJob(
   }
 
   if (audioFiles.length > 0) {
-    const pendingClipPaths = audioFiles.map((file) => file.path);
-    if (download.savedContent) await commitStage(() => false, { ...download, pendingClipPaths });
-    else await commitStage(isMissing, { ...download, pendingClipPaths, entityIds });
+    const pendingRows = batch.map(({ download, entries }) => ({
+      ...download,
+      entityIds: download.savedContent ? download.entityIds : listEntryIds(entries),
+      pendingClipPaths: audioFiles.map((file) => file.path),
+    }));
+    await commitStage(pendingRows, isMissing);
     await clips.saveClips(audioFiles, signal, reportProgress);
   }
-  const bytes = includesAudio ? totalBytes : jsonBytes;
-  await commitStage(
-    isChanged,
-    markDone({ ...download, entityIds, bytes }, download.requestedContent),
-  );
+  await commitStage(batch.map(createDoneRow), isChanged);
+}
+
+/**
+ * Brings each of `downloads` to the state `done`, or passes it to `onFailure`. Safe to repeat after
+ * an interruption at any point.
+ */
+export async function runDownloadJob(
+  context: DownloadContext,
+  downloads: Download[],
+  signal: AbortSignal,
+  onFailure: (download: Download, error: unknown) => Promise<void>,
+) {
+  const resolveDownload = createDownloadResolver(context, signal);
+  const batch: ResolvedDownload[] = [];
+  await forEachConcurrently(downloads, RESOLVE_CONCURRENCY, async (download) => {
+    try {
+      batch.push(await resolveDownload(download));
+    } catch (error) {
+      await onFailure(download, error);
+    }
+  });
+
+  try {
+    await storeBatch(context, batch, signal);
+  } catch (error) {
+    for (const { download } of batch) await onFailure(download, error);
+  }
 }

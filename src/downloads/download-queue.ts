@@ -6,22 +6,25 @@ import { runDownloadJob } from './download-job';
 import { deriveDownloadState } from './download-state';
 import { STORAGE_USAGE_QUERY_KEY } from './storage-usage';
 
+/** Text-only downloads of one job, which share a transaction and a screen update. */
+const TEXT_BATCH_SIZE = 16;
+
 interface RunningJob {
-  contentId: string;
+  contentIds: string[];
   controller: AbortController;
   completion: Promise<void>;
 }
 
+const includesAudio = ({ requestedContent }: Download) => requestedContent === 'textAndAudio';
+
 /** A download with audio goes first, so that it does not wait behind "Save all texts". */
-function findNextDownload(downloads: Download[]): Download | undefined {
+function selectNextBatch(downloads: Download[]): Download[] {
   const queuedDownloads = downloads.filter(({ state }) => state === 'queued');
-  return (
-    queuedDownloads.find(({ requestedContent }) => requestedContent === 'textAndAudio') ??
-    queuedDownloads[0]
-  );
+  const audioDownload = queuedDownloads.find(includesAudio);
+  return audioDownload ? [audioDownload] : queuedDownloads.slice(0, TEXT_BATCH_SIZE);
 }
 
-/** Runs the queued downloads one at a time while the device is online. */
+/** Runs the queued downloads, one job at a time, while the device is online. */
 export function createDownloadQueue(context: DownloadContext) {
   const { platform, queryClient, catalog, storage, lifetimeSignal } = context;
   let runningJob: RunningJob | null = null;
@@ -37,48 +40,47 @@ export function createDownloadQueue(context: DownloadContext) {
     });
   }
 
-  async function runJob(download: Download, signal: AbortSignal) {
+  async function runJob(downloads: Download[], signal: AbortSignal) {
     let hasLifecycleChanged = false;
     const unsubscribe = platform.lifecycle.subscribe(() => (hasLifecycleChanged = true));
-    try {
-      await runDownloadJob(context, download, signal);
-    } catch (error) {
+    await runDownloadJob(context, downloads, signal, async ({ contentId }, error) => {
       // The system closes a suspended app's connections, so such a download stays queued.
       if (hasLifecycleChanged) return;
-      await storage.runExclusively(() => recordFailure(download.contentId, error, signal));
-    } finally {
-      unsubscribe();
-    }
+      await storage.runExclusively(() => recordFailure(contentId, error, signal));
+    });
+    unsubscribe();
   }
 
   function startNextJob() {
     if (runningJob || lifetimeSignal.aborted || !catalog.store.getState().isOnline) return;
-    const download = findNextDownload(storage.listDownloads());
-    if (!download) return;
+    const downloads = selectNextBatch(storage.listDownloads());
+    if (downloads.length === 0) return;
 
+    const contentIds = downloads.map(({ contentId }) => contentId);
     const controller = new AbortController();
-    const completion = runJob(download, controller.signal).then(() => {
+    const completion = runJob(downloads, controller.signal).then(() => {
       runningJob = null;
-      storage.store.setState({ runningContentId: null, progress: null });
+      storage.store.setState({ runningContentIds: [], progress: null });
       startNextJob();
       // Measuring lists every clip, which is too slow to repeat for each of hundreds of texts.
-      if (download.requestedContent === 'textAndAudio' || !runningJob) {
+      if (downloads.some(includesAudio) || !runningJob) {
         void queryClient.invalidateQueries({ queryKey: STORAGE_USAGE_QUERY_KEY });
       }
     });
-    runningJob = { contentId: download.contentId, controller, completion };
-    storage.store.setState({ runningContentId: download.contentId });
+    runningJob = { contentIds, controller, completion };
+    storage.store.setState({ runningContentIds: contentIds });
   }
 
   return {
     startNextJob,
 
     /**
-     * Aborts the running job if it is one of `contentIds`, or in any case without that argument.
+     * Aborts the running job if it has one of `contentIds`, or in any case without that argument.
      * Resolves once it has stopped. A download that is still queued starts again.
      */
     async abortJob(contentIds?: string[]) {
-      if (!runningJob || (contentIds && !contentIds.includes(runningJob.contentId))) return;
+      if (!runningJob) return;
+      if (contentIds && !runningJob.contentIds.some((id) => contentIds.includes(id))) return;
       runningJob.controller.abort();
       await runningJob.completion;
     },

@@ -13,8 +13,8 @@ export interface DownloadState {
   downloadsById: ReadonlyMap<string, Download>;
   /** The entities whose clips are all saved. */
   audioEntityIds: ReadonlySet<string>;
-  runningContentId: string | null;
-  /** Of the running download. Null until its text, which lists the clips, has arrived. */
+  runningContentIds: readonly string[];
+  /** Of the running job. Null until its text, which lists the clips, has arrived. */
   progress: DownloadProgress | null;
 }
 
@@ -67,7 +67,7 @@ function getStatusState(
   const download = downloadState.downloadsById.get(id);
   if (download?.state === 'failed') return 'failed';
   if (download?.state === 'queued') {
-    return downloadState.runningContentId === id ? 'downloading' : 'queued';
+    return downloadState.runningContentIds.includes(id) ? 'downloading' : 'queued';
   }
   if (download && isOutdated(download, catalogState)) return 'outdated';
   if (downloadState.audioEntityIds.has(id)) return 'saved';

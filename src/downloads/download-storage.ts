@@ -24,7 +24,7 @@ export async function createDownloadStorage(
   const storedDownloads = await downloadRepository.listDownloads(database);
   const store = createStore<DownloadState>(() => ({
     ...deriveDownloadState(storedDownloads),
-    runningContentId: null,
+    runningContentIds: [],
     progress: null,
   }));
   const listDownloads = () => [...store.getState().downloadsById.values()];
@@ -68,7 +68,7 @@ export async function createDownloadStorage(
         .filter(({ download }) => !ignoredContentIds.includes(download.contentId))
         .flatMap(({ clipPaths }) => clipPaths),
     );
-    for (const clipPath of (await clips.readBytesByClipPath()).keys()) {
+    for (const clipPath of await clips.listClipPaths()) {
       if (!usedClipPaths.has(clipPath)) await clips.deleteClip(clipPath);
     }
   }
@@ -98,10 +98,10 @@ export async function createDownloadStorage(
     },
 
     async requeueDownloadsWithMissingClips() {
-      const bytesByClipPath = await clips.readBytesByClipPath();
+      const savedClipPaths = new Set(await clips.listClipPaths());
       const downloads = (await listDownloadsWithClips())
         .filter(({ download }) => download.state === 'done')
-        .filter(({ clipPaths }) => clipPaths.some((clipPath) => !bytesByClipPath.has(clipPath)))
+        .filter(({ clipPaths }) => clipPaths.some((clipPath) => !savedClipPaths.has(clipPath)))
         .map(({ download }) => markQueued({ ...download, savedContent: 'text' }));
       await commitChanges({ downloads });
     },

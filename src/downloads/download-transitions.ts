@@ -70,7 +70,10 @@ export function planCancellation(downloads: Download[]): StorageChanges {
   };
 }
 
-/** Queues the text of every item that lacks a download, and each failed or outdated text. */
+/**
+ * Queues the text of every item that lacks a download, and each failed or outdated text. A download
+ * that failed before its text was stored is retried as it was requested, with any audio.
+ */
 export function planSaveAllTexts(
   downloadsById: ReadonlyMap<string, Download>,
   catalogState: CatalogState,
@@ -78,7 +81,8 @@ export function planSaveAllTexts(
   const downloads = catalogState.index.items.flatMap((item) => {
     const download = downloadsById.get(item.id);
     if (isBundledItem(item) || download?.state === 'queued') return [];
-    if (!download || !catalogState.storedItemIds.has(item.id)) return createDownload(item, 'text');
+    if (!download) return createDownload(item, 'text');
+    if (!catalogState.storedItemIds.has(item.id)) return markQueued(download);
     const isIncomplete = download.state === 'failed' || isOutdated(download, catalogState);
     return isIncomplete && download.requestedContent === 'text' ? markQueued(download) : [];
   });

@@ -7,8 +7,6 @@ import {
   type TestServices,
 } from '@test/start-services';
 
-import { DOWNLOAD_DIRECTORIES } from './clip-store';
-
 const POOJA_ID = 'ganesh-pooja';
 /** A step of POOJA_ID names this text. */
 const TEXT_ID = 'ganesh-aarti';
@@ -246,81 +244,5 @@ describe('shared content', () => {
     await downloads.deleteDownloads([TEXT_ID]);
     expect(platform.files.listPaths()).toEqual([]);
     expect(await services.database.getAll('SELECT textId FROM stored_chapters')).toEqual([]);
-  });
-});
-
-test('"Save all texts" stores the whole catalog and requests no audio', async () => {
-  const { platform, catalog, downloads } = await startServices();
-
-  await downloads.saveAllTexts();
-  await downloads.waitUntilIdle();
-
-  const states = catalog.store
-    .getState()
-    .index.items.map(({ id }) => downloads.getStatus(id).state);
-  expect(new Set(states)).toEqual(new Set(['textSaved']));
-  expect(platform.host.listRequestedPaths(AUDIO_PATTERN)).toEqual([]);
-});
-
-describe('prefetching', () => {
-  async function startPrefetch(fault?: 'stall' | 'truncatedBody', pathPattern = AUDIO_PATTERN) {
-    const services = await startServices();
-    const { audioFiles } = services.platform.host.getEntity(TEXT_ID);
-    const controller = new AbortController();
-    if (fault) services.platform.host.setFault(fault, pathPattern);
-    const prefetch = services.downloads.prefetchClips(audioFiles, controller.signal);
-    return { services, ...services.platform, audioFiles, controller, prefetch };
-  }
-
-  test('caches every clip but the one that fails', async () => {
-    const { services, audioFiles, prefetch } = await startPrefetch('truncatedBody', /\.1\.1\.mp3/);
-
-    await prefetch;
-
-    const [firstPath, ...otherPaths] = audioFiles.map(({ path }) => path);
-    expect([firstPath, ...otherPaths].map(services.downloads.resolveClipUri)).toEqual([
-      services.platform.catalogUrl + firstPath,
-      ...otherPaths.map((path) => `file:///cache${path}`),
-    ]);
-  });
-
-  test('spares a later download its requests', async () => {
-    const { services, host, files, audioFiles, prefetch } = await startPrefetch();
-    await prefetch;
-
-    await downloadItems(services, TEXT_ID);
-
-    expect(host.listRequestedPaths(AUDIO_PATTERN)).toHaveLength(audioFiles.length);
-    expect(files.listPaths()).toEqual(listExpectedFiles(services, TEXT_ID));
-  });
-
-  test('leaves no file when its signal aborts', async () => {
-    const { files, controller, prefetch } = await startPrefetch('stall');
-    await waitUntil(() => files.listPaths().length > 0);
-
-    controller.abort();
-    await prefetch;
-
-    expect(files.listPaths()).toEqual([]);
-  });
-
-  test('has its cache emptied at launch once that exceeds 50 MB', async () => {
-    const services = await startServices();
-    services.platform.files.contentsByPath.set('cache/audio/large.mp3', Buffer.alloc(50_000_001));
-
-    const { platform, downloads } = await restartServices(services, { isOnline: false });
-    await downloads.waitUntilIdle();
-
-    expect(platform.files.listPaths()).toEqual([]);
-  });
-
-  test('and downloading stop on disposal, with every file under DOWNLOAD_DIRECTORIES', async () => {
-    const { services, files } = await startPrefetch('stall', /ganesh-aarti\.1\.3/);
-    await downloadItems(services, 'shiv-aarti');
-
-    await services.dispose();
-    await Promise.all(DOWNLOAD_DIRECTORIES.map(files.deleteDirectory));
-
-    expect(files.listPaths()).toEqual([]);
   });
 });

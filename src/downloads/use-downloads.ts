@@ -32,7 +32,7 @@ export function useDownloadStatus(id: string): DownloadStatus {
 /** Null unless the clips of item `id` are downloading. Changes once per percent. */
 export function useDownloadProgress(id: string): DownloadProgress | null {
   return useStore(useServices().downloads.store, (state) =>
-    state.runningContentId === id ? state.progress : null,
+    state.runningContentIds.includes(id) ? state.progress : null,
   );
 }
 

@@ -88,6 +88,8 @@ export interface FileService {
   getMd5(path: FilePath): Promise<string | null>;
   /** Returns an empty list when the directory does not exist. */
   listFiles(directory: FilePath): Promise<{ name: string; bytes: number }[]>;
+  /** Makes one blocking native call, whereas `listFiles` makes several for each file. */
+  summarizeDirectory(directory: FilePath): Promise<{ fileNames: string[]; totalBytes: number }>;
   /** Returns null when the system does not report free space. */
   getFreeBytes(): number | null;
   /** Has no timeout, and can leave a partial file at `path` when it rejects. */

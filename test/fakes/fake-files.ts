@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { sumBytes } from '@/downloads/disk-space';
 import type { FetchFunction, FileService, PickedFile } from '@/platform/platform-services';
 
 const URI_PREFIX = 'file:///';
@@ -41,6 +42,11 @@ export class FakeFiles implements FileService {
         bytes: this.readFile(path).length,
       }))
       .filter(({ name }) => !name.includes('/'));
+
+  summarizeDirectory = async (directory: string) => {
+    const files = await this.listFiles(directory);
+    return { fileNames: files.map(({ name }) => name), totalBytes: sumBytes(files) };
+  };
 
   deleteDirectory = async (directory: string) =>
     this.listPaths(directory).forEach((path) => this.contentsByPath.delete(path));

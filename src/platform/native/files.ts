@@ -29,6 +29,10 @@ export const files: FileService = {
       .filter((entry) => entry instanceof File)
       .map((file) => ({ name: file.name, bytes: file.size }));
   },
+  async summarizeDirectory(path) {
+    const info = getDirectory(path).info();
+    return { fileNames: info.files ?? [], totalBytes: info.size ?? 0 };
+  },
   getFreeBytes: () => Paths.availableDiskSpace,
   async download(url, path, { signal, onProgress }) {
     await File.downloadFileAsync(url, prepareDestination(path), {
