@@ -1,3 +1,5 @@
+import { ReadableStream } from 'node:stream/web';
+
 import { FakeClock } from '@test/fakes/fake-clock';
 
 import { loadBundledIndex } from './bundled-catalog';
@@ -18,7 +20,10 @@ function requestChunkedIndex(chunkIntervalMs: number) {
       const value = bytes.subarray(offset, (offset += 7));
       return { done: value.length === 0, value };
     }
-    return { status: 200, body: { getReader: () => ({ read: readChunk }) } };
+    return {
+      status: 200,
+      body: { getReader: () => ({ read: readChunk, cancel: async () => undefined }) },
+    };
   });
   const platform = { catalogUrl: 'https://catalog.test', clock, fetch };
   return { fetch, result: requestIndex(platform, new AbortController().signal) };
@@ -30,6 +35,15 @@ test('a slow response arrives whole while each chunk takes under 10 s', async ()
 
 test('a response is aborted after 10 s without a chunk', async () => {
   await expect(requestChunkedIndex(10_000).result).rejects.toThrow('aborted');
+});
+
+test('a body that neither ends nor observes the signal times out too', async () => {
+  const clock = new FakeClock();
+  const body = new ReadableStream({ pull: () => clock.advanceTime(10_000) }, { highWaterMark: 0 });
+  const fetch = async () => ({ status: 200, body });
+  const platform = { catalogUrl: 'https://catalog.test', clock, fetch };
+
+  await expect(requestIndex(platform, new AbortController().signal)).rejects.toThrow('JSON');
 });
 
 test('a request has no credentials, method, headers or body', async () => {

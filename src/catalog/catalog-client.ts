@@ -15,12 +15,15 @@ function fetchJson(platform: HttpPlatform, path: string, signal: AbortSignal): P
     if (status !== 200 || !body) throw new Error(`GET ${path} returned status ${status}`);
 
     const reader = body.getReader();
+    // If the connection drops before the first read, expo/fetch on iOS neither ends the stream nor
+    // observes the signal any longer. Cancelling the reader settles the pending read.
+    transferSignal.addEventListener('abort', () => void reader.cancel().catch(() => undefined));
     const decoder = new TextDecoder();
     const parts: string[] = [];
     for (;;) {
       reportProgress();
       const { done, value } = await reader.read();
-      // Android ends an interrupted body without an error, so only parsing detects it.
+      // An interrupted body can end without an error, so only parsing detects it.
       if (done) return JSON.parse(parts.join(''));
       parts.push(decoder.decode(value, { stream: true }));
     }

@@ -40,6 +40,19 @@ describe('the index', () => {
     expect(downloads.getStatus('ganesh-pooja').bytes).toBe(expectedBytes);
   });
 
+  test('must arrive before a repeated network event makes the host count as reachable', async () => {
+    const platform = createFakePlatform();
+    platform.host.setFault('captivePortal');
+    const { catalog, downloads } = await startServices(platform);
+    platform.host.clearFaults();
+
+    platform.network.setOnline(true);
+    expect(downloads.getStatus('ganesh-pooja').state).toBe('offline');
+
+    await waitUntil(() => catalog.store.getState().indexFetchCount === 1);
+    expect(downloads.getStatus('ganesh-pooja').state).toBe('notSaved');
+  });
+
   test('is refreshed on a return to the foreground', async () => {
     const { platform, catalog } = await startServices();
     platform.host.publishIndex();

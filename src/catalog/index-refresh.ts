@@ -38,16 +38,17 @@ export function startIndexRefresh(context: CatalogContext): () => Promise<void> 
     return queuedRefresh;
   }
 
-  function applyNetworkState(isOnline: boolean) {
-    store.setState({ isOnline, isHostReachable: isOnline });
+  async function applyNetworkState(isOnline: boolean) {
+    // Android repeats the state whenever the signal strength changes.
+    const hasChanged = isOnline !== store.getState().isOnline;
+    if (hasChanged) store.setState({ isOnline, isHostReachable: isOnline });
     if (!isOnline) return;
-    void refreshIndex();
-    void retryFailedEntityQueries(queryClient);
+    await refreshIndex();
+    if (store.getState().isHostReachable) await retryFailedEntityQueries(queryClient);
   }
 
   const unsubscribeFromNetwork = platform.network.subscribe((isOnline) => {
-    const isUnchanged = isOnline && store.getState().isHostReachable;
-    if (!isUnchanged) applyNetworkState(isOnline);
+    if (!isOnline || !store.getState().isHostReachable) void applyNetworkState(isOnline);
   });
   // A suspended app misses network events.
   const unsubscribeFromLifecycle = platform.lifecycle.subscribe((isForeground) => {

@@ -1,3 +1,5 @@
+import { FakeRelease } from '@test/fakes/fake-release';
+
 import { findBundledEntity, isBundledItem, loadBundledIndex } from './bundled-catalog';
 import { parseEntity, parseIndex } from './response-validation';
 
@@ -8,7 +10,8 @@ const mantra = findBundledEntity(mantraItem);
 test('the bundled index and entities satisfy the contract', () => {
   expect(parseIndex(index)).toEqual(index);
   for (const item of index.items.filter(isBundledItem)) {
-    expect(parseEntity(item, findBundledEntity(item)).version).toBe(0);
+    const entity = findBundledEntity(item);
+    expect(parseEntity(item, entity)).toEqual({ ...entity, version: 0 });
   }
 });
 
@@ -16,6 +19,18 @@ test('an unknown emblem becomes Om', () => {
   const deities = [{ ...index.deities[0], emblemId: 'kartikeya' }];
 
   expect(parseIndex({ ...index, deities }).deities).toEqual([{ ...deities[0], emblemId: 'om' }]);
+});
+
+test.each([
+  { id: 'ganesh-pooja', getOwner: (pooja) => pooja.steps[0] },
+  { id: 'diwali', getOwner: (festival) => festival },
+])('an unknown illustration in $id becomes the diya', ({ id, getOwner }) => {
+  const release = new FakeRelease();
+  release.publishUpdate(id, (entity) => (getOwner(entity).illustrationId = 'conch'));
+
+  const entity = parseEntity(release.findItem(id), release.getEntity(id));
+
+  expect(getOwner(entity).illustrationId).toBe('diya');
 });
 
 test('an entity without a required field is refused', () => {

@@ -1,11 +1,19 @@
 import { z } from 'zod';
 
 import type { components } from './api.gen';
-import type { CatalogIndex, EmblemId, Entity, IndexItem, SearchDocuments } from './types';
+import type {
+  CatalogIndex,
+  EmblemId,
+  Entity,
+  IllustrationId,
+  IndexItem,
+  SearchDocuments,
+} from './types';
 
 type Schemas = components['schemas'];
 
 export const FALLBACK_EMBLEM_ID: EmblemId = 'om';
+const FALLBACK_ILLUSTRATION_ID: IllustrationId = 'diya';
 
 /** A clip's name becomes a file name, so it must be one path segment. */
 const CLIP_PATH_PATTERN = /^\/audio\/\w[\w.-]*$/;
@@ -58,11 +66,20 @@ export function parseSearchDocuments(json: unknown): SearchDocuments {
     .parse(json);
 }
 
+/** A catalog can name an illustration that only a later version of the app contains. */
+function replaceUnknownIllustrations(json: unknown): unknown {
+  const illustratedSchema = z.looseObject({
+    illustrationId: getSchema('IllustrationId').optional().catch(FALLBACK_ILLUSTRATION_ID),
+  });
+  return illustratedSchema.extend({ steps: z.array(illustratedSchema).optional() }).parse(json);
+}
+
 export function parseEntity({ id, kind }: IndexItem, json: unknown): Entity {
-  const entity = getSchema(SCHEMA_NAME_BY_KIND[kind]).parse(json);
+  const entity = getSchema(SCHEMA_NAME_BY_KIND[kind]).parse(replaceUnknownIllustrations(json));
   if (entity.id !== id) throw new Error(`Expected entity id "${id}", received "${entity.id}"`);
   const invalidFile = entity.audioFiles?.find(({ path }) => !CLIP_PATH_PATTERN.test(path));
-  if (invalidFile)
+  if (invalidFile) {
     throw new Error(`Entity "${id}" has the invalid clip path "${invalidFile.path}"`);
+  }
   return entity;
 }
