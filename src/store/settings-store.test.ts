@@ -20,3 +20,12 @@ test('an invalid stored value resets only its own setting', async () => {
 
   expect(store.getState().settings).toMatchObject({ language: 'hi', notifyDaysBefore: 2 });
 });
+
+test.each(['{"language":"h', '', 'null'])('the stored text %j counts as unset', async (text) => {
+  const storage = new FakeKeyValueStorage();
+  await storage.setItem(SETTINGS_STORAGE_KEY, text);
+
+  const store = await loadSettingsStore(storage);
+
+  expect(store.getState().chosenSettings).toEqual({});
+});

@@ -21,10 +21,19 @@ function deriveState(chosenSettings: Partial<Settings>) {
   return { chosenSettings, settings: { ...DEFAULT_SETTINGS, ...chosenSettings } };
 }
 
+/** Unparsable settings count as unset, since an error would keep the app from ever starting. */
+function parseStoredSettings(json: string): Partial<Settings> {
+  try {
+    return pickValidSettings(JSON.parse(json));
+  } catch {
+    return {};
+  }
+}
+
 export async function loadSettingsStore(storage: KeyValueStorage): Promise<SettingsStore> {
   const storedJson = await storage.getItem(SETTINGS_STORAGE_KEY);
   return createStore<SettingsState>((set, get) => ({
-    ...deriveState(pickValidSettings(JSON.parse(storedJson ?? '{}'))),
+    ...deriveState(parseStoredSettings(storedJson ?? '{}')),
     updateSettings(changes) {
       set(deriveState({ ...get().chosenSettings, ...changes }));
       return storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(get().chosenSettings));
