@@ -6,9 +6,16 @@ import { JAAP_GOALS } from './jaap-session-repository';
 /** Later instants have no YYYY-MM-DD date in every time zone. */
 const MAX_INSTANT_MS = Date.UTC(9999, 0, 1);
 
+/** Epoch seconds have ten digits. Smaller values are valid, since a reset clock starts in 1970. */
+const isEpochSeconds = (instant: number) => instant >= 1e9 && instant < 1e10;
+
 const idSchema = z.string().min(1);
 const countSchema = z.int32().min(0);
-export const instantSchema = z.int().min(0).max(MAX_INSTANT_MS);
+export const instantSchema = z
+  .int()
+  .min(0)
+  .max(MAX_INSTANT_MS)
+  .refine((instant) => !isEpochSeconds(instant));
 
 function createTableSchema<Columns extends z.ZodRawShape>(columns: Columns) {
   return z.array(z.object({ ...columns, updatedAt: instantSchema }));

@@ -65,6 +65,7 @@ test.each([
   ['jaap_sessions', 'count', '108'],
   ['jaap_sessions', 'goal', 12],
   ['jaap_sessions', 'localDate', '2027-02-30'],
+  ['jaap_sessions', 'startedAt', BACKUP.exportedAt / 1000],
   ['pooja_completions', 'startedAt', 9e15],
   ['samagri_checks', 'checkedItemIds', 'diya'],
   ['favourites', 'updatedAt', undefined],
@@ -72,6 +73,20 @@ test.each([
   const result = parseEditedFile((file) => (file.records[table][0][column] = value));
 
   expect(result).toEqual({ failure: 'invalidField', fieldPath: `records.${table}[0].${column}` });
+});
+
+test('an export time in seconds is reported by its name', () => {
+  const result = parseEditedFile((file) => (file.exportedAt /= 1000));
+
+  expect(result).toEqual({ failure: 'invalidField', fieldPath: 'exportedAt' });
+});
+
+test('a record made on the day that the clock was reset to 1970 is accepted', () => {
+  const addedAt = Date.parse('1970-01-01T05:00:00Z');
+
+  const result = parseEditedFile((file) => (file.records.favourites[0].addedAt = addedAt));
+
+  expect(result).toHaveProperty('backup.records.favourites.0.addedAt', addedAt);
 });
 
 test('a note is limited to 500 code points, as in the database', () => {
