@@ -1,3 +1,4 @@
+import { createMutex } from '@/catalog/concurrency';
 import type { DatabaseService, SqlConnection, SqlValue } from '@/platform/platform-services';
 
 import { MIGRATIONS } from './migrations';
@@ -19,14 +20,12 @@ export interface Database {
 }
 
 function createDatabase(connection: SqlConnection): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const runExclusively = createMutex();
   let isClosed = false;
 
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     if (isClosed) return Promise.reject(new Error('The database is closed'));
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => undefined);
-    return result;
+    return runExclusively(operation);
   }
 
   return {

@@ -5,8 +5,8 @@ import type { PlatformServices } from '@/platform/platform-services';
 import type { AppServices } from './app-services';
 
 export interface ServicesContextValue extends AppServices {
-  /** Unmounts every screen, disposes of the services, awaits `whileStopped`, and starts again. */
-  restartApp(whileStopped: () => Promise<void>): void;
+  /** Unmounts every screen, disposes of the services, awaits `eraseData`, and starts again. */
+  resetApp(eraseData: () => Promise<void>): void;
 }
 
 export const ServicesContext = createContext<ServicesContextValue | null>(null);

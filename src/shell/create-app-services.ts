@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { createPlaybackController } from '@/audio/playback-controller';
 import { createCatalog } from '@/catalog/catalog';
-import { openDatabase } from '@/database/database';
+import { openDatabase, type Database } from '@/database/database';
 import { createDownloads } from '@/downloads/downloads';
 import type { PlatformServices } from '@/platform/platform-services';
 import type { AppServices } from '@/services/app-services';
@@ -18,11 +18,11 @@ function createQueryClient(): QueryClient {
   });
 }
 
-export async function createAppServices(
+async function connectServices(
   platform: PlatformServices,
   settingsStore: SettingsStore,
+  database: Database,
 ): Promise<AppServices> {
-  const database = await openDatabase(platform.database);
   const queryClient = createQueryClient();
   const catalog = await createCatalog({ platform, database, queryClient });
   const downloads = await createDownloads({ platform, database, queryClient, catalog });
@@ -44,4 +44,18 @@ export async function createAppServices(
       await database.close();
     },
   };
+}
+
+export async function createAppServices(
+  platform: PlatformServices,
+  settingsStore: SettingsStore,
+): Promise<AppServices> {
+  const database = await openDatabase(platform.database);
+  try {
+    return await connectServices(platform, settingsStore, database);
+  } catch (error) {
+    // An open connection would make a later deletion of the database fail.
+    await database.close();
+    throw error;
+  }
 }

@@ -5,7 +5,7 @@ import { ActionButton, EmptyState, ScreenScrollView } from '@/components';
 import { createThemedStyles } from '@/styles/theme-context';
 
 interface RecoveryScreenProps {
-  reason: 'startupError' | 'renderError';
+  reason: 'startupError' | 'eraseError' | 'renderError';
   onRetry(): void;
 }
 

@@ -14,7 +14,7 @@ import { RecoveryScreen } from './recovery-screen';
 
 /** Each new object starts the services again. */
 interface StartRequest {
-  beforeStart?(): Promise<void>;
+  eraseData?(): Promise<void>;
 }
 
 async function startServices(platform: PlatformServices, i18n: I18n) {
@@ -41,15 +41,15 @@ export function ServicesProvider({ platform, children }: ServicesProviderProps) 
 
   useEffect(() => {
     let isCurrent = true;
-    const restartApp = (beforeStart: () => Promise<void>) => {
+    const resetApp = (eraseData: () => Promise<void>) => {
       setOutcome(null);
-      setRequest({ beforeStart });
+      setRequest({ eraseData });
     };
     const startup = previousRunRef.current
-      .then(request.beforeStart)
+      .then(request.eraseData)
       .then(() => startServices(platform, i18n));
     startup.then(
-      (services) => isCurrent && setOutcome({ ...services, restartApp }),
+      (services) => isCurrent && setOutcome({ ...services, resetApp }),
       (error: unknown) => {
         console.error('Startup failed', error);
         if (isCurrent) setOutcome('failed');
@@ -68,7 +68,10 @@ export function ServicesProvider({ platform, children }: ServicesProviderProps) 
   return (
     <I18nextProvider i18n={i18n}>
       {outcome === 'failed' ? (
-        <RecoveryScreen reason="startupError" onRetry={() => setRequest({ ...request })} />
+        <RecoveryScreen
+          reason={request.eraseData ? 'eraseError' : 'startupError'}
+          onRetry={() => setRequest({ ...request })}
+        />
       ) : (
         outcome && <ServicesContext value={outcome}>{children}</ServicesContext>
       )}

@@ -1,4 +1,5 @@
-import { downloadItems, restartServices } from '@test/start-services';
+import { createFakePlatform } from '@test/fakes/fake-platform';
+import { downloadItems, restartServices, startServices } from '@test/start-services';
 
 import { SAVED_TEXT_ID, startFaultScenario, waitForTemporaryFile } from './fault-scenario';
 
@@ -126,3 +127,12 @@ test.each(['deleteDownloads', 'cancelDownloads'] as const)(
     await expectNothingLost();
   },
 );
+
+test('a start that fails after opening the database closes it', async () => {
+  const platform = createFakePlatform();
+  platform.database.failurePattern = /FROM catalog_index/;
+
+  await expect(startServices(platform)).rejects.toThrow('disk is full');
+
+  await expect(platform.database.delete()).resolves.toBeUndefined();
+});

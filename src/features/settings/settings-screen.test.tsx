@@ -11,7 +11,6 @@ import { createOnboardedPlatform, killApp, launchApp, pressControl } from '@test
 import { downloadItems } from '@test/start-services';
 
 import { parseBackup, serializeBackup } from './backup/backup-file';
-import { eraseUserData } from './clear-data/erase-user-data';
 
 const GRANTED = { isGranted: true, canAskAgain: true };
 const BLOCKED = { isGranted: false, canAskAgain: false };
@@ -227,13 +226,19 @@ describe('Clear my data', () => {
     expect(await readUserRecords(database)).toEqual(buildUserRecords());
   });
 
-  test('can be repeated after a failure that followed the deletion of the database', async () => {
-    jest.spyOn(platform.notifications, 'cancelAll').mockRejectedValueOnce(new Error('Busy'));
-    await expect(eraseUserData(platform)).rejects.toThrow('Busy');
+  test('says so when it fails after deleting the database, and Retry finishes it', async () => {
+    jest.spyOn(platform.settingsStorage, 'clear').mockRejectedValueOnce(new Error('I/O error'));
+    await launchApp(platform, '/settings/clear-data');
+    await typeWord('clear');
+    const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
 
-    await eraseUserData(platform);
-
+    await pressControl('Clear my data');
+    await screen.findByText('Could not finish clearing your data');
+    consoleSpy.mockRestore();
     expect(platform.database.hasFiles()).toBe(false);
+    await pressControl('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeVisible();
     expect(platform.settingsStorage.values.size).toBe(0);
   });
 });

@@ -21,7 +21,7 @@ import { eraseUserData } from './erase-user-data';
 
 export function ClearDataScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'clearData' });
-  const { platform, restartApp } = useServices();
+  const { platform, resetApp } = useServices();
   const dayCount = useStreak().data?.currentDayCount ?? 0;
   const [typedText, setTypedText] = useState('');
   const words = { englishWord: CONFIRMATION_WORDS.en, hindiWord: CONFIRMATION_WORDS.hi };
@@ -54,7 +54,7 @@ export function ClearDataScreen() {
             variant="destructive"
             label={t('title')}
             disabled={!isConfirmationWord(typedText)}
-            onPress={() => restartApp(() => eraseUserData(platform))}
+            onPress={() => resetApp(() => eraseUserData(platform))}
           />
           <ActionButton variant="outline" label={t('cancel')} onPress={navigateBack} />
           <ExportButton variant="text" label={t('exportFirst')} />
