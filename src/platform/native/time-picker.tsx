@@ -23,6 +23,7 @@ function AndroidTimePicker({ value, onConfirm, onCancel }: TimePickerProps) {
       value={convertToDate(value)}
       onValueChange={(_event, date) => onConfirm(convertToTime(date))}
       onDismiss={onCancel}
+      onError={onCancel}
     />
   ));
   return dialog;
