@@ -21,6 +21,10 @@ var (
 	latinDiacriticPattern = regexp.MustCompile(`[\x{0300}-\x{036f}]`)
 )
 
+// espeakVoiceByLanguage holds paths under espeak-ng-data/lang. Given a language code instead, each
+// espeak-ng process reads all of its 350 or so voice files to find the same voice.
+var espeakVoiceByLanguage = map[Language]string{Sanskrit: "inc/hi", Hindi: "inc/hi", English: "gmw/en"}
+
 type espeakSource struct {
 	version string
 }
@@ -52,14 +56,14 @@ func (s espeakSource) createJob(utterance Utterance) (job, error) {
 // -s is words per minute, -p is pitch, and -z drops the final pause.
 func buildEspeakArguments(utterance Utterance) []string {
 	// Without --stdin, espeak-ng 1.51 splits a long line inside a character. "-b 1" selects UTF-8.
-	arguments := []string{"--stdin", "--stdout", "-b", "1"}
+	arguments := []string{"--stdin", "--stdout", "-b", "1", "-v", espeakVoiceByLanguage[utterance.Language]}
 	switch {
 	case utterance.Language == Sanskrit:
-		return append(arguments, "-v", "hi", "-s", "120", "-p", "58", "-z", "-m")
+		return append(arguments, "-s", "120", "-p", "58", "-z", "-m")
 	case utterance.IsVerse:
-		return append(arguments, "-v", string(utterance.Language), "-s", "125", "-p", "58", "-z")
+		return append(arguments, "-s", "125", "-p", "58", "-z")
 	default:
-		return append(arguments, "-v", string(utterance.Language), "-s", "145")
+		return append(arguments, "-s", "145")
 	}
 }
 

@@ -23,7 +23,7 @@ func newExternalSource(ctx context.Context, program string) (externalSource, err
 	for line := range strings.SplitSeq(strings.TrimSpace(string(output)), "\n") {
 		language, voice, found := strings.Cut(strings.TrimSpace(line), " ")
 		if !found {
-			return externalSource{}, fmt.Errorf(`%s voices: expected "LANGUAGE VOICE", got %q`, program, line)
+			return externalSource{}, fmt.Errorf(`%s voices: expected "LANGUAGE VOICE", actual %q`, program, line)
 		}
 		voiceByLanguage[Language(language)] = voice
 	}
