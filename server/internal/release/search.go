@@ -81,17 +81,33 @@ func buildMantraPassage(mantra *api.Mantra) api.SearchPassage {
 func buildTextPassages(text *api.Text) []api.SearchPassage {
 	var passages []api.SearchPassage
 	for _, chapter := range text.Chapters {
-		for _, verse := range chapter.Verses {
+		for index, verse := range chapter.Verses {
+			meanings := listMeanings(verse.Translations[content.SimpleTranslationID])
+			if index == 0 {
+				// A search for a chapter's name leads to its first verse.
+				meanings = append(meanings, listChapterNames(chapter)...)
+			}
 			passages = append(passages, api.SearchPassage{
 				Chapter:         chapter.Number,
 				Verse:           verse.Number,
 				Original:        verse.Original,
 				Transliteration: getTypedTransliteration(verse.Language, verse.Transliteration),
-				Meanings:        listMeanings(verse.Translations[content.SimpleTranslationID]),
+				Meanings:        meanings,
 			})
 		}
 	}
 	return passages
+}
+
+func listChapterNames(chapter api.Chapter) []string {
+	var names []string
+	if chapter.SanskritName != nil {
+		names = append(names, *chapter.SanskritName)
+	}
+	if chapter.Title != nil {
+		names = append(names, chapter.Title.Hi, chapter.Title.En)
+	}
+	return names
 }
 
 func listMeanings(translation api.Translation) []string {
