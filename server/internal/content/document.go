@@ -23,7 +23,7 @@ func (l *loader) loadDocument(path string) value {
 	}
 	root, err := parseYAML(data)
 	if syntaxError, ok := errors.AsType[*yaml.LoadError](err); ok {
-		l.errors.addf(path, syntaxError.Mark.Line, "invalid YAML: %s", describeSyntaxError(syntaxError))
+		l.errors.addf(path, syntaxError.Mark.Line, "invalid YAML: %s", describeSyntaxError(syntaxError, string(data)))
 		return document
 	}
 	if err != nil {
@@ -59,7 +59,7 @@ func parseYAML(data []byte) (*yaml.Node, error) {
 		return nil, err
 	}
 	if len(document.Content) == 0 {
-		return &yaml.Node{Kind: yaml.ScalarNode, Tag: "!!null"}, nil
+		return &yaml.Node{Kind: yaml.ScalarNode, Tag: "!!null", Value: "null"}, nil
 	}
 	err = decoder.Decode(&nextDocument)
 	if err == nil {
@@ -69,13 +69,6 @@ func parseYAML(data []byte) (*yaml.Node, error) {
 		return nil, err
 	}
 	return document.Content[0], nil
-}
-
-func describeSyntaxError(err *yaml.LoadError) string {
-	if err.ContextMsg == "" || err.ContextMark.Line == err.Mark.Line {
-		return err.Message
-	}
-	return fmt.Sprintf("%s %s from line %d", err.Message, err.ContextMsg, err.ContextMark.Line)
 }
 
 func findAlias(node *yaml.Node) *yaml.Node {

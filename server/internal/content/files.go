@@ -6,7 +6,6 @@ import (
 	"regexp"
 	"slices"
 	"strconv"
-	"strings"
 
 	"vidhivat/server/internal/api"
 )
@@ -25,6 +24,9 @@ var (
 	itemPathPattern      = regexp.MustCompile(`^(pooja|havan|mantra|text|festival)s/([^/]+)\.yaml$`)
 	chapterPathPattern   = regexp.MustCompile(`^texts/([^/]+)/chapter-(\d\d)\.yaml$`)
 	recordingPathPattern = regexp.MustCompile(`^recordings/.+\.(wav|txt)$`)
+
+	// skippedNamePattern matches hidden files, editors' backups and Windows' directory metadata.
+	skippedNamePattern = regexp.MustCompile(`^(\..*|.*~|#.*#|.*\.(bak|orig)|Thumbs\.db|desktop\.ini)$`)
 )
 
 type itemFile struct {
@@ -45,7 +47,7 @@ type fileIndex struct {
 	recordingPaths   []string
 }
 
-// indexFiles reports every file that has no role. It skips names that begin with a dot.
+// indexFiles reports every file that has no role, unless its name matches skippedNamePattern.
 func indexFiles(fileSystem fs.FS, errors *ErrorList) (fileIndex, error) {
 	index := fileIndex{
 		itemsByKind:      map[api.Kind][]itemFile{},
@@ -56,11 +58,11 @@ func indexFiles(fileSystem fs.FS, errors *ErrorList) (fileIndex, error) {
 		if err != nil || filePath == "." {
 			return err
 		}
-		isHidden := strings.HasPrefix(entry.Name(), ".")
+		isSkipped := skippedNamePattern.MatchString(entry.Name())
 		switch {
-		case isHidden && entry.IsDir():
+		case isSkipped && entry.IsDir():
 			return fs.SkipDir
-		case isHidden || entry.IsDir():
+		case isSkipped || entry.IsDir():
 		case !entry.Type().IsRegular():
 			errors.addf(filePath, 1, "file is not a regular file")
 		default:

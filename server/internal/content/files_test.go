@@ -28,7 +28,10 @@ func buildNestedAliases(depth int) string {
 
 func TestUnreadableFileCausesOneError(t *testing.T) {
 	tests := []struct{ name, text, expectedError string }{
-		{"empty", "", "1: document is required"},
+		{"empty", "", "1: document is empty"},
+		{"tab indentation", "title:\n\thi: a\n", "2: invalid YAML: line 2 is indented with a tab"},
+		{"non-breaking space", "title: a\ndeity:\u00a0b\naliases: []\n", "3: invalid YAML: line 2 has a non-breaking space"},
+		{"curly closing quote", "title: \"a”\ndeity: \"b\"\n", "2: invalid YAML: line 1 closes a straight quote with a curly one"},
 		{"syntax error", "title: a\ndeity: b: c\n", "2: invalid YAML"},
 		{"invalid UTF-8", "title: \xff\n", "1: invalid YAML"},
 		{"second document", "title: a\n---\ntitle: b\n", "1: invalid YAML: a second document begins on line 2"},
@@ -84,11 +87,13 @@ func TestChaptersKeyConflictsWithChapterFiles(t *testing.T) {
 	assertOnlyError(t, fixture, "texts/gita.yaml:3: chapters is not allowed")
 }
 
-func TestHiddenFilesAreSkipped(t *testing.T) {
+func TestHiddenAndBackupFilesAreSkipped(t *testing.T) {
 	fixture := contenttest.NewFixture(t)
 	expected := fixture.LoadCatalog()
 
-	fixture.WriteFile("mantras/.DS_Store", "binary")
+	for _, name := range []string{".DS_Store", "a.yaml~", "#a.yaml#", "a.yaml.bak", "a.yaml.orig", "Thumbs.db", "desktop.ini"} {
+		fixture.WriteFile("mantras/"+name, "binary")
+	}
 	fixture.WriteFile(".editor/settings.json", "{}")
 
 	assertEqual(t, expected, fixture.LoadCatalog())

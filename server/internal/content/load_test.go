@@ -125,6 +125,37 @@ func TestFileEncodingChangesNothing(t *testing.T) {
 	}
 }
 
+func TestEquivalentSpellingChangesNothing(t *testing.T) {
+	tests := []struct{ name, path, oldText, newText string }{
+		{"non-breaking space in a verse", mantraPath, "ॐ गं", "ॐ\u00a0गं"},
+		{"non-breaking space in prose", mantraPath, "I bow", "I\u00a0bow"},
+		{"tabs in a word list", mantraPath, "ॐ | प्रणव", "ॐ\t|\tप्रणव"},
+		{"repeated spaces", aartiPath, "माता जाकी", "माता   जाकी"},
+		{"zero-width space", aartiPath, "माता", "मा\u200bता"},
+		{"zero-width joiner in svaha", ahutiPath, "स्वाहा", "स्\u200dवाहा"},
+		{"two dandas", mantraPath, "॥", "।।"},
+		{"uppercase boolean", mantraPath, "true", "TRUE"},
+		{"reviewer without a value", mantraPath, "match: all", "match: all\n  reviewer:"},
+	}
+	expected := contenttest.NewFixture(t).LoadCatalog()
+	for _, test := range tests {
+		t.Run(test.name, func(t *testing.T) {
+			fixture := contenttest.NewFixture(t)
+			fixture.ReplaceText(test.path, test.oldText, test.newText)
+
+			assertEqual(t, expected, fixture.LoadCatalog())
+		})
+	}
+}
+
+func TestQuotedProseKeepsItsPunctuation(t *testing.T) {
+	const expected = "“अर्थ: प्रणाम।”"
+	fixture := contenttest.NewFixture(t)
+	fixture.ReplaceText(mantraPath, "गणपति को प्रणाम।", expected)
+
+	assertEqual(t, expected, fixture.LoadCatalog().Mantras[1].Meaning.Hi)
+}
+
 func TestEmptyDirectoryIsAnError(t *testing.T) {
 	if _, err := content.Load(fstest.MapFS{}); err == nil {
 		t.Error("expected an error, actual nil")

@@ -10,6 +10,8 @@ import (
 	"vidhivat/server/internal/devanagari"
 )
 
+const digitCause = "contains a digit; verse numbers are derived"
+
 // textLine is one line of a multi-line value. It reports errors at its own line in the file.
 type textLine struct {
 	value
@@ -37,6 +39,16 @@ func (v value) readLines() []textLine {
 	return lines
 }
 
+// readUnfoldedLines is like readLines, but rejects the YAML styles that join lines with spaces.
+func (v value) readUnfoldedLines() []textLine {
+	lines := v.readLines()
+	if len(lines) > 0 && (v.node.Style&yaml.FoldedStyle != 0 || v.node.Style == 0 && v.node.Line > v.line) {
+		v.reportf(`requires "|" after its colon, or YAML joins its lines`)
+		return nil
+	}
+	return lines
+}
+
 func joinLines(lines []textLine) string {
 	texts := make([]string, len(lines))
 	for index, line := range lines {
@@ -47,14 +59,14 @@ func joinLines(lines []textLine) string {
 
 // readPassage reads the `original` and `transliteration` keys of a mantra, verse or sankalp purpose.
 func readPassage(fields mapping, language api.OriginalLanguage) (original, transliteration string) {
-	lines := fields.get("original").readLines()
+	lines := fields.get("original").readUnfoldedLines()
 	switch language {
 	case api.OriginalLanguageSa:
 		fields.get("transliteration").requireAbsent("for Sanskrit, since it is derived")
 		transliteration = transliterateSanskrit(lines)
 	case api.OriginalLanguageHi:
 		for _, line := range lines {
-			line.checkVerse()
+			line.checkVerse(line.text)
 		}
 		transliteration = readTypedTransliteration(fields.get("transliteration"), len(lines))
 	}
@@ -64,7 +76,7 @@ func readPassage(fields mapping, language api.OriginalLanguage) (original, trans
 func transliterateSanskrit(lines []textLine) string {
 	var transliterations []string
 	for _, line := range lines {
-		if !line.checkVerse() {
+		if !line.checkVerse(line.text) {
 			continue
 		}
 		parsed, err := devanagari.Parse(line.text)
@@ -78,7 +90,7 @@ func transliterateSanskrit(lines []textLine) string {
 }
 
 func readTypedTransliteration(v value, originalLineCount int) string {
-	lines := v.readLines()
+	lines := v.readUnfoldedLines()
 	if len(lines) > 0 && originalLineCount > 0 && len(lines) != originalLineCount {
 		v.reportf("has a line count of %d, but that of original is %d", len(lines), originalLineCount)
 	}
@@ -89,23 +101,28 @@ func readTypedTransliteration(v value, originalLineCount int) string {
 		if strings.ContainsFunc(line.text, isDevanagari) {
 			line.reportf("contains Devanagari")
 		}
+		if strings.ContainsFunc(line.text, unicode.IsDigit) {
+			line.reportf(digitCause)
+		}
 	}
 	return joinLines(lines)
 }
 
-// checkVerse reports whether the line is valid in the original of a verse, in any language.
-func (line textLine) checkVerse() bool {
+// checkVerse reports whether text, which is part of the line, is valid in a verse of any language.
+func (line textLine) checkVerse(text string) bool {
 	switch {
-	case line.text == "":
+	case text == "":
 		line.reportf("has a blank line")
-	case strings.ContainsFunc(line.text, unicode.IsDigit):
-		line.reportf("contains a digit; verse numbers are derived")
-	case strings.Contains(line.text, "|"):
-		line.reportf(`contains "|"; a danda is "।"`)
-	case !strings.ContainsFunc(line.text, unicode.IsLetter):
-		line.reportf("has a line without letters")
+	case strings.ContainsFunc(text, unicode.IsDigit):
+		line.reportf(digitCause)
+	case strings.Contains(text, "|"):
+		line.reportf(verticalBarCause)
+	case strings.Contains(text, ":"):
+		line.reportf(colonCause)
+	case !strings.ContainsFunc(text, unicode.IsLetter):
+		line.reportf("has no letter in %q", text)
 	default:
-		return line.checkScript(line.text)
+		return line.checkScript(text)
 	}
 	return false
 }

@@ -6,8 +6,6 @@ import (
 	"strings"
 )
 
-const byteOrderMark = "\ufeff"
-
 // loadRecordings pairs each NAME.wav with its transcript, NAME.txt. A recording is matched by its
 // transcript, so a transcript that the catalog does not speak means that the text has changed.
 func (l *loader) loadRecordings(catalog *Catalog) map[string]string {
@@ -27,7 +25,7 @@ func (l *loader) loadRecordings(catalog *Catalog) map[string]string {
 		l.requireCompanionFile(transcriptPath, wavPath)
 
 		data, err := readLimitedFile(l.fileSystem, transcriptPath)
-		text := normalizeText(strings.TrimPrefix(string(data), byteOrderMark))
+		text := normalizeText(string(data))
 		switch {
 		case err != nil:
 			l.errors.addf(transcriptPath, 1, "%v", err)

@@ -53,6 +53,10 @@ func TestInvalidField(t *testing.T) {
 		{"control character", "I bow", `I\x01 bow`, 9, "meaning.en contains the invalid character U+0001"},
 		{"prose cut by a comment", `"I bow to Ganapati."`, "Bow #3 now", 9, `meaning.en is unquoted, so it ends before "#3 now"; put it in double quotes`},
 		{"prose cut by a comma", `"Ganesh Mantra"`, "Ganesh, Lord", 1, `title has the unknown field "Lord"`},
+		{"optional key without a value", "jaapEnabled: true", "jaapEnabled:", 4, "jaapEnabled is empty"},
+		{"prose in curly quotes", `"I bow to Ganapati."`, "“I bow.”", 9, `meaning.en begins with a curly quote, which YAML keeps as text; put it in straight quotes (")`},
+		{"vertical bar for a danda", "प्रणाम।", "प्रणाम|", 8, `meaning.hi contains "|"; a danda is "।" (U+0964)`},
+		{"colon for a visarga", "प्रणाम।", "दु:ख।", 8, `meaning.hi contains a colon; a visarga is "ः" (U+0903)`},
 		{"dangling deity", "deity: ganesha", "deity: indra", 3, `deity "indra" is not defined in deities.yaml`},
 	})
 }
@@ -61,9 +65,12 @@ func TestInvalidSanskritPassage(t *testing.T) {
 	runInvalidEdits(t, ahutiPath, []invalidEdit{
 		{"Latin letter", "न मम", "n मम", 5, "original contains the non-Devanagari letter U+006E 'n'"},
 		{"Gujarati vowel sign", "न मम", "न\u0abe मम", 5, "original contains the non-Devanagari letter U+0ABE '\u0abe'"},
-		{"unspeakable character", "न मम", "न मम:", 5, "original is invalid: U+003A ':' cannot be spoken in Sanskrit"},
+		{"unspeakable character", "न मम", "न मम!", 5, "original is invalid: U+0021 '!' cannot be spoken in Sanskrit"},
+		{"colon for a visarga", "न मम", "नम:", 5, `original contains a colon; a visarga is "ः" (U+0903)`},
+		{"folded block scalar", "original: |", "original: >", 3, `original requires "|" after its colon, or YAML joins its lines`},
+		{"missing block indicator", "original: |", "original:", 3, `original requires "|" after its colon, or YAML joins its lines`},
 		{"verse number", "मम॥", "मम॥१॥", 5, "original contains a digit; verse numbers are derived"},
-		{"vertical bar for a danda", "मम॥", "मम||", 5, `original contains "|"; a danda is "।"`},
+		{"vertical bar for a danda", "मम॥", "मम||", 5, `original contains "|"; a danda is "।" (U+0964)`},
 		{"blank line", "  इदमग्नये", "\n  इदमग्नये", 5, "original has a blank line"},
 		{"typed transliteration", "deity: agni", "deity: agni\ntransliteration: om", 3, "transliteration is not allowed for Sanskrit, since it is derived"},
 		{"unknown language", "deity: agni", "deity: agni\nlanguage: ta", 3, `language has the unknown value "ta"`},
@@ -74,6 +81,8 @@ func TestInvalidWordList(t *testing.T) {
 	runInvalidEdits(t, mantraPath, []invalidEdit{
 		{"two columns", " | to Ganapati", "", 13, `wordBreakdown line must have the form "word | Hindi | English", not "गणपतये | गणपति को"`},
 		{"empty column", "| प्रणाम |", "| |", 14, `wordBreakdown line must have the form "word | Hindi | English", not "नमः | | salutation"`},
+		{"colon for a visarga", "नमः |", "नम: |", 14, `wordBreakdown contains a colon; a visarga is "ः" (U+0903)`},
+		{"numbered word", "गं |", "2. गं |", 12, "wordBreakdown contains a digit; verse numbers are derived"},
 		{"Latin word after a blank line", "  ॐ | प्रणव", "\n  om | प्रणव", 12, "wordBreakdown contains the non-Devanagari letter U+006F 'o'"},
 	})
 }
@@ -124,7 +133,9 @@ func TestInvalidHavan(t *testing.T) {
 func TestInvalidHindiVerse(t *testing.T) {
 	runInvalidEdits(t, aartiPath, []invalidEdit{
 		{"Latin letter", "माता", "Mata", 15, "original contains the non-Devanagari letter U+004D 'M'"},
-		{"missing transliteration", "|\n          Jai Ganesh, jai Ganesh deva\n          Mata jaki Parvati", "", 16, "transliteration is required"},
+		{"colon for a visarga", "माता", "दु:ख", 15, `original contains a colon; a visarga is "ः" (U+0903)`},
+		{"verse number in the transliteration", "Parvati", "Parvati (1)", 18, "transliteration contains a digit; verse numbers are derived"},
+		{"missing transliteration", "transliteration: |\n          Jai Ganesh, jai Ganesh deva\n          Mata jaki Parvati", "", 12, "transliteration is required"},
 		{"line count mismatch", "          Mata jaki Parvati\n", "", 16, "transliteration has a line count of 1, but that of original is 2"},
 		{"Devanagari transliteration", "Mata", "माता", 18, "transliteration contains Devanagari"},
 		{"missing simple translation", "simple:", "literal:", 19, "translations.simple is required"},
@@ -137,6 +148,7 @@ func TestInvalidHindiVerse(t *testing.T) {
 func TestInvalidKatha(t *testing.T) {
 	runInvalidEdits(t, kathaPath, []invalidEdit{
 		{"Latin letter", "भाई", "bhai", 9, "original contains the non-Devanagari letter U+0062 'b'"},
+		{"vertical bar for a danda", "थे।", "थे|", 9, `original contains "|"; a danda is "।" (U+0964)`},
 		{"Sanskrit", "deity:", "language: sa\ndeity:", 3, `language must be "hi" in a katha`},
 		{"Hindi translation", "simple: {", `simple: { hi: "दो",`, 11, "translations.simple.hi is not allowed in a katha, whose original is Hindi"},
 		{"word list", "        translations:", "        words: x\n        translations:", 10, "words is not allowed in a katha"},

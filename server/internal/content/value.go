@@ -8,9 +8,6 @@ import (
 	"unicode"
 
 	"go.yaml.in/yaml/v4"
-	"golang.org/x/text/unicode/norm"
-
-	"vidhivat/server/internal/api"
 )
 
 var idPattern = regexp.MustCompile(`^[a-z0-9]+(-[a-z0-9]+)*$`)
@@ -32,16 +29,19 @@ func (v value) reportf(format string, arguments ...any) {
 	}
 }
 
+// isPresent is false for an explicit null. A key with nothing after it is present and empty, so that
+// a forgotten value is reported.
 func (v value) isPresent() bool {
-	return v.node != nil && v.node.ShortTag() != "!!null"
+	return v.node != nil && (v.node.ShortTag() != "!!null" || v.node.Value == "")
 }
 
 func (v value) requirePresent() bool {
-	if !v.isPresent() {
+	if v.node == nil {
 		v.reportf("is required")
-		return false
+	} else if !v.isPresent() {
+		v.reportf("is empty")
 	}
-	return true
+	return v.isPresent()
 }
 
 // requireAbsent reports a value that is present. context completes "is not allowed".
@@ -79,20 +79,6 @@ func (v value) readString() string {
 	return text
 }
 
-// readProse reads free text, in which " #" may be meant literally.
-func (v value) readProse() string {
-	text := v.readString()
-	if text != "" && v.node.Style == 0 && v.node.LineComment != "" {
-		v.reportf("is unquoted, so it ends before %q; put it in double quotes", v.node.LineComment)
-	}
-	return text
-}
-
-func (v value) readLocalizedText() api.LocalizedText {
-	fields := v.readMapping("hi", "en")
-	return api.LocalizedText{Hi: fields.get("hi").readProse(), En: fields.get("en").readProse()}
-}
-
 func (v value) readID() string {
 	id := v.readString()
 	if id != "" && !idPattern.MatchString(id) {
@@ -123,10 +109,11 @@ func (v value) readOptionalInteger(minimum, maximum int) *int {
 
 func (v value) readBoolean() bool {
 	text := v.readString()
-	if text != "" && text != "true" && text != "false" {
+	isTrue, isFalse := strings.EqualFold(text, "true"), strings.EqualFold(text, "false")
+	if text != "" && !isTrue && !isFalse {
 		v.reportf("must be true or false, not %q", text)
 	}
-	return text == "true"
+	return isTrue
 }
 
 func (v value) readList() []value {
@@ -190,13 +177,4 @@ func readOrDefault[T any](v value, read func(value) T, defaultValue T) T {
 		return defaultValue
 	}
 	return read(v)
-}
-
-// normalizeText returns text in NFC, with the whitespace around it and around each line removed.
-func normalizeText(text string) string {
-	lines := strings.Split(norm.NFC.String(strings.TrimSpace(text)), "\n")
-	for index, line := range lines {
-		lines[index] = strings.TrimSpace(line)
-	}
-	return strings.Join(lines, "\n")
 }

@@ -60,6 +60,7 @@ func readKathaParagraph(fields mapping) string {
 	lines := fields.get("original").readLines()
 	for _, line := range lines {
 		line.checkScript(line.text)
+		line.checkHindiPunctuation(line.text)
 	}
 	return joinLines(lines)
 }
@@ -80,7 +81,7 @@ func (l *loader) readTranslations(v value, rules verseRules) map[string]api.Tran
 		if rules.isKatha {
 			languages.get("hi").requireAbsent("in a katha, whose original is Hindi")
 		} else {
-			translation.Hi = new(languages.get("hi").readProse())
+			translation.Hi = new(languages.get("hi").readHindiProse())
 		}
 		translations[id] = translation
 	}

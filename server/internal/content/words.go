@@ -10,7 +10,7 @@ import (
 // readWords reads a word list, which has one "word | Hindi | English" line per word.
 func (v value) readWords() []api.Word {
 	words := []api.Word{}
-	for _, line := range v.readLines() {
+	for _, line := range v.readUnfoldedLines() {
 		if line.text == "" {
 			continue
 		}
@@ -22,7 +22,8 @@ func (v value) readWords() []api.Word {
 			line.reportf(`line must have the form "word | Hindi | English", not %q`, line.text)
 			continue
 		}
-		line.checkScript(columns[0])
+		line.checkVerse(columns[0])
+		line.checkHindiPunctuation(columns[1])
 		words = append(words, api.Word{Word: columns[0], Meaning: api.LocalizedText{Hi: columns[1], En: columns[2]}})
 	}
 	return words
