@@ -35,6 +35,7 @@ export { calculatePanchang, getCachedPanchang } from './panchang';
 export type { Panchang } from './panchang';
 export { suggestPoojaWindow } from './pooja-window';
 export type { PoojaTiming, PoojaWindow, PoojaWindowReason } from './pooja-window';
+export { isSunAboveHorizon } from './rise-set';
 export { findSegmentAt } from './segments';
 export type { PanchangElement, Segment, SegmentList } from './segments';
 export { getDaytime } from './sun-times';

@@ -42,6 +42,11 @@ function calculateLimbAltitudeDeg(
   );
 }
 
+/** True from sunrise to sunset and throughout polar day. Evaluates one position, with no search. */
+export function isSunAboveHorizon(instantMs: number, location: GeoLocation): boolean {
+  return calculateLimbAltitudeDeg('sun', instantMs, location) >= 0;
+}
+
 /**
  * The first rise or set of `body` within `range`, or null. Each step is the shortest time in which
  * the body could reach the horizon, so the search skips no crossing at any latitude.

@@ -1,13 +1,12 @@
 import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { isSunAboveHorizon } from '@/panchang';
 import { ThemeLockContext } from '@/services/use-practice-mode';
 import { useSetting } from '@/store/use-settings';
 import { darkTheme, lightTheme } from '@/styles/theme';
 import { FontScaleContext, ThemeContext } from '@/styles/theme-context';
 import { useNowMs } from '@/time/use-now';
-
-import { isNightAt } from './night';
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const themeSetting = useSetting('theme');
@@ -15,7 +14,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const location = useSetting('location');
   const nowMs = useNowMs();
   const isSystemDark = useColorScheme() === 'dark';
-  const shouldBeDark = isSystemDark || (location !== null && isNightAt(nowMs, location));
+  const shouldBeDark = isSystemDark || (location !== null && !isSunAboveHorizon(nowMs, location));
 
   const [lockCount, setLockCount] = useState(0);
   const [isAutomaticDark, setIsAutomaticDark] = useState(shouldBeDark);

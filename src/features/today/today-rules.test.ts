@@ -18,6 +18,7 @@ test.each([
   ['after sunset', 'night', '2027-10-26T17:30:00+05:30', VARANASI],
   ['at noon in polar night', 'night', '2027-12-15T12:00:00+01:00', TROMSO],
   ['under the midnight sun', 'morning', '2027-06-21T01:00:00+02:00', TROMSO],
+  ['before a sunset that follows midnight', 'morning', '2027-07-27T00:01:00+02:00', TROMSO],
   ['at 21:00 without a location', 'night', '2027-10-26T21:00:00+05:30', null],
 ])('the sky %s is that of %s', (_, expectedPhase, isoInstant, location) => {
   expect(getSkyPhase(createToday(isoInstant, location))).toBe(expectedPhase);
