@@ -1,10 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components';
+import { SheetProvider, ToastHost } from '@/components';
 import type { PlatformServices } from '@/platform/platform-services';
 import { useServices } from '@/services/services-context';
 
@@ -17,7 +16,7 @@ function InterfaceProviders({ children }: PropsWithChildren) {
     <QueryClientProvider client={useServices().queryClient}>
       <ThemeProvider>
         <RenderErrorBoundary>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetProvider>{children}</SheetProvider>
           <ToastHost />
         </RenderErrorBoundary>
       </ThemeProvider>

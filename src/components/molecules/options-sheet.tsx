@@ -15,6 +15,7 @@ import { createThemedStyles, ThemeContext, useTheme } from '@/styles/theme-conte
 
 import { AppText } from '../atoms/app-text';
 import { IconButton } from '../atoms/icon-button';
+import { SheetContainer } from './sheet-provider';
 
 interface OptionsSheetProps {
   isOpen: boolean;
@@ -34,7 +35,7 @@ function SheetScrim(props: BottomSheetBackdropProps) {
     <BottomSheetBackdrop
       {...props}
       accessibilityLabel={t('dismiss')}
-      accessibilityHint=""
+      accessibilityHint={t('dismissHint')}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
@@ -65,7 +66,7 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
     return () => subscription.remove();
   }, []);
 
-  // Without a dismissal, a sheet that is unmounted during its opening animation stays on screen.
+  // Without a dismissal, a sheet that is unmounted before its opening animation stays on screen.
   useLayoutEffect(() => {
     const sheet = sheetRef.current;
     return () => sheet?.dismiss();
@@ -78,6 +79,7 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
       topInset={insets.top + spacing.lg}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetScrim}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
@@ -88,7 +90,7 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <ThemeContext value={theme}>
           <View
-            aria-modal
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
