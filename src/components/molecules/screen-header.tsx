@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,25 +30,46 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-/** The header of a pushed screen. */
+/** Offsets the title by up to `width`, using only the space that the title leaves free. */
+function TitleSpacer({ width }: { width: number }) {
+  return width > 0 && <View style={{ flexGrow: 1, maxWidth: width }} />;
+}
+
+/** The header of a pushed screen. A title that fits is centred on the screen. */
 export function ScreenHeader({ title, subtitle, color, leading, actions }: ScreenHeaderProps) {
+  const [leadingWidth, setLeadingWidth] = useState(MIN_TOUCH_SIZE);
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   const textProps = { align: 'center', numberOfLines: 2, maxScale: MAX_HEADER_SCALE } as const;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{leading ?? <BackButton color={color} />}</View>
-      <View style={styles.titles}>
-        {title !== undefined && (
-          <AppText role="heading" variant="subtitle" color={color} {...textProps}>
-            {title}
-          </AppText>
-        )}
-        {subtitle !== undefined && (
-          <AppText variant="bodySmall" color={color ?? 'textSecondary'} {...textProps}>
-            {subtitle}
-          </AppText>
-        )}
+      <View
+        style={styles.side}
+        onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}
+      >
+        {leading ?? <BackButton color={color} />}
       </View>
-      <View style={styles.side}>{actions}</View>
+      <View style={styles.center}>
+        <TitleSpacer width={actionsWidth - leadingWidth} />
+        <View style={styles.titles}>
+          {title !== undefined && (
+            <AppText role="heading" variant="subtitle" color={color} {...textProps}>
+              {title}
+            </AppText>
+          )}
+          {subtitle !== undefined && (
+            <AppText variant="bodySmall" color={color ?? 'textSecondary'} {...textProps}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <TitleSpacer width={leadingWidth - actionsWidth} />
+      </View>
+      <View
+        style={styles.side}
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+      >
+        {actions}
+      </View>
     </View>
   );
 }
@@ -86,7 +107,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1 },
+  center: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  titles: { flexShrink: 1 },
   tabHeader: {
     minHeight: 64,
     flexDirection: 'row',
