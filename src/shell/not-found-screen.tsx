@@ -10,7 +10,7 @@ export function NotFoundScreen() {
       <ScreenHeader />
       <ScreenScrollView>
         <EmptyState artId="diya" title={t('notFound.title')} message={t('notFound.message')}>
-          <ActionButton label={t('notFound.action')} onPress={() => router.replace('/')} />
+          <ActionButton label={t('notFound.action')} onPress={() => router.dismissTo('/')} />
         </EmptyState>
       </ScreenScrollView>
     </Screen>

@@ -53,8 +53,12 @@ test('a render error shows a recovery screen, whose Retry renders again', async 
   expect(screen.getByText('Recovered')).toBeVisible();
 });
 
-test('an unknown link says that the page was not found', async () => {
+test('an unknown link says that the page was not found, and leads to Today', async () => {
   await launchApp(createOnboardedPlatform(), '/unknown/page');
 
   expect(await screen.findByText('Page not found')).toBeVisible();
+
+  await pressControl('Go to Today');
+
+  expect(await screen.findByText('Full Panchang')).toBeOnTheScreen();
 });

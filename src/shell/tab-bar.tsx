@@ -32,6 +32,14 @@ function TabList({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const activeRouteName = state.routes[state.index]?.name;
+
+  function selectTab(routeName: string) {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, labelKey, icon, activeIcon }) => {
@@ -42,7 +50,7 @@ function TabList({ state, navigation, insets }: BottomTabBarProps) {
             key={routeName}
             role="tab"
             aria-selected={isActive}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             style={styles.tab}
           >
             <View style={[styles.pill, isActive && styles.activePill]}>
