@@ -9,7 +9,7 @@ import { useLanguage } from '@/locales/use-language';
 import type { FestivalOccurrence } from '@/panchang';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText, useTheme } from '@/styles/theme-context';
-import { parseIsoDate, type IsoDate } from '@/time/zoned-time';
+import type { IsoDate } from '@/time/zoned-time';
 
 /** How far the next card reaches into the hero, with the gap between sections. */
 const CARD_OVERLAP = 52;
@@ -24,16 +24,14 @@ export function FestivalHero({
   todayDate: IsoDate;
 }) {
   const { gradients } = useTheme();
-  const { formatDate } = useFormatters();
+  const { appendYear, formatDate } = useFormatters();
   const { getArtId, getLunarDateName } = useFestivalLabels();
   const language = useLanguage();
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   const isLargeText = useIsLargeText();
   const artSize = isLargeText ? 96 : 148;
 
-  const { year } = parseIsoDate(date);
-  const civilDate =
-    year === parseIsoDate(todayDate).year ? formatDate(date) : `${formatDate(date)} ${year}`;
+  const civilDate = appendYear(formatDate(date), date, todayDate);
   const dateNames = [civilDate, getLunarDateName(festival)].filter(Boolean);
   const dateLine = dateNames.join(' · ');
   return (
