@@ -12,6 +12,13 @@ export const TORONTO = {
   cityName: { hi: 'टोरंटो', en: 'Toronto' },
 };
 
+export const EDISON = {
+  lat: 40.52,
+  lon: -74.41,
+  tz: 'America/New_York',
+  cityName: { hi: 'एडिसन', en: 'Edison' },
+};
+
 export const TROMSO = {
   lat: 69.6489,
   lon: 18.9551,

@@ -2,7 +2,7 @@ import festivalsById from '@assets/catalog/festivals.gen.json';
 import { createI18n } from '@/locales/i18n';
 import { FakeClock } from '@test/fakes/fake-clock';
 import { FakeNotifications } from '@test/fakes/fake-notifications';
-import { TORONTO, VARANASI } from '@test/locations';
+import { EDISON, TORONTO, VARANASI } from '@test/locations';
 
 import { planFestivalAlerts } from './alert-plan';
 import { createAlertScheduler } from './alert-scheduler';
@@ -53,6 +53,21 @@ describe('planFestivalAlerts', () => {
       const alerts = planAlerts({ festivals, location: TORONTO, notifyDaysBefore });
 
       expect(alerts.map(formatTrigger)).toEqual([expectedTrigger]);
+    },
+  );
+
+  test.each([
+    ['karwa-chauth', '2023-10-29T11:00', 'Tuesday, 31 October', TORONTO],
+    ['diwali', '2027-10-26T11:00', 'Thursday, 28 October', EDISON],
+  ])(
+    'abroad, the alert for %s fires at %s UTC and names %s',
+    (id, expectedTrigger, expectedDate, location) => {
+      const monthStart = `${expectedTrigger.slice(0, 7)}-01`;
+
+      const [alert] = planAlerts({ festivals: [festivalsById[id]], location }, monthStart);
+
+      expect(formatTrigger(alert)).toBe(expectedTrigger);
+      expect(alert.body).toContain(expectedDate);
     },
   );
 

@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { MS_PER_MINUTE } from '@/time/zoned-time';
+import { expectLabel, expectText, launchOffline } from '@test/calendar';
+import { pressControl } from '@test/launch-app';
+import { pressText } from '@test/reader';
+
+test('moves to the next date, tithi, countdown and deity at midnight', async () => {
+  const platform = await launchOffline('/', { time: '2027-10-26T23:59:00+05:30' });
+  await expectText('Dwadashi');
+  await expectText('Wed, 27 Oct · Start preparing');
+
+  await act(async () => platform.clock.advanceTime(MS_PER_MINUTE));
+
+  await expectText('Wednesday, 27 October · Varanasi');
+  await expectText('Trayodashi');
+  await expectText('Wed, 27 Oct · How to observe');
+  await expectText('Wednesday with Ganesh ji');
+});
+
+test('shows the Rahu Kaal banner on a return from the background, until it ends', async () => {
+  const platform = await launchOffline('/');
+  await expectText('Dwadashi');
+
+  platform.clock.setTime('2027-10-26T15:55:00+05:30');
+  await act(async () => platform.lifecycle.setForeground(true));
+  await expectText('It is Rahu Kaal now');
+
+  await act(async () => platform.clock.advanceTime(2 * MS_PER_MINUTE));
+  expect(screen.queryByText('It is Rahu Kaal now')).toBeNull();
+});
+
+test('offers the morning jaap only during Brahma muhurat', async () => {
+  const platform = await launchOffline('/', { time: '2027-10-26T05:12:00+05:30' });
+  await expectText('Begin morning jaap');
+
+  await act(async () => platform.clock.advanceTime(4 * MS_PER_MINUTE));
+
+  expect(screen.queryByText('Begin morning jaap')).toBeNull();
+});
+
+test("shows Varanasi's date, weekday and clock on a phone in New York", async () => {
+  await launchOffline('/', { time: '2027-10-25T22:00:00-04:00', deviceTz: 'America/New_York' });
+  await expectText('Tuesday, 26 October · Varanasi');
+  await expectLabel('Sunrise 6:02 AM');
+  await expectText(/Varanasi time \(UTC\+5:30\)/);
+
+  await pressText('Full Panchang');
+
+  expect(screen.getByLabelText(/^Tuesday, 26 October/)).toBeSelected();
+  await expectLabel('Sunrise, 6:02 AM');
+});
+
+test('keeps one search and one settings control when scrolled', async () => {
+  await launchOffline('/');
+
+  await act(async () =>
+    fireEvent.scroll(screen.getByText('Dwadashi'), {
+      nativeEvent: { contentOffset: { y: 400 } },
+    }),
+  );
+
+  expect(screen.queryByLabelText('Switch to Hindi')).toBeNull();
+  await expectText('Search poojas, mantras, aartis');
+  await expectLabel('Settings');
+});
+
+test("without a location, asks for one and gives India's festival date", async () => {
+  await launchOffline('/', { location: null });
+  await expectText('Namaste');
+  await expectText('Set location');
+
+  await pressText('Dhanteras');
+
+  await expectText('This is the date in India');
+  expect(screen.queryByText(/for pooja/)).toBeNull();
+});
+
+test('scrolls to the top when its tab is pressed again', async () => {
+  await launchOffline('/');
+
+  await pressControl('Today', 'tab');
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: true }),
+  );
+});
