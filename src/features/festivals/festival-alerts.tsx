@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFestivals } from '@/catalog';
+import { hasPracticeRoute } from '@/practice/practice-routes';
 import { usePlatform } from '@/services/services-context';
 import { useSetting } from '@/store/use-settings';
 
@@ -18,6 +19,7 @@ function openFestivalOverToday(festivalId: string) {
 /** Keeps the pending alerts current, and opens the festival of a tapped one. Renders nothing. */
 export function FestivalAlerts() {
   const platform = usePlatform();
+  const navigationRef = useNavigationContainerRef();
   const { i18n } = useTranslation();
   const festivals = useFestivals();
   const isEnabled = useSetting('notificationsEnabled');
@@ -43,7 +45,16 @@ export function FestivalAlerts() {
     rescheduleAlerts,
   ]);
 
-  useEffect(() => platform.notifications.subscribeToTaps(openFestivalOverToday), [platform]);
+  useEffect(
+    () =>
+      platform.notifications.subscribeToTaps((festivalId) => {
+        // A running pooja or jaap stays beneath the festival, so that Back returns to it.
+        if (hasPracticeRoute(navigationRef.current?.getRootState()))
+          router.push(`/festival/${festivalId}`);
+        else openFestivalOverToday(festivalId);
+      }),
+    [navigationRef, platform],
+  );
 
   return null;
 }
