@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { lightTheme } from '@/styles/theme';
 import { LINE_DURATION_MS } from '@test/fakes/synthetic-audio';
@@ -115,6 +116,7 @@ describe('a step', () => {
     await pressControl('Retry');
     fireEvent.press(await screen.findByText(verse.translations.simple.en));
 
+    expect(screen.getByText('Tap any part to listen from there.')).toBeOnTheScreen();
     expect(platform.audio.currentInput).toContain('ganesh-aarti.1.3');
   });
 });
@@ -175,6 +177,21 @@ test.each([
   expect(screen.queryByText(/^Step 1 of/)).toBeNull();
   expect([platform.audio.isPlaying, platform.keepAwake.lockCount]).toEqual([false, 0]);
   expect(platform.audio.lockScreen).toBeNull();
+});
+
+test('a tapped festival alert pauses the rite without a prompt, and Back continues it', async () => {
+  await launchApp(platform, '/poojas');
+  await act(async () => router.push('/player/ganesh-pooja'));
+  await findStepNumber(1);
+
+  await act(async () => platform.notifications.tapAlert({ festivalId: 'diwali' }));
+  expect(await screen.findByRole('heading', { name: 'Diwali' })).toBeOnTheScreen();
+  expect(screen.queryByText('Leave the pooja?')).toBeNull();
+  expect(platform.audio.isPlaying).toBe(false);
+  await act(async () => router.back());
+
+  expect(await findStepNumber(1)).toBeOnTheScreen();
+  expect(platform.audio.isPlaying).toBe(true);
 });
 
 test('switching hands-free off during the countdown keeps the step, and is remembered', async () => {
@@ -338,11 +355,13 @@ describe('the sankalp', () => {
     expect(getSettings().gotra).toBe('Lohita');
   });
 
-  test('asks before a typed name is discarded', async () => {
+  test('dismisses the keyboard and asks before a typed name is discarded', async () => {
     services = await launchApp(platform, '/sankalp-profile');
     fireEvent.changeText(await screen.findByLabelText('Your name'), 'Sunita');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
     await pressControl('Back');
+    expect(dismissKeyboard).toHaveBeenCalled();
     await pressControl('Discard');
 
     expect(screen.queryByLabelText('Your name')).toBeNull();

@@ -2,9 +2,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  cancelAnimation,
   ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
+  withRepeat,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
@@ -19,6 +21,8 @@ const PULSE_OPTIONS = { duration: 200 };
 /** A fade is kept under reduced motion. */
 const FADE_OPTIONS = { duration: 600, reduceMotion: ReduceMotion.Never };
 const RESTING_OPACITY = 0.6;
+const MIN_AMBIENT_OPACITY = 0.8;
+const AMBIENT_OPTIONS = { duration: 2400 };
 /** A smaller counter has no room for large digits under the kund. */
 const MIN_SIZE_FOR_LARGE_DIGITS = 270;
 
@@ -29,11 +33,17 @@ interface AhutiCounterProps {
   onPress(): void;
 }
 
-/** Swells with each ahuti, and brightens at the target. */
+/** Scales up with each ahuti, and becomes opaque at the target. */
 function FireGlow({ count, target, size }: Omit<AhutiCounterProps, 'onPress'>) {
   const scale = useSharedValue(1);
   const opacity = useSharedValue(RESTING_OPACITY);
+  const ambientOpacity = useSharedValue(1);
   const previousCount = useRef(count);
+
+  useEffect(() => {
+    ambientOpacity.set(withRepeat(withTiming(MIN_AMBIENT_OPACITY, AMBIENT_OPTIONS), -1, true));
+    return () => cancelAnimation(ambientOpacity);
+  }, [ambientOpacity]);
 
   useEffect(() => {
     if (count > previousCount.current) {
@@ -44,7 +54,7 @@ function FireGlow({ count, target, size }: Omit<AhutiCounterProps, 'onPress'>) {
   }, [count, opacity, scale, target]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
+    opacity: opacity.get() * ambientOpacity.get(),
     transform: [{ scale: scale.get() }],
   }));
   return (

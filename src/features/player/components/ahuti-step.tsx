@@ -81,7 +81,7 @@ export function AhutiStep({ session, state, onOpenPronunciation }: StepProps) {
           <StepInstruction state={state} align="center" />
         </ScrollTarget>
         {step.mantra && (
-          <ScrollTarget isActive={segment.type !== 'instruction'} spokenFraction={0}>
+          <ScrollTarget isActive={segment.type !== 'instruction'} isLast spokenFraction={0}>
             <ChantLines mantra={step.mantra} chant={chant} />
             <MeaningText meaning={step.mantra.meaning} color="textSecondary" align="center" />
             <PronunciationButton onPress={onOpenPronunciation} />

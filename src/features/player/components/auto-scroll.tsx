@@ -16,7 +16,7 @@ import { getCueFraction, usePlaybackState } from '@/audio';
 import { spacing } from '@/styles/theme';
 import { useTheme } from '@/styles/theme-context';
 
-import { calculateScrollOffset } from '../rules/scroll-offset';
+import { calculateEndMargin, calculateScrollOffset } from '../rules/scroll-offset';
 
 const TOP_PADDING = spacing.sm;
 const BOTTOM_PADDING = spacing.lg;
@@ -76,12 +76,15 @@ export function AutoScrollView({
 
 interface ScrollTargetProps extends ViewProps {
   isActive: boolean;
+  /** Nothing follows it in the AutoScrollView. */
+  isLast?: boolean;
   /** The part of its height, from the top, that the current cue reads out. */
   spokenFraction: number;
 }
 
 /** Is kept in view while `isActive`. No View may lie between it and the AutoScrollView. */
-export function ScrollTarget({ isActive, spokenFraction, style, ...viewProps }: ScrollTargetProps) {
+export function ScrollTarget(props: ScrollTargetProps) {
+  const { isActive, isLast = false, spokenFraction, style, ...viewProps } = props;
   const { requestId, viewportHeight, scrollToOffset } = useContext(AutoScrollContext);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const offset = usePlaybackState(requestId, (state) =>
@@ -92,12 +95,16 @@ export function ScrollTarget({ isActive, spokenFraction, style, ...viewProps }: 
   useEffect(() => {
     if (offset !== null) scrollToOffset(offset);
   }, [offset, scrollToOffset]);
+  const marginBottom =
+    isLast && layout
+      ? calculateEndMargin({ ...layout, y: layout.y - TOP_PADDING }, viewportHeight)
+      : 0;
 
   return (
     <View
       {...viewProps}
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
-      style={[styles.target, style]}
+      style={[styles.target, { marginBottom }, style]}
     />
   );
 }

@@ -53,6 +53,7 @@ export function StandardStep({ session, state, onOpenPronunciation }: StepProps)
       {card && (
         <ScrollTarget
           isActive={segment.type === 'mantra' || segment.type === 'vow'}
+          isLast={textId === undefined}
           spokenFraction={isCardSpoken ? ORIGINAL_HEIGHT_FRACTION : 0}
         >
           {card}

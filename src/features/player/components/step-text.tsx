@@ -21,22 +21,29 @@ interface StepVerseProps {
   /** The title of the text or chapter that this verse begins. */
   heading: string | undefined;
   isCurrent: boolean;
+  isLast: boolean;
   onPlay(verseIndex: number): void;
 }
 
 const StepVerse = memo(function StepVerse(props: StepVerseProps) {
-  const { verse, verseIndex, heading, isCurrent, onPlay } = props;
+  const { verse, verseIndex, heading, isCurrent, isLast, onPlay } = props;
   const { t } = useTranslation('player');
   const styles = useStyles();
   const meaning = getVerseMeaning(verse);
   return (
     <ScrollTarget
       isActive={isCurrent}
+      isLast={isLast}
       spokenFraction={isProse(verse) ? 1 : ORIGINAL_HEIGHT_FRACTION}
     >
       {heading !== undefined && (
         <AppText role="heading" variant="heading" color="textGold" align="center">
           {heading}
+        </AppText>
+      )}
+      {verseIndex === 0 && !isLast && (
+        <AppText variant="bodySmall" color="textSecondary" align="center" maxScale={1.3}>
+          {t('hints.selectVerse')}
         </AppText>
       )}
       <AppPressable
@@ -67,7 +74,7 @@ export function StepText({ session, state }: PlayerProps) {
   if (text === undefined) return <Skeleton height={220} />;
   if (text === null) {
     return (
-      <ScrollTarget isActive={segment.type === 'loadingText'} spokenFraction={0}>
+      <ScrollTarget isActive={segment.type === 'loadingText'} isLast spokenFraction={0}>
         <StatusBanner
           tone="warning"
           icon="cloud-offline-outline"
@@ -82,13 +89,14 @@ export function StepText({ session, state }: PlayerProps) {
   const headingsByVerse = new Map(
     text.chapters.map(({ verses, title = text.title }) => [verses[0], title[language]]),
   );
-  return listVerses(text).map((verse, verseIndex) => (
+  return listVerses(text).map((verse, verseIndex, verses) => (
     <StepVerse
       key={verseIndex}
       verse={verse}
       verseIndex={verseIndex}
       heading={headingsByVerse.get(verse)}
       isCurrent={segment.type === 'verse' && segment.verseIndex === verseIndex}
+      isLast={verseIndex === verses.length - 1}
       onPlay={session.playVerse}
     />
   ));

@@ -11,7 +11,7 @@ import {
 import { createRite } from './rite';
 import { advanceTiming, countMinutes, resumeTiming } from './rite-timing';
 import { parseRiteOptions } from './route-options';
-import { calculateScrollOffset } from './scroll-offset';
+import { calculateEndMargin, calculateScrollOffset } from './scroll-offset';
 
 const AUDIO_FILE = { path: '/audio/ghee.mp3', durationMs: 12_000 };
 const MANTRA = {
@@ -185,4 +185,12 @@ describe('calculateScrollOffset', () => {
     expect(positionInViewport).toBeGreaterThanOrEqual(0);
     expect(positionInViewport).toBeLessThanOrEqual(300);
   });
+});
+
+test.each([
+  ['fits without scrolling', { y: 100, height: 200 }, 0],
+  ['is shorter than the viewport', { y: 150, height: 260 }, 40],
+  ['is taller than the viewport', { y: 150, height: 500 }, 0],
+])('the end margin of a last target that %s', (_, lastTarget, expectedMargin) => {
+  expect(calculateEndMargin(lastTarget, 300)).toBe(expectedMargin);
 });

@@ -1,12 +1,14 @@
 /** Less than the viewport, so that the line being spoken stays visible if the estimate is off. */
 const PAGE_FRACTION = 0.6;
 
+type TargetLayout = { y: number; height: number };
+
 /**
  * The scroll offset that shows the point `fraction` of the way down `target`. A target taller than
  * the viewport moves a page at a time, since moving text is hard to read.
  */
 export function calculateScrollOffset(
-  target: { y: number; height: number },
+  target: TargetLayout,
   viewportHeight: number,
   fraction: number,
 ): number {
@@ -16,4 +18,13 @@ export function calculateScrollOffset(
   const marginHeight = (viewportHeight - pageHeight) / 2;
   const pageIndex = Math.floor(Math.max(0, fraction * target.height - marginHeight) / pageHeight);
   return target.y + Math.min(pageIndex * pageHeight, overflowHeight);
+}
+
+/**
+ * The margin that lets the last target scroll to the top of the viewport. Without it, scrolling
+ * stops early and clips a line of the text above. 0 when all of the content fits.
+ */
+export function calculateEndMargin(lastTarget: TargetLayout, viewportHeight: number): number {
+  if (lastTarget.y + lastTarget.height <= viewportHeight) return 0;
+  return Math.max(0, viewportHeight - lastTarget.height);
 }

@@ -122,7 +122,19 @@ describe('a step with a text', () => {
     expect(player.listClipNames().filter((name) => name.startsWith(textId))).toEqual(expectedNames);
   });
 
-  test.each(['serverError', 'hang'])('advances although the text meets a %s', async (fault) => {
+  test('reads a katha onward from a chosen paragraph, even if it was paused', async () => {
+    const textId = 'wednesday-vrat-katha';
+    const player = await startPlayerSession('wednesday-ganesha', { stepId: 'hear-katha' });
+    await waitForText(player, textId);
+    player.session.togglePlayback();
+
+    player.session.playVerse(2);
+    await player.finishSounds(1);
+
+    expect(player.listClipNames().slice(1)).toEqual([`${textId}.1.3.en`, `${textId}.1.4.en`]);
+  });
+
+  test.each(['serverError', 'hang'])('advances despite a %s in loading the text', async (fault) => {
     const player = await startAartiWithFault(fault);
 
     await player.finishStep();
