@@ -1,5 +1,5 @@
 import { router, useScrollToTop } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,9 @@ export function PoojaListScreen() {
   const today = useToday();
   const columnCount = useIsLargeText() ? 1 : 2;
   const [category, setCategory] = useState<ListCategory>('daily');
-  const rows = splitIntoRows(usePoojaEntries(category, today), columnCount);
+  // The selected chip renders first, since a year of festival dates is slow to calculate.
+  const listedCategory = useDeferredValue(category);
+  const rows = splitIntoRows(usePoojaEntries(listedCategory, today), columnCount);
 
   const listRef = useRef<SectionList<PoojaEntry[]>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
