@@ -4,7 +4,7 @@ import { useServices } from '@/services/services-context';
 import type { Language } from '@/store/settings';
 import { useSetting } from '@/store/use-settings';
 
-import { getCueFraction, IDLE_STATE } from './playback-state';
+import { IDLE_STATE } from './playback-state';
 import type { PlaybackController, PlaybackState, PlaybackStatus } from './playback-types';
 
 export function usePlayback(): PlaybackController {
@@ -26,16 +26,6 @@ export function usePlaybackState<Value>(
 
 export function usePlaybackStatus(requestId: string): PlaybackStatus {
   return usePlaybackState(requestId, (state) => state.status);
-}
-
-/** Null unless `requestId` is the current request. */
-export function useCueIndex(requestId: string): number | null {
-  return usePlaybackState(requestId, (state) => state.cue && state.cueIndex);
-}
-
-/** Changes ten times a second: call it only in the component that draws the progress. */
-export function useCueFraction(requestId: string): number {
-  return usePlaybackState(requestId, getCueFraction);
 }
 
 export function useVoiceLanguage(): Language {

@@ -18,7 +18,7 @@ export function getLineRanges(
   }));
 }
 
-export function findLineIndex(lineOffsetsMs: number[], positionMs: number): number {
+function findLineIndex(lineOffsetsMs: number[], positionMs: number): number {
   return lineOffsetsMs.findLastIndex((offsetMs) => offsetMs <= positionMs);
 }
 

@@ -29,7 +29,7 @@ function ProvenanceFact({ icon, title, details = [] }: ProvenanceFactProps) {
   );
 }
 
-export function ProvenanceDetails({ provenance }: { provenance: Provenance }) {
+function ProvenanceDetails({ provenance }: { provenance: Provenance }) {
   const { t } = useTranslation('scripture', { keyPrefix: 'provenance' });
   const language = useLanguage();
   const { editions, match, note, isAiWritten, reviewer } = provenance;

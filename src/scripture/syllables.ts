@@ -40,7 +40,7 @@ function groupIntoSyllables(sounds: string[]): string[] {
  * Returns the syllables of each word of a `transliteration` line, in easy spelling. Sanskrit's long
  * vowels are doubled, since their length is what a learner cannot otherwise see.
  */
-export function splitSyllables(line: string, language: OriginalLanguage): string[][] {
+function splitSyllables(line: string, language: OriginalLanguage): string[][] {
   const words: string[] = line.match(WORD_PATTERN) ?? [];
   return words.map((word) => groupIntoSyllables(splitSounds(word, language)));
 }
