@@ -9,8 +9,7 @@ test('three ticked samagri items are still ticked after the app is killed', asyn
   for (const name of itemNames) await pressControl(name, 'checkbox');
 
   await killApp(platform);
-  await launchApp(platform, '/poojas');
-  await pressControl('Ganesh Pooja');
+  await launchApp(platform, '/pooja/ganesh-pooja');
 
   await screen.findByText(/^3 of \d+ ready$/);
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
