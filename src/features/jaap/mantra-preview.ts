@@ -1,7 +1,7 @@
 import { countSpacingCharacters } from '@/scripture/scripture-variant';
 
 /** The spacing characters that fit one line of a list row. */
-const MAX_PREVIEW_LENGTH = 17;
+const MAX_PREVIEW_LENGTH = 19;
 
 export function removeDandas(original: string): string {
   return original.replace(/\s*[।॥]/g, '');
