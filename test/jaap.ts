@@ -14,7 +14,13 @@ export const COUNTER_PATH = '/counter/shiv-panchakshara-mantra';
 
 /** The counter's one button, named like "64 of 108". */
 export function findMala(name: string | RegExp = /^\d+ (of|में से) \d+$/) {
-  return screen.findByRole('button', { name });
+  return screen.findByLabelText(name);
+}
+
+/** Presses a row of the Jaap Center. A role query would compute the name of every row. */
+export async function pressMantraRow(title: string) {
+  const titleText = await screen.findByText(title);
+  await act(async () => fireEvent.press(titleText));
 }
 
 /** Each tap is one finger down and up on the counting area, or on the lock overlay. */

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { tapMala } from '@test/jaap';
+import { pressMantraRow, tapMala } from '@test/jaap';
 import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
 
 test('21 taps at goal 21 play the completion haptic, and Finish saves one completed session', async () => {
   const platform = createOnboardedPlatform();
   await launchApp(platform, '/jaap');
-  await pressControl('Ganesh Mantra');
+  await pressMantraRow('Ganesh Mantra');
   await pressControl('21', 'radio');
 
   await tapMala(21);

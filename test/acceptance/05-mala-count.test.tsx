@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { tapMala } from '@test/jaap';
+import { pressMantraRow, tapMala } from '@test/jaap';
 import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
 
 test('216 taps at goal 1008 are saved as a stopped session of 2 malas', async () => {
   const { database } = await launchApp(createOnboardedPlatform(), '/jaap');
-  await pressControl('Ganesh Mantra');
+  await pressMantraRow('Ganesh Mantra');
   await pressControl('1008', 'radio');
 
   await tapMala(216);

@@ -5,14 +5,13 @@ import { IconButton } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { usePlatform } from '@/services/services-context';
 
-import { useFavouriteIds, useSetFavourite } from './use-favourites';
+import { useFavourite } from './use-favourites';
 
 export function FavouriteButton({ mantra }: { mantra: Pick<Mantra, 'id' | 'title'> }) {
   const { t } = useTranslation('jaap');
   const { haptics } = usePlatform();
   const title = mantra.title[useLanguage()];
-  const isFavourite = useFavouriteIds().data?.includes(mantra.id) ?? false;
-  const setFavourite = useSetFavourite(mantra.id);
+  const { isFavourite, setFavourite } = useFavourite(mantra.id);
 
   function toggleFavourite() {
     haptics.playPulse('selection');

@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 import { Use } from 'react-native-svg';
 
+import { listFavouriteMantraIds } from '@/database/favourite-repository';
 import { buildSession } from '@test/fixtures/practice-records';
 import {
   COUNTER_PATH,
   findMala,
   performAccessibilityAction,
+  pressMantraRow,
   seedPractice,
   tapMala,
 } from '@test/jaap';
@@ -29,7 +31,7 @@ async function launchOffline(path, { settings = {}, sessions = [] } = {}) {
 
 async function openCounterFromList() {
   const services = await launchOffline('/jaap');
-  await pressControl('Ganesh Mantra');
+  await pressMantraRow('Ganesh Mantra');
   return services;
 }
 
@@ -115,7 +117,7 @@ describe('counter', () => {
 
     await performAccessibilityAction(await findMala(), 'activate');
 
-    expect(await findMala()).toHaveAccessibleName('64 of 108');
+    expect(screen.getByRole('button', { name: '64 of 108' })).toBeOnTheScreen();
     expect(screen.queryByText('64')).toBeNull();
   });
 
@@ -149,14 +151,32 @@ describe('counter', () => {
   });
 
   test('the bell can be turned off', async () => {
-    const { platform } = await launchOffline(COUNTER_PATH);
+    const { platform } = await launchOffline(`${COUNTER_PATH}?goal=11`);
     await pressControl('Jaap options');
     await pressControl('Soft bell', 'switch');
     await pressControl('Close');
 
-    await tapMala(108);
+    await tapMala(11);
 
     expect(platform.audio.playedEffects).toEqual([]);
+  });
+
+  test('the options make the mantra a favourite', async () => {
+    const { database } = await launchOffline('/counter/ganesh-mantra');
+    await pressControl('Jaap options');
+
+    await pressControl('Favourite mantra', 'switch');
+
+    expect(await listFavouriteMantraIds(database)).toEqual(['ganesh-mantra']);
+  });
+
+  test('undo lowers the count by one', async () => {
+    await launchOffline(COUNTER_PATH);
+    await tapMala(2);
+
+    await pressControl('Undo');
+
+    expect(await findMala()).toHaveAccessibleName('1 of 108');
   });
 
   test('taps count while the goal panel is shown', async () => {
@@ -180,14 +200,16 @@ describe('counter', () => {
     expect(await findMala()).toHaveAccessibleName('1 of 108');
   });
 
-  test('a stray press on Finish before the goal ends nothing', async () => {
-    const { database } = await launchOffline(COUNTER_PATH);
-    await tapMala(64);
+  test.each([5, 12])('an accidental press on Finish at %i of 11 ends nothing', async (count) => {
+    const { database } = await launchOffline(`${COUNTER_PATH}?goal=11`);
+    await tapMala(count);
 
     await pressControl('Finish');
     await pressControl('Keep counting');
 
-    expect(await listStoredCounts(database)).toEqual([{ count: 64, status: 'in_progress' }]);
+    expect(await database.getAll('SELECT count, endedAt FROM jaap_sessions')).toEqual([
+      { count, endedAt: null },
+    ]);
   });
 
   test('the screen stays awake only while the counter is open', async () => {

@@ -21,15 +21,17 @@ export function useFavouriteIds() {
   });
 }
 
-export function useSetFavourite(mantraId: string): (isFavourite: boolean) => void {
+export function useFavourite(mantraId: string) {
   const { t } = useTranslation();
   const { database, platform, queryClient } = useServices();
-  return useMutation({
+  const favouriteIds = useFavouriteIds().data ?? [];
+  const { mutate: setFavourite } = useMutation({
     mutationFn: (isFavourite: boolean) =>
       isFavourite
         ? addFavourite(database, mantraId, platform.clock.getNowMs())
         : deleteFavourite(database, mantraId),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
     onError: () => showToast({ message: t('saveFailed') }),
-  }).mutate;
+  });
+  return { isFavourite: favouriteIds.includes(mantraId), setFavourite };
 }

@@ -14,11 +14,16 @@ interface CounterFooterProps {
   onChantPress(): void;
 }
 
-/** The controls or, exactly at the goal, the goal panel. Finishing before the goal asks first. */
+/**
+ * The controls or, exactly at the goal, the goal panel. Before and past the goal, Finish asks
+ * first, so that an accidental press does not end the session.
+ */
 export function CounterFooter({ counter, isChanting, onChantPress }: CounterFooterProps) {
   const { t } = useTranslation('jaap');
   const goal = useStore(counter.store, (state) => state.session.goal);
   const isAtGoal = useStore(counter.store, (state) => selectTotalCount(state) === goal);
+  const isPastGoal = useStore(counter.store, (state) => selectTotalCount(state) > goal);
+  const confirmationKey = isPastGoal ? 'lateFinish' : 'earlyFinish';
   const [isPanelDismissed, setIsPanelDismissed] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   if (isPanelDismissed && !isAtGoal) setIsPanelDismissed(false);
@@ -29,8 +34,7 @@ export function CounterFooter({ counter, isChanting, onChantPress }: CounterFoot
   }
 
   function handleFinishPress() {
-    const totalCount = selectTotalCount(counter.store.getState());
-    if (totalCount > 0 && totalCount < goal) setIsConfirming(true);
+    if (selectTotalCount(counter.store.getState()) > 0 && !isAtGoal) setIsConfirming(true);
     else finishSession();
   }
 
@@ -52,10 +56,10 @@ export function CounterFooter({ counter, isChanting, onChantPress }: CounterFoot
       )}
       <ConfirmationSheet
         isOpen={isConfirming}
-        title={t('earlyFinish.title', { goal })}
-        message={t('earlyFinish.message')}
+        title={t(`${confirmationKey}.title`, { goal })}
+        message={t(`${confirmationKey}.message`, { goal })}
         cancelLabel={t('keepCounting')}
-        confirmLabel={t('earlyFinish.confirm')}
+        confirmLabel={t(`${confirmationKey}.confirm`)}
         onCancel={() => setIsConfirming(false)}
         onConfirm={finishSession}
       />

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Mantra } from '@/catalog';
-import { BackButton, IconButton, ScreenHeader } from '@/components';
+import { IconButton, ScreenHeader } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 
-import { FavouriteButton } from '../favourite-button';
 import { CounterOptionsSheet } from './counter-options-sheet';
 
 interface CounterHeaderProps {
@@ -25,19 +24,13 @@ export function CounterHeader({ mantra, isLocked, onLock }: CounterHeaderProps) 
     <>
       <ScreenHeader
         title={title}
-        leading={
+        actions={
           <>
-            <BackButton />
             <IconButton
               icon="options-outline"
               label={t('options.title')}
               onPress={() => setIsSheetOpen(true)}
             />
-          </>
-        }
-        actions={
-          <>
-            <FavouriteButton mantra={mantra} />
             <IconButton icon="lock-open-outline" label={t('lock.lock')} onPress={onLock} />
           </>
         }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,6 +18,19 @@ const MAX_SCALE = 1.15;
 const FIGURE_CENTER_Y = 404;
 const MAX_TEXT_SCALE = 1.15;
 
+function Figure({ caption, children }: { caption: string; children: ReactNode }) {
+  return (
+    <View style={styles.figure}>
+      <AppText variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
+        {children}
+      </AppText>
+      <AppText variant="bodySmall" color="textSecondary" align="center" maxScale={MAX_TEXT_SCALE}>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
 /** The mala at the largest size that fits, with the count inside it and two figures below. */
 export function CounterMala({ counter }: { counter: JaapCounter }) {
   const { t } = useTranslation('jaap', { keyPrefix: 'counter' });
@@ -31,7 +44,7 @@ export function CounterMala({ counter }: { counter: JaapCounter }) {
     setScale(Math.min(MAX_SCALE, layout.width / MALA_SIZE.width, layout.height / MALA_SIZE.height));
   }
 
-  const centerAt = (y: number) => ({
+  const getCenteringStyle = (y: number) => ({
     transform: [{ translateY: (y - MALA_SIZE.height / 2) * scale }],
   });
 
@@ -40,36 +53,14 @@ export function CounterMala({ counter }: { counter: JaapCounter }) {
       <View style={[styles.layer, { opacity: isPaused ? 0.5 : 1, transform: [{ scale }] }]}>
         <Mala totalCount={totalCount} isGoalReached={totalCount >= goal} />
       </View>
-      <View style={[styles.layer, centerAt(MALA_CENTER.y)]}>
+      <View style={[styles.layer, getCenteringStyle(MALA_CENTER.y)]}>
         <CountReadout totalCount={totalCount} goal={goal} isPaused={isPaused} scale={scale} />
       </View>
-      <View style={[styles.layer, styles.figures, centerAt(FIGURE_CENTER_Y)]}>
-        <View style={styles.figure}>
-          <AppText variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
-            {countMalas(totalCount)}
-          </AppText>
-          <AppText
-            variant="bodySmall"
-            color="textSecondary"
-            align="center"
-            maxScale={MAX_TEXT_SCALE}
-          >
-            {t('malas')}
-          </AppText>
-        </View>
-        <View style={styles.figure}>
-          <AppText variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
-            <ActiveDuration counter={counter} />
-          </AppText>
-          <AppText
-            variant="bodySmall"
-            color="textSecondary"
-            align="center"
-            maxScale={MAX_TEXT_SCALE}
-          >
-            {t('time')}
-          </AppText>
-        </View>
+      <View style={[styles.layer, styles.figures, getCenteringStyle(FIGURE_CENTER_Y)]}>
+        <Figure caption={t('malas')}>{countMalas(totalCount)}</Figure>
+        <Figure caption={t('time')}>
+          <ActiveDuration counter={counter} />
+        </Figure>
       </View>
     </View>
   );

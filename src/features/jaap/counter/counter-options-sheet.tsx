@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, OptionsSheet, ToggleSwitch } from '@/components';
 import { useSetting, useUpdateSettings } from '@/store/use-settings';
 
+import { useFavourite } from '../use-favourites';
+
 interface CounterOptionsSheetProps {
   mantraId: string;
   isOpen: boolean;
@@ -15,6 +17,7 @@ export function CounterOptionsSheet({ mantraId, isOpen, onClose }: CounterOption
   const isJaapBellEnabled = useSetting('isJaapBellEnabled');
   const isChantCounted = useSetting('isChantCounted');
   const updateSettings = useUpdateSettings();
+  const { isFavourite, setFavourite } = useFavourite(mantraId);
 
   function openMantra() {
     onClose();
@@ -35,6 +38,7 @@ export function CounterOptionsSheet({ mantraId, isOpen, onClose }: CounterOption
         isOn={isChantCounted}
         onChange={(isOn) => updateSettings({ isChantCounted: isOn })}
       />
+      <ToggleSwitch label={t('favourite')} isOn={isFavourite} onChange={setFavourite} />
       <ActionButton variant="tonal" icon="book-outline" label={t('meaning')} onPress={openMantra} />
     </OptionsSheet>
   );
