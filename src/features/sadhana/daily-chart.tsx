@@ -13,7 +13,12 @@ import { formatCount } from './format-count';
 
 const TODAY_INDEX = CHART_DAY_COUNT - 1;
 const LABELLED_DAY_INDEXES = [0, CHART_DAY_COUNT / 2, TODAY_INDEX];
-const AXIS_TEXT_PROPS = { variant: 'caption', color: 'textSecondary', maxScale: 1.3 } as const;
+const MAX_LABEL_SCALE = 1.3;
+const AXIS_TEXT_PROPS = {
+  variant: 'caption',
+  color: 'textSecondary',
+  maxScale: MAX_LABEL_SCALE,
+} as const;
 
 /** `days` has CHART_DAY_COUNT totals and ends with today. */
 export function DailyChart({ days }: { days: DailyTotal[] }) {
@@ -44,7 +49,7 @@ export function DailyChart({ days }: { days: DailyTotal[] }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.header]}>
         <AppText role="heading" variant="subtitle">
           {title}
         </AppText>
@@ -54,7 +59,8 @@ export function DailyChart({ days }: { days: DailyTotal[] }) {
       </View>
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` does not set the trait that lets VoiceOver adjust a value.
+        accessibilityRole="adjustable"
         aria-label={title}
         aria-valuetext={selectionText}
         accessibilityActions={[
@@ -68,9 +74,9 @@ export function DailyChart({ days }: { days: DailyTotal[] }) {
       >
         <View style={styles.countAxis}>
           {[axisMax, axisMax / 2].map((count) => (
-            <AppText key={count} {...AXIS_TEXT_PROPS} align="right" style={styles.countLabel}>
-              {formatCount(count)}
-            </AppText>
+            <View key={count} style={styles.countLabel}>
+              <AppText {...AXIS_TEXT_PROPS}>{formatCount(count)}</AppText>
+            </View>
           ))}
         </View>
         <View style={styles.plot}>
@@ -82,14 +88,24 @@ export function DailyChart({ days }: { days: DailyTotal[] }) {
           />
           <View style={styles.row}>
             {LABELLED_DAY_INDEXES.map((dayIndex) => (
-              <AppText key={dayIndex} {...AXIS_TEXT_PROPS}>
+              <AppText
+                key={dayIndex}
+                {...AXIS_TEXT_PROPS}
+                color={dayIndex === selectedIndex ? 'textAccent' : 'textSecondary'}
+              >
                 {formatDayName(dayIndex)}
               </AppText>
             ))}
           </View>
         </View>
       </View>
-      <AppText aria-hidden variant="label" color="textAccent" align="center">
+      <AppText
+        aria-hidden
+        variant="label"
+        color="textAccent"
+        align="center"
+        maxScale={MAX_LABEL_SCALE}
+      >
         {selectionText}
       </AppText>
     </Card>
@@ -104,9 +120,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
+  header: { columnGap: spacing.xl },
   chart: { flexDirection: 'row', gap: 6, marginTop: spacing.md },
   // Centres each label on its grid line.
-  countAxis: { marginTop: -9 },
-  countLabel: { height: PLOT_HEIGHT / 2 },
+  countAxis: { marginTop: -PLOT_HEIGHT / 4 },
+  countLabel: { height: PLOT_HEIGHT / 2, alignItems: 'flex-end', justifyContent: 'center' },
   plot: { flex: 1, gap: spacing.xs },
 });

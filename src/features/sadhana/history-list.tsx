@@ -10,22 +10,21 @@ import { getCachedPanchang } from '@/panchang';
 import { useDeviceDate } from '@/practice/use-device-date';
 import { useSetting } from '@/store/use-settings';
 import { spacing } from '@/styles/theme';
-import { addDays, parseIsoDate, type IsoDate } from '@/time/zoned-time';
+import { addDays, type IsoDate } from '@/time/zoned-time';
 
 import { HistoryRow } from './history-row';
 import { useDeleteEntry, type HistorySection } from './use-history';
 
 const DateHeading = memo(function DateHeading({ date, today }: Record<'date' | 'today', IsoDate>) {
   const { t } = useTranslation('sadhana');
-  const { formatDate } = useFormatters();
+  const { appendYear, formatDate } = useFormatters();
   const { getFullTithiName } = usePanchangNames();
   const location = useSetting('location');
 
   function formatDayName() {
     if (date === today) return t('today');
     if (date === addDays(today, -1)) return t('yesterday');
-    const { year } = parseIsoDate(date);
-    return formatDate(date, 'short') + (year === parseIsoDate(today).year ? '' : ` ${year}`);
+    return appendYear(formatDate(date, 'short'), date, today);
   }
 
   const tithiName = location && getFullTithiName(getCachedPanchang(date, location).tithi[0].index);

@@ -24,7 +24,7 @@ export function TodayTotals({ total }: { total: DailyTotal }) {
           <AppText variant="title" align="center" maxScale={1.2}>
             {formatCount(total[field])}
           </AppText>
-          <AppText variant="bodySmall" color="textSecondary" align="center" maxScale={1.3}>
+          <AppText variant="bodySmall" color="textSecondary" align="center" maxScale={1.2}>
             {t(field, { count: total[field] })}
           </AppText>
         </View>
