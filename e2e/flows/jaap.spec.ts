@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import * as fc from 'fast-check';
 
 import { openApp } from '../support/open-app';
-import { getMala } from '../support/tap-mala';
+import { getMala, tapPositions } from '../support/tap-mala';
 
 const COUNTER_PATH = '/counter/shiv-panchakshara-mantra';
 const POSITION_SEED = 1188;
@@ -10,19 +10,19 @@ const POSITION_SEED = 1188;
 test.use({ hasTouch: true });
 
 test('1,188 taps at random positions on the locked screen give 11 malas', async ({ page }) => {
-  test.slow();
   await openApp(page, COUNTER_PATH);
   await page.getByRole('button', { name: 'Lock the screen' }).click();
+  const unlockButton = page.getByRole('button', { name: 'Unlock the screen' });
+  await unlockButton.waitFor();
   const { width, height } = page.viewportSize();
   const positionArbitrary = fc.noBias(fc.tuple(fc.nat(width - 1), fc.nat(height - 1)));
 
-  for (const [x, y] of fc.sample(positionArbitrary, { seed: POSITION_SEED, numRuns: 1188 })) {
-    await page.mouse.click(x, y);
-  }
-  await page.getByRole('button', { name: 'Unlock the screen' }).click({ delay: 2500 });
+  await tapPositions(page, fc.sample(positionArbitrary, { seed: POSITION_SEED, numRuns: 1188 }));
+  await unlockButton.click({ delay: 2500 });
 
   await expect(getMala(page)).toHaveAccessibleName('1188 of 108');
   await page.getByRole('button', { name: 'Finish' }).click();
+  await page.getByRole('button', { name: 'Finish and save' }).click();
   await page.getByRole('tab', { name: 'Sadhana' }).click();
   await expect(page.getByRole('listitem')).toHaveText(/1,188.*· 11 malasCompleted$/);
 });

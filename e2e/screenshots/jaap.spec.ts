@@ -12,7 +12,9 @@ captureScreens('jaap', async ({ page, language, t, openPath, saveScreenshot }) =
 
   await getButton('jaap:beginJaap').click();
   await page.getByRole('radio', { name: '108', exact: true }).click();
-  await tapMala(page, 64);
+  await tapMala(page, 63);
+  await page.clock.fastForward('01:50');
+  await tapMala(page, 1);
   await saveScreenshot('jaap-02-counter');
 
   await getButton('jaap:lock.lock').click();

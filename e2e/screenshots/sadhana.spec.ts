@@ -1,52 +1,74 @@
-import { captureScreens } from '../support/capture-screens';
-import { tapMala } from '../support/tap-mala';
+import { serializeBackup } from '@/features/settings/backup/backup-file';
+import { addDays } from '@/time/zoned-time';
+import { buildCompletion, buildDailySessions, buildSession } from '@test/fixtures/practice-records';
+import { buildUserRecords } from '@test/fixtures/user-records';
 
-const SESSIONS = [
-  { day: 21, mantraPattern: /गणपतये/, goal: 11 },
-  { day: 24, mantraPattern: /वक्रतुण्ड महाकाय…/, goal: 21 },
-  { day: 25, mantraPattern: /गणपतये/, goal: 11 },
-  { day: 26, mantraPattern: /नमः शिवाय/, goal: 51 },
+import { captureScreens } from '../support/capture-screens';
+
+const TODAY = '2027-10-26';
+/** Newest first. */
+const DAILY_COUNTS = [
+  216, 324, 216, 432, 216, 159, 216, 324, 108, 216, 216, 108, 0, 108, 108, 51, 108, 324, 108, 216,
+  108, 0, 0, 108, 129, 108, 216, 0, 108, 108,
 ];
+const MANTRA_IDS = ['shiv-panchakshara-mantra', 'gayatri-mantra', 'hanuman-mantra'];
+
+function buildBackupFile() {
+  const sessions = DAILY_COUNTS.map((count, index) =>
+    buildSession(addDays(TODAY, -index), {
+      count,
+      goal: count < 108 ? 51 : 108,
+      mantraId: MANTRA_IDS[index % MANTRA_IDS.length],
+    }),
+  ).filter(({ count }) => count > 0);
+  const records = buildUserRecords({
+    jaap_sessions: [...sessions, ...buildDailySessions('2027-08-17', 21)],
+    pooja_completions: [{ ...buildCompletion(TODAY), poojaId: 'ganesh-pooja' }],
+  });
+  const text = serializeBackup({ exportedAt: Date.parse(TODAY), settings: {}, records });
+  return { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+}
 
 captureScreens('sadhana', async ({ page, t, openPath, saveScreenshot }) => {
-  const openTab = (tab: string) => page.getByRole('tab', { name: t(`common:tabs.${tab}`) }).click();
+  const getButton = (key: string) => page.getByRole('button', { name: t(key) }).last();
 
   await openPath('/sadhana');
   await page.getByText(t('sadhana:empty.title')).waitFor();
   await saveScreenshot('sadhana-1-empty');
 
-  await openTab('jaap');
-  for (const { day, mantraPattern, goal } of SESSIONS) {
-    await page.clock.setSystemTime(`2027-10-${day}T04:35:00+05:30`);
-    await page.getByRole('button', { name: mantraPattern }).last().click();
-    await page.getByRole('radio', { name: String(goal), exact: true }).click();
-    await tapMala(page, goal);
-    await page.getByRole('button', { name: t('jaap:finish') }).click();
-    const toast = page.getByText(t('jaap:saved', { totalCount: goal }));
-    await toast.waitFor();
-    await toast.waitFor({ state: 'hidden' });
-  }
-  await openTab('sadhana');
-  await page.getByRole('slider').waitFor();
+  await page.goto('/settings/backup');
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton('settings:backup.import').click();
+  await (await fileChooser).setFiles(buildBackupFile());
+  const previewTitle = page.getByText(t('settings:backup.preview.title'));
+  await previewTitle.waitFor();
+  await getButton('settings:backup.preview.confirm').click();
+  await previewTitle.waitFor({ state: 'detached' });
+
+  await page.goto('/sadhana');
+  const chart = page.getByRole('slider');
+  await chart.waitFor();
   await saveScreenshot('sadhana-2-streak');
 
-  const { width } = await page.getByRole('slider').boundingBox();
-  await page.getByRole('slider').click({ position: { x: width - 24, y: 50 } });
+  await chart.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await chart.click();
   await saveScreenshot('sadhana-3-chart');
 
-  await page.getByRole('listitem').last().hover();
+  const entry = page.getByRole('listitem').nth(1);
+  await entry.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await entry.hover();
   await page.mouse.down();
-  const { y, height } = await page.getByRole('listitem').last().boundingBox();
+  const { y, height } = await entry.boundingBox();
   await page.mouse.move(60, y + height / 2, { steps: 8 });
   await page.mouse.up();
   await saveScreenshot('sadhana-4-history');
 
-  await page.getByRole('button', { name: t('sadhana:history.edit') }).click();
-  await page.getByRole('button', { name: /4:35/ }).nth(1).click();
+  await getButton('sadhana:history.edit').click();
+  await page.getByRole('button', { name: /4:30/ }).nth(1).click();
   await saveScreenshot('sadhana-5-deleted');
 
-  await page.getByRole('button', { name: t('common:undo') }).click();
-  await openTab('today');
-  await page.getByRole('button', { name: t('sadhana:tile.label') }).scrollIntoViewIfNeeded();
+  await getButton('common:undo').click();
+  await page.getByRole('tab', { name: t('common:tabs.today') }).click();
+  await getButton('sadhana:tile.label').scrollIntoViewIfNeeded();
   await saveScreenshot('sadhana-6-tile');
 });
