@@ -1,4 +1,5 @@
 title: { hi: "रक्षासूत्र मंत्र", en: "Mantra for the Thread of Protection" }
+aliases: ["kalava bandhne ka mantra", "mauli bandhne ka mantra", "rakhi bandhne ka mantra", "कलावा बाँधने का मंत्र", "yen baddho bali raja"]
 deity: ishvara
 original: |
   येन बद्धो बली राजा दानवेन्द्रो महाबलः।

@@ -149,6 +149,25 @@ describe('verses', () => {
     expect(result.location).toEqual({ chapter: 12, verse: 5 });
   });
 
+  test.each(['karma yoga', 'karmyog', 'कर्म योग', 'path of action'])(
+    '"%s" finds the chapter of that name before a verse that has the words',
+    (query) => {
+      const passages = [
+        {
+          chapter: 1,
+          verse: 2,
+          original: 'कर्मयोगेन योगिनाम्',
+          meanings: ['For yogis there is the path of action.'],
+        },
+        { chapter: 3, verse: 1, original: 'ज्यायसी', meanings: ['The Path of Action', 'कर्मयोग'] },
+      ];
+
+      const [result] = listResults(query, buildTestIndex({ gita: { passages } }));
+
+      expect(result.location).toEqual({ chapter: 3, verse: 1 });
+    },
+  );
+
   test('an item with many matching verses has one result', () => {
     expect(listIds('arjuna').filter((id) => id === 'bhagavad-gita')).toHaveLength(1);
   });

@@ -13,7 +13,7 @@ import type {
 } from './types';
 
 /** Increment this with each change to folding or to `IndexSegment`: it discards stored indexes. */
-export const INDEX_FORMAT_VERSION = 1;
+export const INDEX_FORMAT_VERSION = 2;
 
 /** Bounds the time that one segment takes to build. */
 const SEGMENT_VERSE_COUNT = 8;
@@ -39,7 +39,8 @@ export function createField(type: FieldType, text: string, getKey: WordFolder): 
     text,
     weight: keys.reduce((sum, key) => sum + getWordWeight(key), 0),
     wordKeys: joinWordKeys(keys),
-    phraseKey: type === 'meaning' ? '' : foldPhrase(keys),
+    // A meaning of one word is a chapter's Sanskrit name, which people type as several words.
+    phraseKey: type === 'meaning' && keys.length > 1 ? '' : foldPhrase(keys),
   };
 }
 

@@ -6,7 +6,7 @@ import type { IndexedItem, ItemMatcher, Match, PassageField, Query } from './typ
 
 /** Shorter keys occur in unrelated verses by chance. */
 const MIN_TERM_LENGTH = 3;
-const MIN_PHRASE_LENGTH = 7;
+const MIN_PHRASE_LENGTH = { whole: 5, part: 7 };
 /** With fewer terms, the rest says too little when one of them is missing. */
 const MIN_PARTIAL_TERM_COUNT = 3;
 
@@ -15,6 +15,8 @@ const SCORE = {
   phrase: 100,
   /** Added when the phrase begins its verse, which is how verses are quoted. */
   opening: 10,
+  /** Added when the phrase is all of its field, such as the name of a chapter. */
+  wholeField: 10,
   words: 50,
   /** Added in proportion to the pairs of terms that are adjacent in the passage. */
   adjacency: 30,
@@ -44,12 +46,15 @@ export const matchVerseNumber: ItemMatcher = (item, { location, requiredTerms })
 /** Finds the query in a verse, wherever either of them has its spaces. */
 export const matchPassagePhrase: ItemMatcher = (item, query) => {
   for (const phraseKey of query.phraseKeys) {
-    if (phraseKey.length < MIN_PHRASE_LENGTH) break;
+    if (phraseKey.length < MIN_PHRASE_LENGTH.whole) break;
     const fields = filterPassages(item, (text) => text.phraseKey.includes(phraseKey));
     const match = findBestMatch(fields, query, (field) => {
+      const isWholeField = field.phraseKey === phraseKey;
+      if (!isWholeField && phraseKey.length < MIN_PHRASE_LENGTH.part) return null;
       const start = field.phraseKey.indexOf(phraseKey);
+      const bonus = (start === 0 ? SCORE.opening : 0) + (isWholeField ? SCORE.wholeField : 0);
       return {
-        ...createPassageMatch(field, SCORE.phrase + (start === 0 ? SCORE.opening : 0)),
+        ...createPassageMatch(field, SCORE.phrase + bonus),
         phraseRange: { start, end: start + phraseKey.length },
       };
     });

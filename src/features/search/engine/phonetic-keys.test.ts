@@ -64,7 +64,7 @@ test('the stored form of an index changes only with INDEX_FORMAT_VERSION', () =>
   const json = JSON.stringify([...generateSegments([document])]);
 
   expect([INDEX_FORMAT_VERSION, createHash('md5').update(json).digest('hex')]).toEqual([
-    1,
+    2,
     '124054956ecf86f3a9ca998e092236a1',
   ]);
 });

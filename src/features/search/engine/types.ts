@@ -11,7 +11,7 @@ export interface VerseLocation {
 export interface FoldedText {
   /** The output of `joinWordKeys`. */
   wordKeys: string;
-  /** Empty for a meaning. The keys of several fields are separated by spaces. */
+  /** Empty for a meaning of several words. The keys of several fields are separated by spaces. */
   phraseKey: string;
 }
 

@@ -1,14 +1,19 @@
 import type { Catalog } from '@/catalog/catalog';
 import { selectFestivals } from '@/catalog/catalog-state';
-import type { Deity, IndexItem, SearchDocument, SearchPassage, Translation } from '@/catalog/types';
+import type {
+  Chapter,
+  Deity,
+  IndexItem,
+  SearchDocument,
+  SearchPassage,
+  Translation,
+} from '@/catalog/types';
 import type { Passage } from '@/scripture/passage';
 import { DEFAULT_TRANSLATION_ID } from '@/scripture/translations';
 
 import type { VerseLocation } from '../engine/types';
 
 type DocumentContent = Pick<SearchDocument, 'aliases' | 'passages'>;
-
-const EMPTY_CONTENT: DocumentContent = { aliases: [], passages: [] };
 
 function listNames({ name, aliases }: Pick<Deity, 'name' | 'aliases'>): string[] {
   return [name.hi, name.en, ...aliases];
@@ -26,6 +31,17 @@ function createPassage(
     ...(language !== 'sa' && transliteration !== '' && { transliteration }),
     meanings: [meaning?.hi, meaning?.en].filter((text) => text !== undefined),
   };
+}
+
+/** The chapter's names are meanings of its first verse, so that a search for one opens there. */
+function createChapterPassages({ number, sanskritName, title, verses }: Chapter): SearchPassage[] {
+  const passages = verses.map((verse) => {
+    const location = { chapter: number, verse: verse.number };
+    return createPassage(location, verse, verse.translations[DEFAULT_TRANSLATION_ID]);
+  });
+  const names = [sanskritName, title?.hi, title?.en].filter((name) => name !== undefined);
+  passages[0]?.meanings.push(...names);
+  return passages;
 }
 
 async function loadPoojaContent(catalog: Catalog, id: string): Promise<DocumentContent> {
@@ -48,10 +64,7 @@ async function loadTextContent(catalog: Catalog, id: string): Promise<DocumentCo
   const passages: SearchPassage[] = [];
   for (const { number } of chapters) {
     const chapter = await catalog.loadChapter(id, number);
-    for (const verse of chapter?.verses ?? []) {
-      const location = { chapter: number, verse: verse.number };
-      passages.push(createPassage(location, verse, verse.translations[DEFAULT_TRANSLATION_ID]));
-    }
+    if (chapter) passages.push(...createChapterPassages(chapter));
   }
   return { aliases, passages };
 }
@@ -61,19 +74,24 @@ function loadContent(catalog: Catalog, { id, kind }: IndexItem): Promise<Documen
   return kind === 'mantra' ? loadMantraContent(catalog, id) : loadPoojaContent(catalog, id);
 }
 
+/** Has only what the catalog index knows of `item`: its title and its deity. */
+export function createTitleDocument(item: IndexItem, deities: Deity[]): SearchDocument {
+  const { id, kind, title, jaapEnabled } = item;
+  const deityNames = deities.filter((deity) => deity.id === item.deity).flatMap(listNames);
+  return { id, kind, title, jaapEnabled, deityNames, aliases: [], passages: [] };
+}
+
 /**
  * For a stored item, returns the document that the host would serve. For any other, or one that
- * cannot be read, the document has only the title and the deity.
+ * cannot be read, returns the title document.
  */
 export async function loadDeviceDocument(
   catalog: Catalog,
   item: IndexItem,
 ): Promise<SearchDocument> {
-  const { id, kind, title, jaapEnabled } = item;
   const { index, storedItemIds } = catalog.store.getState();
-  const deityNames = index.deities.filter((deity) => deity.id === item.deity).flatMap(listNames);
-  const content = storedItemIds.has(id)
-    ? await loadContent(catalog, item).catch(() => EMPTY_CONTENT)
-    : EMPTY_CONTENT;
-  return { id, kind, title, jaapEnabled, deityNames, ...content };
+  const content = storedItemIds.has(item.id)
+    ? await loadContent(catalog, item).catch(() => null)
+    : null;
+  return { ...createTitleDocument(item, index.deities), ...content };
 }
