@@ -2,12 +2,13 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText, ScreenScrollView, Skeleton } from '@/components';
-import { radii, spacing } from '@/styles/theme';
+import { AppText, ScreenScrollView } from '@/components';
+import { spacing } from '@/styles/theme';
 
 import { AvailabilityBanner } from './availability-banner';
 import { NoResults } from './no-results';
 import { ResultList } from './result-list';
+import { ResultSkeleton } from './result-skeleton';
 import { searchCatalog } from './search-index';
 import { SearchSuggestions } from './search-suggestions';
 import { useSearchIndex } from './use-search-index';
@@ -58,7 +59,7 @@ export const SearchContent = memo(function SearchContent({
       }
       emptyContent={
         isLoading ? (
-          <Skeleton height={208} borderRadius={radii.card} />
+          <ResultSkeleton />
         ) : (
           <NoResults isOffline={availability === 'offline'} onClear={() => onChangeQuery('')} />
         )

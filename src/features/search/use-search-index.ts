@@ -7,6 +7,7 @@ import { useServices } from '@/services/services-context';
 
 import type { SearchIndex } from './engine/types';
 import {
+  buildTitleIndex,
   combineIndexes,
   coversVersion,
   fetchHostIndex,
@@ -23,12 +24,22 @@ const INDEX_QUERY_OPTIONS = { staleTime: 'static', structuralSharing: false } as
 export type SearchAvailability = 'complete' | 'offline' | 'hostFailed';
 
 export interface SearchIndexState {
-  /** Empty at first. While offline, it holds only the stored items. */
+  /** Holds only titles at first. While offline, it holds only the stored items. */
   searchIndex: SearchIndex;
   /** Whether `searchIndex` is about to cover more. */
   isLoading: boolean;
   availability: SearchAvailability;
   retryHost(): void;
+}
+
+function useTitleIndex(): SearchIndex | undefined {
+  const { clock } = useServices().platform;
+  const index = useCatalogIndex();
+  return useQuery({
+    ...INDEX_QUERY_OPTIONS,
+    queryKey: ['search-index', 'titles'],
+    queryFn: () => buildTitleIndex(clock, index),
+  }).data;
 }
 
 /** The stored index stays in use while that of a newer release is fetched and built. */
@@ -92,17 +103,20 @@ export function useSearchIndex(): SearchIndexState {
   const storedItemIds = useStoredItemIds();
   const isOnline = useIsOnline();
   const isHostReachable = useStore(catalog.store, (state) => state.isHostReachable);
+  const titleIndex = useTitleIndex();
   const { hostIndex, isRefreshing, hasRefreshFailed, retryRefresh } = useHostIndex();
   const { deviceIndex, isCurrent: isDeviceIndexCurrent } = useDeviceIndex(hostIndex);
 
   const searchIndex = useMemo(() => {
     // A device index that was planned before `hostIndex` arrived must not override it.
-    const indexes = isDeviceIndexCurrent ? [hostIndex, deviceIndex] : [deviceIndex, hostIndex];
+    const indexes = isDeviceIndexCurrent
+      ? [hostIndex, deviceIndex]
+      : [titleIndex, deviceIndex, hostIndex];
     return combineIndexes(
       indexes.flatMap((index) => index ?? []),
       items.filter(({ id }) => isOnline || storedItemIds.has(id)),
     );
-  }, [hostIndex, deviceIndex, isDeviceIndexCurrent, items, isOnline, storedItemIds]);
+  }, [titleIndex, hostIndex, deviceIndex, isDeviceIndexCurrent, items, isOnline, storedItemIds]);
 
   const onlineAvailability = hasRefreshFailed || !isHostReachable ? 'hostFailed' : 'complete';
   return {

@@ -1,14 +1,17 @@
 import { mapById, type CatalogState } from '@/catalog/catalog-state';
 import { assertNotAborted } from '@/catalog/concurrency';
-import type { IndexItem, SearchDocument } from '@/catalog/types';
+import type { CatalogIndex, IndexItem, SearchDocument } from '@/catalog/types';
+import type { Clock } from '@/platform/platform-services';
 import type { AppServices } from '@/services/app-services';
 
 import type { SearchIndex } from '../engine/types';
-import { loadDeviceDocument } from './device-documents';
+import { createTitleDocument, loadDeviceDocument } from './device-documents';
+import { buildIndexChunks } from './index-chunks';
 import { buildStoredIndex, loadStoredIndex, type StoredIndex } from './index-storage';
 
 // Search reads two stored indexes. The host index covers one whole release, and its revision is the
 // release's version. The device index covers what the host index lacks, from what is on the phone.
+// Until they have loaded, the title index answers.
 
 export type CatalogSnapshot = Pick<CatalogState, 'index' | 'databaseItemsById' | 'storedItemIds'>;
 
@@ -17,8 +20,19 @@ export interface DeviceIndexPlan {
   revision: string;
 }
 
+const isSearchable = ({ kind }: IndexItem) => kind !== 'festival';
+
 export function coversVersion(hostIndex: StoredIndex | null, version: number): boolean {
   return hostIndex !== null && Number(hostIndex.revision) >= version;
+}
+
+/** Needs neither the database nor the network. */
+export async function buildTitleIndex(
+  clock: Clock,
+  { items, deities }: CatalogIndex,
+): Promise<SearchIndex> {
+  const documents = items.filter(isSearchable).map((item) => createTitleDocument(item, deities));
+  return (await buildIndexChunks(clock, documents)).index;
 }
 
 export async function fetchHostIndex(services: AppServices): Promise<StoredIndex> {
@@ -33,11 +47,9 @@ export function planDeviceIndex(
 ): DeviceIndexPlan {
   const hostItemsById = mapById(hostIndex?.items ?? []);
   const getStoredVersion = (id: string) => databaseItemsById.get(id)?.version ?? 0;
-  const items = index.items.filter(
-    ({ id, kind }) =>
-      kind !== 'festival' &&
-      !(hostItemsById.has(id) && coversVersion(hostIndex, getStoredVersion(id))),
-  );
+  const items = index.items
+    .filter(isSearchable)
+    .filter(({ id }) => !(hostItemsById.has(id) && coversVersion(hostIndex, getStoredVersion(id))));
   const itemRevisions = items.map(({ id, version }) =>
     storedItemIds.has(id) ? `${id}:content:${getStoredVersion(id)}` : `${id}:title:${version}`,
   );
