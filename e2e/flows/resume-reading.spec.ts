@@ -57,6 +57,22 @@ test('the reader opens at 18.66 without showing any other position', async ({ pa
   ]);
 });
 
+test('a scroll made while the earlier verses mount is kept', async ({ page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      const overlay = document.querySelector('[data-testid=opening-overlay]');
+      if (!overlay) return;
+      observer.disconnect();
+      overlay.firstElementChild.children[1].scrollIntoView({ block: 'start' });
+    }).observe(document, { childList: true, subtree: true });
+  });
+
+  await openApp(page, '/reader/bhagavad-gita?chapter=18&verse=66');
+
+  await expectVerseAtTop(page, 'Verse 18.67');
+  await expect(getButton(page, 'Verse 67 of 78')).toBeVisible();
+});
+
 test('18.66 stays at the top through changes of text size and switches', async ({ page }) => {
   await openApp(page, '/reader/bhagavad-gita?chapter=18&verse=66');
   await expectVerseAtTop(page, 'Verse 18.66');

@@ -6,7 +6,11 @@ import { layOutReader, pressText } from '@test/reader';
 const CHAPTER_2_VERSE_COUNT = 72;
 
 test('after a relaunch, the continue tile opens the Gita at 2.47', async () => {
-  const platform = createOnboardedPlatform();
+  // The chapter renders faster with only its original lines.
+  const platform = createOnboardedPlatform({
+    isTransliterationShown: false,
+    isMeaningShown: false,
+  });
   await launchApp(platform, '/reader/bhagavad-gita?chapter=2');
   const firstReader = await layOutReader(platform, CHAPTER_2_VERSE_COUNT);
   await firstReader.scrollToVerse(47);

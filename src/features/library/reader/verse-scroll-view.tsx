@@ -8,6 +8,8 @@ import type { VerseScroller } from './verse-scroller';
 
 /** Enough verses to fill a screen when only the original is shown. */
 const BATCH_SIZE = 6;
+/** Android drops events, including the last one, under any longer interval. */
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface VerseScrollViewProps {
   scroller: VerseScroller;
@@ -34,7 +36,7 @@ function useMountedCount(totalCount: number): number {
 
 /**
  * Mounts a chapter from the top, so that no verse moves once it has been measured. Until the scroll
- * view has reached the opening verse, an overlay shows that verse at the same position.
+ * view has reached the opening verse, a scrollable overlay shows one batch from that verse on.
  */
 export function VerseScrollView({
   scroller,
@@ -65,8 +67,7 @@ export function VerseScrollView({
       <ScrollView
         ref={attachScrollView}
         testID="verse-scroll-view"
-        // Android drops events, including the last one, under any longer interval.
-        scrollEventThrottle={16}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={({ nativeEvent }) =>
           scroller.handleScroll(nativeEvent.contentOffset.y, nativeEvent.contentSize.height)
         }
@@ -93,13 +94,22 @@ export function VerseScrollView({
         })}
       </ScrollView>
       {overlayIndex !== null && (
-        <View aria-hidden testID="opening-overlay" style={styles.overlay}>
+        <ScrollView
+          key={overlayIndex}
+          aria-hidden
+          testID="opening-overlay"
+          bounces={false}
+          showsVerticalScrollIndicator={false}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          onScroll={({ nativeEvent }) => scroller.handleOverlayScroll(nativeEvent.contentOffset.y)}
+          style={styles.overlay}
+        >
           {listIndexes(overlayIndex, Math.min(overlayIndex + BATCH_SIZE, verseCount)).map(
             (verseIndex) => (
               <View key={verseIndex}>{renderVerse(verseIndex)}</View>
             ),
           )}
-        </View>
+        </ScrollView>
       )}
     </View>
   );

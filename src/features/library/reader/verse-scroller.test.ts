@@ -1,7 +1,7 @@
 import { FakeClock } from '@test/fakes/fake-clock';
 
 import { findCurrentIndex, resolveFrames } from './verse-offsets';
-import { createVerseScroller, SEEK_TIMEOUT_MS } from './verse-scroller';
+import { createVerseScroller, OVERLAY_IDLE_MS, SEEK_TIMEOUT_MS } from './verse-scroller';
 
 const VERSE_COUNT = 78;
 const VIEWPORT_HEIGHT = 600;
@@ -64,6 +64,35 @@ describe('opening at a verse', () => {
 
     expect(scrollTo).toHaveBeenNthCalledWith(2, { y: 19_500, animated: false });
     expect(getState()).toMatchObject({ currentIndex: 65, isPositioned: true });
+  });
+});
+
+describe('scrolling the opening overlay', () => {
+  test('delays the seek until the overlay is idle', () => {
+    const { clock, scroller, scrollTo, layOutVerses } = createTestScroller(65);
+
+    scroller.handleOverlayScroll(100);
+    layOutVerses(300);
+    clock.advanceTime(OVERLAY_IDLE_MS - 1);
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+
+  test('carries its offset and its verse over to the scroll view', () => {
+    const { clock, scroller, scrollTo, layOutVerses, reportScroll, getState } =
+      createTestScroller(65);
+
+    scroller.handleOverlayScroll(640);
+    layOutVerses(300);
+    clock.advanceTime(OVERLAY_IDLE_MS);
+    reportScroll(20_140);
+
+    expect(scrollTo.mock.calls).toEqual([[{ y: 20_140, animated: false }]]);
+    expect(getState()).toMatchObject({
+      currentIndex: 67,
+      isPositioned: true,
+      isScrolledByUser: true,
+    });
   });
 });
 

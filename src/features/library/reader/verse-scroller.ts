@@ -10,6 +10,8 @@ import { findCurrentIndex, isSameOffset, resolveFrames, type VerseFrame } from '
  * mounts the layout that the command refers to, and no animation runs under a locked screen.
  */
 export const SEEK_TIMEOUT_MS = 700;
+/** The scroll view replaces the opening overlay only after the overlay has been idle this long. */
+export const OVERLAY_IDLE_MS = 300;
 
 interface VerseScrollerOptions {
   clock: Clock;
@@ -51,26 +53,36 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
   let lastVerseHeight = Infinity;
   let isSeeking = startIndex > 0;
   let isLayoutPending = false;
+  /** How far the user has scrolled the opening overlay past the top of the current verse. */
+  let overlayOffset = 0;
+  let isOverlayScrolling = false;
   let cancelSeekTimeout: (() => void) | undefined;
+
+  function resetOverlayScroll() {
+    overlayOffset = 0;
+    isOverlayScrolling = false;
+  }
 
   function finishSeek() {
     cancelSeekTimeout?.();
     isSeeking = false;
-    seekEndOffset = scrollOffset;
+    seekEndOffset = overlayOffset > 0 ? null : scrollOffset;
+    resetOverlayScroll();
     store.setState({ isPositioned: true });
+    followScrollOffset();
   }
 
-  /** Null while too little content is mounted to bring the current verse to the top. */
+  /** Null while the overlay is scrolling, or too little content is mounted to reach the offset. */
   function getSeekOffset(): number | null {
     const { currentIndex, viewportHeight } = store.getState();
     const frame = frames[currentIndex];
-    if (!frame) return null;
-    return frames.length === verseCount || frame.y + viewportHeight <= contentHeight
-      ? frame.y
-      : null;
+    if (!frame || isOverlayScrolling) return null;
+    const offset = frame.y + overlayOffset;
+    return frames.length === verseCount || offset + viewportHeight <= contentHeight ? offset : null;
   }
 
   function seekCurrentVerse({ animated }: { animated: boolean }) {
+    if (isOverlayScrolling) return;
     cancelSeekTimeout?.();
     const y = getSeekOffset();
     if (y === null) return;
@@ -84,11 +96,8 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
   }
 
   function followScrollOffset() {
-    if (
-      frames.length === 0 ||
-      (seekEndOffset !== null && isSameOffset(seekEndOffset, scrollOffset))
-    )
-      return;
+    const isAtSeekEnd = seekEndOffset !== null && isSameOffset(seekEndOffset, scrollOffset);
+    if (frames.length === 0 || isAtSeekEnd) return;
     seekEndOffset = null;
     const state = store.getState();
     const currentIndex = findCurrentIndex(frames, scrollOffset, state.viewportHeight);
@@ -120,6 +129,7 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
     },
     selectVerse(index: number, options: { animated: boolean }) {
       isSeeking = true;
+      resetOverlayScroll();
       store.setState({ currentIndex: index, isScrolledByUser: false, isEndReached: false });
       seekCurrentVerse(options);
     },
@@ -139,6 +149,16 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
       scheduleLayoutUpdate();
     },
     handleViewportHeight: (viewportHeight: number) => store.setState({ viewportHeight }),
+    handleOverlayScroll(offset: number) {
+      if (store.getState().isPositioned) return;
+      overlayOffset = offset;
+      isOverlayScrolling = true;
+      cancelSeekTimeout?.();
+      cancelSeekTimeout = clock.startTimer(() => {
+        isOverlayScrolling = false;
+        seekCurrentVerse({ animated: false });
+      }, OVERLAY_IDLE_MS);
+    },
     /** An event whose `eventContentHeight` is not the known one belongs to another layout. */
     handleScroll(offset: number, eventContentHeight: number) {
       scrollOffset = offset;
