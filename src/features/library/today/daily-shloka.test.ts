@@ -3,21 +3,33 @@ import { addDays } from '@/time/zoned-time';
 
 import { chooseDailyShloka } from './daily-shloka';
 
+const LONG_SHLOKA_IDS = [
+  'dyauh-shanti-shloka',
+  'purnamadah-shloka',
+  'shantakaram-shloka',
+  'ya-kundendu-shloka',
+];
+
 const { items } = loadBundledIndex();
+const shlokas = items.filter(({ category }) => category === 'shloka');
 
-test('every stored shloka has its day before any repeats', () => {
-  const shlokaIds = items.filter(({ category }) => category === 'shloka').map(({ id }) => id);
-  const storedItemIds = new Set(items.map(({ id }) => id));
-
-  const chosenIds = shlokaIds.map(
-    (_, dayIndex) => chooseDailyShloka(items, storedItemIds, addDays('2027-12-20', dayIndex)).id,
+function listChosenIds(dayCount: number) {
+  return Array.from(
+    { length: dayCount },
+    (_, dayIndex) => chooseDailyShloka(items, addDays('2027-12-20', dayIndex)).id,
   );
+}
 
-  expect(chosenIds.sort()).toEqual(shlokaIds.sort());
+test('every short shloka is chosen once before any repeats', () => {
+  const expectedIds = shlokas.map(({ id }) => id).filter((id) => !LONG_SHLOKA_IDS.includes(id));
+
+  expect(listChosenIds(expectedIds.length).sort()).toEqual(expectedIds.sort());
 });
 
-test('a shloka that is not on the device is never chosen', () => {
-  const shloka = chooseDailyShloka(items, new Set(['karagre-shloka']), '2027-10-26');
+test.each(LONG_SHLOKA_IDS)('%s needs more than four lines and is never chosen', (id) => {
+  expect(listChosenIds(shlokas.length)).not.toContain(id);
+});
 
-  expect(shloka.id).toBe('karagre-shloka');
+test('a shloka that is not bundled is never chosen', () => {
+  expect(chooseDailyShloka([{ ...shlokas[0], id: 'new-shloka' }], '2027-10-26')).toBeUndefined();
 });
