@@ -29,18 +29,15 @@ export function DailyPrayerGrid({ prayers }: { prayers: DailyPrayer[] }) {
   const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <View style={styles.grid}>
-      {prayers.map(({ item, occasion }, prayerIndex) => {
+      {prayers.map(({ item, occasion }) => {
         const { artId, lightTint, darkTint } = OCCASION_ART[occasion];
-        // A child who cannot read tells two cards of one occasion apart by their pictures.
-        const isRepeatedOccasion = prayers[prayerIndex - 1]?.occasion === occasion;
-        const occasionArtId = artId && isRepeatedOccasion ? 'namaste' : artId;
         return (
           <AppPressable
             key={item.id}
             onPress={() => router.push(`/kids/${item.id}`)}
             style={[styles.card, { flexBasis, backgroundColor: isDark ? darkTint : lightTint }]}
           >
-            <Artwork artId={occasionArtId ?? getDeity(item.deity).emblemId} size={84} />
+            <Artwork artId={artId ?? getDeity(item.deity).emblemId} size={84} />
             <AppText variant="subtitle" align="center">
               {t(`kids.occasions.${occasion}`)}
             </AppText>

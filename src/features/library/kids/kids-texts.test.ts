@@ -12,10 +12,10 @@ test('every text for children is in exactly one group', () => {
   expect(listIds(groupedItems)).toEqual(listIds(items.filter(({ isKids }) => isKids)));
 });
 
-test('the daily prayers run from waking to bedtime', () => {
-  const occasions = new Set(dailyPrayers.map(({ occasion }) => occasion));
+test('the daily prayers run from waking to bedtime, one for each occasion', () => {
+  const occasions = dailyPrayers.map(({ occasion }) => occasion);
 
-  expect([...occasions]).toEqual(['waking', 'bathing', 'study', 'meal', 'lamp', 'bedtime']);
+  expect(occasions).toEqual(['waking', 'bathing', 'study', 'meal', 'lamp', 'bedtime']);
 });
 
 test.each([

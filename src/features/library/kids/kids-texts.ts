@@ -27,11 +27,13 @@ export interface DailyPrayer {
   occasion: Occasion;
 }
 
+/** `dailyPrayers` has one text per occasion. Any further one is among `otherPrayers`. */
 export function groupKidsTexts(items: IndexItem[]) {
   const texts = listKidsTexts(items);
-  const dailyPrayers: DailyPrayer[] = OCCASIONS_IN_DAY_ORDER.flatMap((occasion) =>
-    texts.filter((item) => item.occasion === occasion).map((item) => ({ item, occasion })),
-  );
+  const dailyPrayers: DailyPrayer[] = OCCASIONS_IN_DAY_ORDER.flatMap((occasion) => {
+    const item = texts.find((text) => text.occasion === occasion);
+    return item ? { item, occasion } : [];
+  });
   const remainingTexts = texts.filter((text) => !dailyPrayers.some(({ item }) => item === text));
   return {
     dailyPrayers,
