@@ -6,7 +6,7 @@ import type { ChapterOutline, TextOutline } from '@/catalog';
 import { AppPressable, AppText, Divider, Icon, TextSpan } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { radii, spacing } from '@/styles/theme';
-import { createThemedStyles } from '@/styles/theme-context';
+import { createThemedStyles, useIsLargeText } from '@/styles/theme-context';
 
 import { getReaderHref } from '../routes';
 import { getVerseUnit } from '../text-items';
@@ -41,6 +41,7 @@ export function ChapterRow(props: ChapterRowProps) {
   const { t } = useTranslation('library');
   const language = useLanguage();
   const styles = useStyles();
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const status = getChapterStatus(props);
   const unit = getVerseUnit(outline);
   const resumeVerse = status === 'read' ? 0 : (currentVerse ?? readVerseCount);
@@ -65,7 +66,7 @@ export function ChapterRow(props: ChapterRowProps) {
         <View style={styles.text}>
           <AppText variant="subtitle">{title ?? chapterName}</AppText>
           <AppText variant="bodySmall" color="textSecondary">
-            {chapter.sanskritName && `${chapter.sanskritName} · `}
+            {chapter.sanskritName && chapter.sanskritName + separator}
             <TextSpan color={status === 'current' ? 'textAccent' : 'textSecondary'}>
               {progressText}
             </TextSpan>

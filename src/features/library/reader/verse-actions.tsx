@@ -20,12 +20,12 @@ interface ActionTileProps {
 
 function ActionTile({ icon, label, isActive = false, onPress }: ActionTileProps) {
   const styles = useStyles();
-  const minWidth = useIsLargeText() ? '45%' : '20%';
+  const isLargeText = useIsLargeText();
   const color = isActive ? 'textAccent' : 'textPrimary';
   return (
     <AppPressable
       onPress={onPress}
-      style={[styles.tile, { minWidth }, isActive && styles.activeTile]}
+      style={[styles.tile, isLargeText && styles.halfWidthTile, isActive && styles.activeTile]}
     >
       <Icon name={icon} color={color} />
       <AppText variant="label" color={color} align="center" maxScale={1.6}>
@@ -102,6 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    minWidth: '20%',
     minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
@@ -110,6 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
+  halfWidthTile: { flexBasis: '45%' },
   activeTile: { backgroundColor: colors.surfaceAccent },
   wideAction: { width: '100%', borderRadius: radii.control },
 }));
