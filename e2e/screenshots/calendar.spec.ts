@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { TROMSO } from '@test/locations';
+import { TORONTO, TROMSO } from '@test/locations';
 
 import { captureScreens } from '../support/capture-screens';
 
@@ -35,14 +35,17 @@ captureScreens('Panchang and festivals', async ({ page, t, openPath, saveScreens
   await scrollToText(page, t('calendar:terms.udveg.name'));
   await saveScreenshot('panchang-muhurats');
   await page.getByText(t('calendar:terms.choghadiya.name'), { exact: true }).click();
+  const closeButton = page.getByRole('button', { name: t('close'), exact: true });
+  await expect(closeButton).toBeInViewport();
   await saveScreenshot('panchang-term');
-  await page.getByRole('button', { name: t('close'), exact: true }).click();
+  await closeButton.click();
 
   await page.getByRole('radio', { name: t('calendar:viewModes.month') }).click();
   await saveScreenshot('panchang-month');
   await page.getByText(t('calendar:upcoming')).evaluate((node) => node.scrollIntoView());
   await saveScreenshot('panchang-month-lists');
   await page.getByText(/ 2027$/).click();
+  await expect(closeButton).toBeInViewport();
   await saveScreenshot('panchang-date-picker');
 
   await openPath('/festival/diwali');
@@ -54,6 +57,15 @@ captureScreens('Panchang and festivals', async ({ page, t, openPath, saveScreens
   await openPath('/festival/holika-dahan?date=2027-03-21');
   await page.getByText(t('festivals:prepare'), { exact: true }).waitFor();
   await saveScreenshot('festival-bhadra');
+});
+
+captureScreens('Karwa Chauth abroad', async ({ page, t, openPath, saveScreenshot }) => {
+  await openPath('/festival/karwa-chauth', {
+    settings: { location: TORONTO },
+    time: '2027-10-18T17:00:00-04:00',
+  });
+  await page.getByText(t('festivals:prepare'), { exact: true }).waitFor();
+  await saveScreenshot('festival-moonrise');
 });
 
 captureScreens('No location', async ({ page, t, openPath, saveScreenshot }) => {
