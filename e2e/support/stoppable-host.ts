@@ -15,6 +15,12 @@ interface StoppableHost {
   stopHost(): Promise<void>;
 }
 
+interface HostFixtures {
+  /** Overrides the host's environment variables, such as DATABASE_URL. */
+  catalogEnvironment: NodeJS.ProcessEnv;
+  stoppableHost: StoppableHost;
+}
+
 async function listenOnFreePort(server: Server): Promise<number> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return (server.address() as AddressInfo).port;
@@ -28,14 +34,17 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Adds a catalog host that belongs to one test, so that stopping it affects no other. */
-export const test = baseTest.extend<{ stoppableHost: StoppableHost }>({
-  async stoppableHost({ request }, runTest) {
+export const test = baseTest.extend<HostFixtures>({
+  catalogEnvironment: {},
+
+  async stoppableHost({ request, catalogEnvironment }, runTest) {
     const catalogPort = await findFreePort();
     const hostProcess = spawn(CATALOG_BINARY, ['serve'], {
       stdio: 'inherit',
       env: {
         ...process.env,
         DATABASE_URL: getE2eDatabaseUrl(),
+        ...catalogEnvironment,
         LISTEN_ADDRESS: `127.0.0.1:${catalogPort}`,
       },
     });
