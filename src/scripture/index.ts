@@ -4,6 +4,7 @@ export * from './mantra-card';
 export * from './meaning-text';
 export * from './original-lines';
 export * from './passage';
+export * from './pronunciation-sheet';
 export * from './provenance';
 export * from './repeat-cues';
 export * from './syllables';

@@ -413,3 +413,11 @@ describe('mantra screen', () => {
     expect(screen.queryByRole('button', { name: 'Begin jaap' })).toBeNull();
   });
 });
+
+test('a mantra has pronunciation help', async () => {
+  await launchApp(createOnboardedPlatform(), '/mantra/ganesh-mantra');
+
+  await pressControl('Pronunciation help');
+
+  expect(await screen.findByText('Repeat after me')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +21,13 @@ import {
 } from '@/components';
 import { DownloadControl, ItemUnavailable, useDownloadDescription } from '@/downloads';
 import { useLanguage } from '@/locales/use-language';
-import { MantraCard, ProvenanceRow, WordTiles } from '@/scripture';
+import {
+  MantraCard,
+  PronunciationButton,
+  PronunciationSheet,
+  ProvenanceRow,
+  WordTiles,
+} from '@/scripture';
 import { spacing } from '@/styles/theme';
 
 import { FavouriteButton } from './favourite-button';
@@ -46,6 +53,7 @@ function MantraDetails({ mantra }: { mantra: Mantra }) {
   const { t } = useTranslation(['jaap', 'scripture']);
   const { emblemId } = useDeityLookup()(mantra.deity);
   const downloadDescription = useDownloadDescription(mantra.id);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   return (
     <>
       <ScreenScrollView>
@@ -56,6 +64,7 @@ function MantraDetails({ mantra }: { mantra: Mantra }) {
         <MantraCard mantra={mantra}>
           <MantraAudio mantra={mantra} />
         </MantraCard>
+        <PronunciationButton onPress={() => setIsHelpOpen(true)} />
         {mantra.wordBreakdown.length > 0 && (
           <>
             <SectionHeader title={t('scripture:wordByWord')} />
@@ -71,6 +80,13 @@ function MantraDetails({ mantra }: { mantra: Mantra }) {
         </RowGroup>
         <ProvenanceRow provenance={mantra.provenance} />
       </ScreenScrollView>
+      {isHelpOpen && (
+        <PronunciationSheet
+          passages={[mantra]}
+          entity={mantra}
+          onClose={() => setIsHelpOpen(false)}
+        />
+      )}
       {mantra.jaapEnabled && (
         <ActionBar>
           <ActionButton

@@ -4,7 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Mantra } from '@/catalog';
 import { AppText, TextSpan } from '@/components';
 import { useLanguage } from '@/locales/use-language';
-import { getTransliteration, MeaningText, splitLines, useRecitedLineIndex } from '@/scripture';
+import {
+  getTransliteration,
+  MeaningText,
+  splitLines,
+  useRecitedLineIndex,
+  PronunciationButton,
+} from '@/scripture';
 import { useSetting } from '@/store/use-settings';
 import { spacing, type ColorName } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
@@ -14,7 +20,6 @@ import { getAhutiCount, getStep } from '../rules/player-state';
 import { AhutiCounter } from './ahuti-counter';
 import { AutoScrollView, ScrollTarget } from './auto-scroll';
 import type { StepProps } from './player-props';
-import { PronunciationButton } from './pronunciation-sheet';
 import { StepInstruction } from './step-instruction';
 
 const MAX_COUNTER_SIZE = 340;

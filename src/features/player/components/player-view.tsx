@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { VoiceSheet } from '@/audio';
 import { ConfirmationSheet, Screen, useLeaveConfirmation } from '@/components';
+import { PronunciationSheet } from '@/scripture';
 import { usePracticeMode } from '@/services/use-practice-mode';
 
-import { countRemainingAhutis, getAhutiCount, getStep } from '../rules/player-state';
+import {
+  countRemainingAhutis,
+  getAhutiCount,
+  getStep,
+  type PlayerState,
+} from '../rules/player-state';
 import { getRiteKind } from '../rules/rite';
 import { useTapGuard } from '../use-tap-guard';
 import { AhutiStep } from './ahuti-step';
@@ -15,12 +21,18 @@ import { FailureBanners } from './player-banners';
 import { PlayerControls } from './player-controls';
 import { PlayerHeader } from './player-header';
 import type { PlayerProps } from './player-props';
-import { PronunciationSheet } from './pronunciation-sheet';
 import { StandardStep } from './standard-step';
 import { StepListSheet } from './step-list-sheet';
 import { StepTransition } from './step-transition';
 
 type SheetName = 'steps' | 'voice' | 'pronunciation' | 'skipAhutis';
+
+/** The step's mantra and, in a sankalp, its purpose. */
+function listPassages(state: PlayerState) {
+  const { mantra, purpose } = getStep(state);
+  const purposePassage = purpose && { ...purpose, language: 'sa' as const };
+  return [mantra, purposePassage].filter((passage) => passage !== undefined);
+}
 
 export function PlayerView(props: PlayerProps) {
   const { session, state } = props;
@@ -62,7 +74,13 @@ export function PlayerView(props: PlayerProps) {
       <PlayerControls {...props} onNext={() => runGuarded(requestNextStep)} />
 
       {sheetName === 'steps' && <StepListSheet {...props} onClose={closeSheet} />}
-      {sheetName === 'pronunciation' && <PronunciationSheet state={state} onClose={closeSheet} />}
+      {sheetName === 'pronunciation' && (
+        <PronunciationSheet
+          passages={listPassages(state)}
+          entity={state.rite}
+          onClose={closeSheet}
+        />
+      )}
       <VoiceSheet isOpen={sheetName === 'voice'} onClose={closeSheet}>
         <PaceControl />
       </VoiceSheet>

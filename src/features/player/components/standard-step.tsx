@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RahuKaalBanner } from '@/almanac';
 import { AppText, Thumbnail } from '@/components';
 import { useLanguage } from '@/locales/use-language';
-import { MantraCard } from '@/scripture';
+import { MantraCard, PronunciationButton } from '@/scripture';
 import { spacing } from '@/styles/theme';
 import { useNowMs } from '@/time/use-now';
 
@@ -12,7 +12,6 @@ import { SankalpCard } from '../sankalp/sankalp-card';
 import { AutoScrollView, ORIGINAL_HEIGHT_FRACTION, ScrollTarget } from './auto-scroll';
 import { DeityPicture } from './deity-picture';
 import type { StepProps } from './player-props';
-import { PronunciationButton } from './pronunciation-sheet';
 import { StepInstruction } from './step-instruction';
 import { StepText } from './step-text';
 

@@ -12,10 +12,11 @@ import {
 } from '@/audio';
 import type { AudioFile, LocalizedText } from '@/catalog';
 import { ActionButton, AppText, OptionsSheet, ToggleSwitch } from '@/components';
-import { buildRepeatCues, isUserTurn, MantraCard, type Passage } from '@/scripture';
 import { spacing } from '@/styles/theme';
 
-import { getStep, type PlayerState } from '../rules/player-state';
+import { MantraCard } from './mantra-card';
+import type { Passage } from './passage';
+import { buildRepeatCues, isUserTurn } from './repeat-cues';
 
 const SLOW_RATE = 0.75;
 const MODES = [
@@ -25,15 +26,8 @@ const MODES = [
 
 type PracticeMode = (typeof MODES)[number]['mode'];
 
-/** The step's mantra and, in a sankalp, its purpose. */
-function listPassages(state: PlayerState): (Passage & { meaning: LocalizedText })[] {
-  const { mantra, purpose } = getStep(state);
-  const purposePassage = purpose && { ...purpose, language: 'sa' as const };
-  return [mantra, purposePassage].filter((passage) => passage !== undefined);
-}
-
 function PracticeControls({ passage, audioFile }: { passage: Passage; audioFile: AudioFile }) {
-  const { t } = useTranslation(['player', 'audio']);
+  const { t } = useTranslation(['scripture', 'audio']);
   const playback = usePlayback();
   const requestId = `pronunciation${audioFile.path}`;
   const status = usePlaybackStatus(requestId);
@@ -90,12 +84,19 @@ function PracticeControls({ passage, audioFile }: { passage: Passage; audioFile:
   );
 }
 
-export function PronunciationSheet({ state, onClose }: { state: PlayerState; onClose(): void }) {
-  const { t } = useTranslation('player');
+interface PronunciationSheetProps {
+  passages: (Passage & { meaning: LocalizedText })[];
+  /** The entity that lists the passages' clips. */
+  entity: { audioFiles?: AudioFile[] };
+  onClose(): void;
+}
+
+export function PronunciationSheet({ passages, entity, onClose }: PronunciationSheetProps) {
+  const { t } = useTranslation('scripture');
   return (
     <OptionsSheet isOpen title={t('pronunciation.title')} onClose={onClose}>
-      {listPassages(state).map((passage) => {
-        const audioFile = findAudioFile(state.rite, passage.audioUrl);
+      {passages.map((passage) => {
+        const audioFile = findAudioFile(entity, passage.audioUrl);
         return (
           <View key={passage.original} style={styles.passage}>
             {audioFile && <PracticeControls passage={passage} audioFile={audioFile} />}
@@ -108,7 +109,7 @@ export function PronunciationSheet({ state, onClose }: { state: PlayerState; onC
 }
 
 export function PronunciationButton({ onPress }: { onPress(): void }) {
-  const { t } = useTranslation('player');
+  const { t } = useTranslation('scripture');
   return (
     <ActionButton
       variant="text"
