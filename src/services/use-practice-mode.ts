@@ -1,13 +1,14 @@
 import { useFocusEffect } from 'expo-router';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 
 import { usePlatform } from './services-context';
 
 /** Freezes the automatic theme until the returned function is called. */
 export const ThemeLockContext = createContext<() => () => void>(() => () => undefined);
 
-/** While the calling screen has focus, the display stays on and the theme does not switch. */
+/** Keeps the display on while the calling screen has focus, and the theme until it closes. */
 export function usePracticeMode() {
   useFocusEffect(usePlatform().keepAwake.acquire);
-  useFocusEffect(useContext(ThemeLockContext));
+  const lockTheme = useContext(ThemeLockContext);
+  useEffect(() => lockTheme(), [lockTheme]);
 }
