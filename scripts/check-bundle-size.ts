@@ -1,4 +1,5 @@
-// Checks the output of `npm run export` against the app's size limits.
+// Checks the output of `npm run export` against the app's size limits. That export moves Hermes's
+// debug information into source maps, as a release build does.
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 

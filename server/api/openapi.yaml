@@ -428,7 +428,7 @@ components:
         verse: { type: integer }
         original: { type: string }
         transliteration: { type: string, description: Only where it is typed and so cannot be derived. }
-        meanings: { type: array, items: { type: string }, description: The `simple` meaning in each language. }
+        meanings: { type: array, items: { type: string }, description: "The `simple` meaning in each language, then on a first verse the names of its chapter." }
     SearchDocument:
       type: object
       required: [id, kind, title, aliases, deityNames, passages]

@@ -83,7 +83,7 @@ function VoiceOptions() {
   });
   return (
     <RowGroup role="radiogroup" aria-label={t('voiceSheet.title')}>
-      {settingsSchema.shape.voice.options.map((voice) => (
+      {settingsSchema.entries.voice.options.map((voice) => (
         <VoiceRow
           key={voice}
           voice={voice}

@@ -48,7 +48,7 @@ test('every table is backed up, or is declared as derived or catalog data', asyn
 test.each(USER_TABLE_NAMES)('every stored column of %s is backed up', async (table) => {
   const columnNames = await listNames(`SELECT name FROM pragma_table_info('${table}')`);
 
-  expect(Object.keys(userRecordsSchema.shape[table].element.shape).sort()).toEqual(columnNames);
+  expect(Object.keys(userRecordsSchema.entries[table].item.entries).sort()).toEqual(columnNames);
 });
 
 test('records are read back exactly as they were merged', async () => {

@@ -11,7 +11,7 @@ import type { Database, Transaction } from './database';
 const UPSERT_BATCH_SIZE = 2000;
 
 function listColumns(table: UserTableName) {
-  return Object.entries(userRecordsSchema.shape[table].element.shape).map(([name, { type }]) => ({
+  return Object.entries(userRecordsSchema.entries[table].item.entries).map(([name, { type }]) => ({
     name,
     isJson: type === 'array' || type === 'record',
   }));

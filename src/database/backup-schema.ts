@@ -1,67 +1,73 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { isIsoDate } from '@/time/zoned-time';
 
 import { MAX_NOTE_LENGTH } from './bookmark-repository';
 import { JAAP_GOALS } from './jaap-session-repository';
 
 /** Later instants have no YYYY-MM-DD date in every time zone. */
 const MAX_INSTANT_MS = Date.UTC(9999, 0, 1);
+const MAX_COUNT = 2 ** 31 - 1;
 
 /** Epoch seconds have ten digits. Smaller values are valid, since a reset clock starts in 1970. */
 const isEpochSeconds = (instant: number) => instant >= 1e9 && instant < 1e10;
 
-const idSchema = z.string().min(1);
-const countSchema = z.int32().min(0);
-export const instantSchema = z
-  .int()
-  .min(0)
-  .max(MAX_INSTANT_MS)
-  .refine((instant) => !isEpochSeconds(instant));
+const idSchema = v.pipe(v.string(), v.nonEmpty());
+const dateSchema = v.pipe(v.string(), v.check(isIsoDate));
+const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_COUNT));
+export const instantSchema = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(0),
+  v.maxValue(MAX_INSTANT_MS),
+  v.check((instant) => !isEpochSeconds(instant)),
+);
 
-function createTableSchema<Columns extends z.ZodRawShape>(columns: Columns) {
-  return z.array(z.object({ ...columns, updatedAt: instantSchema }));
+function createTableSchema<Columns extends v.ObjectEntries>(columns: Columns) {
+  return v.array(v.object({ ...columns, updatedAt: instantSchema }));
 }
 
 /**
  * The rows of every table that holds user records, with every stored column. A change to this
  * schema is a new version of the backup file.
  */
-export const userRecordsSchema = z.object({
+export const userRecordsSchema = v.object({
   jaap_sessions: createTableSchema({
     id: idSchema,
     mantraId: idSchema,
-    goal: z.literal(JAAP_GOALS),
+    goal: v.picklist(JAAP_GOALS),
     count: countSchema,
     carriedCount: countSchema,
-    status: z.enum(['in_progress', 'completed', 'stopped']),
-    activeDurationMs: z.int(),
-    localDate: z.iso.date(),
+    status: v.picklist(['in_progress', 'completed', 'stopped']),
+    activeDurationMs: v.pipe(v.number(), v.safeInteger()),
+    localDate: dateSchema,
     startedAt: instantSchema,
-    endedAt: instantSchema.nullable(),
+    endedAt: v.nullable(instantSchema),
   }),
   pooja_completions: createTableSchema({
     id: idSchema,
     poojaId: idSchema,
     stepsCompleted: countSchema,
-    ahutiCount: countSchema.nullable(),
-    localDate: z.iso.date(),
+    ahutiCount: v.nullable(countSchema),
+    localDate: dateSchema,
     startedAt: instantSchema,
     completedAt: instantSchema,
   }),
   pooja_progress: createTableSchema({
     poojaId: idSchema,
     stepId: idSchema,
-    completedStepIds: z.array(idSchema),
-    ahutiCounts: z.record(idSchema, countSchema),
-    mainAhutiTarget: countSchema.nullable(),
-    isExperienced: z.literal([0, 1]),
-    localDate: z.iso.date(),
+    completedStepIds: v.array(idSchema),
+    ahutiCounts: v.record(idSchema, countSchema),
+    mainAhutiTarget: v.nullable(countSchema),
+    isExperienced: v.picklist([0, 1]),
+    localDate: dateSchema,
     startedAt: instantSchema,
   }),
-  samagri_checks: createTableSchema({ poojaId: idSchema, checkedItemIds: z.array(idSchema) }),
+  samagri_checks: createTableSchema({ poojaId: idSchema, checkedItemIds: v.array(idSchema) }),
   festival_checks: createTableSchema({
     festivalId: idSchema,
     year: countSchema,
-    checkedItemIds: z.array(idSchema),
+    checkedItemIds: v.array(idSchema),
   }),
   favourites: createTableSchema({ mantraId: idSchema, addedAt: instantSchema }),
   bookmarks: createTableSchema({
@@ -69,14 +75,14 @@ export const userRecordsSchema = z.object({
     textId: idSchema,
     chapter: countSchema,
     verse: countSchema,
-    note: z.string().max(MAX_NOTE_LENGTH),
+    note: v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH)),
     createdAt: instantSchema,
   }),
   reading_progress: createTableSchema({
     textId: idSchema,
     chapter: countSchema,
     verse: countSchema,
-    percent: z.number().min(0).max(100),
+    percent: v.pipe(v.number(), v.minValue(0), v.maxValue(100)),
   }),
   chapter_progress: createTableSchema({
     textId: idSchema,
@@ -85,8 +91,8 @@ export const userRecordsSchema = z.object({
   }),
 });
 
-export type UserRecords = z.infer<typeof userRecordsSchema>;
+export type UserRecords = v.InferOutput<typeof userRecordsSchema>;
 export type UserTableName = keyof UserRecords;
 export type RowCounts = Record<UserTableName, number>;
 
-export const USER_TABLE_NAMES = userRecordsSchema.keyof().options;
+export const USER_TABLE_NAMES = Object.keys(userRecordsSchema.entries) as UserTableName[];

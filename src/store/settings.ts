@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isTimeZone } from '@/time/zoned-time';
 
@@ -6,52 +6,57 @@ export const FONT_SCALE_RANGE = { min: 0.8, max: 1.6 } as const;
 export const NOTIFY_DAYS_RANGE = { min: 0, max: 7 } as const;
 export const MAX_NAME_LENGTH = 60;
 
-const languageSchema = z.enum(['hi', 'en']);
+const languageSchema = v.picklist(['hi', 'en']);
 
-const locationSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-  tz: z.string().refine(isTimeZone),
-  cityName: z.object({ hi: z.string(), en: z.string() }),
+const locationSchema = v.object({
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+  tz: v.pipe(v.string(), v.check(isTimeZone)),
+  cityName: v.object({ hi: v.string(), en: v.string() }),
 });
 
-export const settingsSchema = z.object({
-  isOnboarded: z.boolean(),
+export const settingsSchema = v.object({
+  isOnboarded: v.boolean(),
   language: languageSchema,
-  location: locationSchema.nullable(),
-  theme: z.enum(['automatic', 'light', 'dark']),
-  fontScale: z.number().min(FONT_SCALE_RANGE.min).max(FONT_SCALE_RANGE.max),
-  monthSystem: z.enum(['purnimanta', 'amanta']),
+  location: v.nullable(locationSchema),
+  theme: v.picklist(['automatic', 'light', 'dark']),
+  fontScale: v.pipe(v.number(), v.minValue(FONT_SCALE_RANGE.min), v.maxValue(FONT_SCALE_RANGE.max)),
+  monthSystem: v.picklist(['purnimanta', 'amanta']),
 
-  notificationsEnabled: z.boolean(),
-  notifyDaysBefore: z.int().min(NOTIFY_DAYS_RANGE.min).max(NOTIFY_DAYS_RANGE.max),
+  notificationsEnabled: v.boolean(),
+  notifyDaysBefore: v.pipe(
+    v.number(),
+    v.integer(),
+    v.minValue(NOTIFY_DAYS_RANGE.min),
+    v.maxValue(NOTIFY_DAYS_RANGE.max),
+  ),
 
-  userName: z.string().max(MAX_NAME_LENGTH),
-  gotra: z.string().max(MAX_NAME_LENGTH),
-  grammaticalGender: z.enum(['feminine', 'masculine']).nullable(),
+  userName: v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH)),
+  gotra: v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH)),
+  grammaticalGender: v.nullable(v.picklist(['feminine', 'masculine'])),
 
   /** `phone` prefers the phone's speech engine for instructions; `clips` never uses it. */
-  voice: z.enum(['automatic', 'phone', 'clips']),
+  voice: v.picklist(['automatic', 'phone', 'clips']),
   /** Null follows `language`. */
-  voiceLanguage: languageSchema.nullable(),
-  isHandsFree: z.boolean(),
-  guidancePace: z.enum(['normal', 'slow', 'slowest']),
+  voiceLanguage: v.nullable(languageSchema),
+  isHandsFree: v.boolean(),
+  guidancePace: v.picklist(['normal', 'slow', 'slowest']),
 
-  isJaapBellEnabled: z.boolean(),
-  isChantCounted: z.boolean(),
+  isJaapBellEnabled: v.boolean(),
+  isChantCounted: v.boolean(),
 
-  isTransliterationShown: z.boolean(),
-  transliterationStyle: z.enum(['easy', 'iast']),
-  isMeaningShown: z.boolean(),
-  isWordByWordShown: z.boolean(),
-  translationId: z.string(),
-  recitationRate: z.number().min(0.5).max(2),
-  lineRepeatCount: z.int().min(1).max(3),
+  isTransliterationShown: v.boolean(),
+  transliterationStyle: v.picklist(['easy', 'iast']),
+  isMeaningShown: v.boolean(),
+  isWordByWordShown: v.boolean(),
+  translationId: v.string(),
+  recitationRate: v.pipe(v.number(), v.minValue(0.5), v.maxValue(2)),
+  lineRepeatCount: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(3)),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
-export type Language = z.infer<typeof languageSchema>;
-export type UserLocation = z.infer<typeof locationSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
+export type Language = v.InferOutput<typeof languageSchema>;
+export type UserLocation = v.InferOutput<typeof locationSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
   isOnboarded: false,
@@ -82,9 +87,9 @@ export const DEFAULT_SETTINGS: Settings = {
 
 /** Keeps the known, valid fields of `fields`, so that one bad value does not reset the others. */
 export function pickValidSettings(fields: Record<string, unknown>): Partial<Settings> {
-  const entries = Object.entries(settingsSchema.shape).flatMap(([key, schema]) => {
-    const result = schema.safeParse(fields[key]);
-    return result.success ? [[key, result.data]] : [];
+  const entries = Object.entries(settingsSchema.entries).flatMap(([key, schema]) => {
+    const result = v.safeParse(schema, fields[key]);
+    return result.success ? [[key, result.output]] : [];
   });
   return Object.fromEntries(entries);
 }

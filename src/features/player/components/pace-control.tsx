@@ -8,7 +8,7 @@ export function PaceControl() {
   const { t } = useTranslation('player');
   const selectedPace = useSetting('guidancePace');
   const updateSettings = useUpdateSettings();
-  const options = settingsSchema.shape.guidancePace.options.map((pace) => ({
+  const options = settingsSchema.entries.guidancePace.options.map((pace) => ({
     value: pace,
     label: t(`pace.${pace}`),
   }));

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { instantSchema, userRecordsSchema } from '@/database/backup-schema';
 import { pickValidSettings } from '@/store/settings';
@@ -10,16 +10,19 @@ const FILE_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 /** Closes the last table, `records` and the file. */
 const FILE_END_PATTERN = /\][\s,]*\}[\s,]*\}/;
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().catch(0) });
+const headerSchema = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  version: v.fallback(v.number(), 0),
+});
 
-const backupSchema = z.object({
-  version: z.literal(BACKUP_VERSION),
+const backupSchema = v.object({
+  version: v.literal(BACKUP_VERSION),
   exportedAt: instantSchema,
-  settings: z.record(z.string(), z.unknown()).transform(pickValidSettings),
+  settings: v.pipe(v.record(v.string(), v.unknown()), v.transform(pickValidSettings)),
   records: userRecordsSchema,
 });
 
-export type Backup = Omit<z.infer<typeof backupSchema>, 'version'>;
+export type Backup = Omit<v.InferOutput<typeof backupSchema>, 'version'>;
 
 export interface BackupRejection {
   failure:
@@ -47,14 +50,18 @@ function classifyInvalidJson(text: string): BackupRejection['failure'] {
   return FILE_END_PATTERN.test(text) ? 'malformed' : 'truncated';
 }
 
-function validateBackup(value: unknown): BackupReadResult {
-  const header = headerSchema.safeParse(value);
-  if (!header.success) return { failure: 'foreign' };
-  if (header.data.version > BACKUP_VERSION) return { failure: 'newerVersion' };
+function formatFieldPath(issue: v.GenericIssue): string | undefined {
+  return v.getDotPath(issue)?.replace(/\.(\d+)/g, '[$1]');
+}
 
-  const { data: backup, error } = backupSchema.safeParse(value);
-  if (backup) return { backup };
-  return { failure: 'invalidField', fieldPath: z.core.toDotPath(error.issues[0]?.path ?? []) };
+function validateBackup(value: unknown): BackupReadResult {
+  const header = v.safeParse(headerSchema, value);
+  if (!header.success) return { failure: 'foreign' };
+  if (header.output.version > BACKUP_VERSION) return { failure: 'newerVersion' };
+
+  const result = v.safeParse(backupSchema, value, { abortEarly: true });
+  if (result.success) return { backup: result.output };
+  return { failure: 'invalidField', fieldPath: formatFieldPath(result.issues[0]) };
 }
 
 export function parseBackup(bytes: Uint8Array): BackupReadResult {

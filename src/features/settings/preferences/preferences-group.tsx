@@ -56,7 +56,7 @@ export function PreferencesGroup() {
       <ChoiceRow
         icon="moon"
         title={t('theme.title')}
-        options={settingsSchema.shape.theme.options.map((value) => ({
+        options={settingsSchema.entries.theme.options.map((value) => ({
           value,
           ...t(`theme.${value}`, { returnObjects: true }),
         }))}
@@ -68,7 +68,7 @@ export function PreferencesGroup() {
       <ChoiceRow
         icon="calendar-number"
         title={t('monthSystem.title')}
-        options={settingsSchema.shape.monthSystem.options.map((value) => ({
+        options={settingsSchema.entries.monthSystem.options.map((value) => ({
           value,
           ...t(`monthSystem.${value}`, { returnObjects: true }),
         }))}
