@@ -11,7 +11,6 @@ import { useTheme } from '@/styles/theme-context';
 import { useNowMs } from '@/time/use-now';
 import { getZonedDate } from '@/time/zoned-time';
 
-
 const MAX_TEXT_SCALE = 1.25;
 const SUN_EVENTS = [
   { event: 'sunrise', align: 'left' },
