@@ -18,6 +18,16 @@ const VALIDATED_SCHEMA_NAMES = [
   'Text',
 ];
 
+const DECLARATION_HEADER = `import type { components } from './api.gen';
+
+export interface TypeGuard<Value> {
+  (json: unknown): json is Value;
+  /** Why the last call returned false. */
+  errors: unknown;
+}
+
+`;
+
 /** Compiles a type guard `isName` for each schema, so that the app ships no schema compiler. */
 function generateTypeGuards() {
   const { components } = parse(readFileSync(CONTRACT_PATH, 'utf8'));
@@ -33,17 +43,13 @@ function generateTypeGuards() {
     VALIDATED_SCHEMA_NAMES.map((name) => [`is${name}`, `api#/components/schemas/${name}`]),
   );
   const declarations = VALIDATED_SCHEMA_NAMES.map(
-    (name) =>
-      `export function is${name}(json: unknown): json is components['schemas']['${name}'];\n`,
+    (name) => `export const is${name}: TypeGuard<components['schemas']['${name}']>;\n`,
   );
   writeFileSync(
     'src/catalog/type-guards.gen.js',
     generateStandaloneCode(ajv, referencesByExportName),
   );
-  writeFileSync(
-    'src/catalog/type-guards.gen.d.ts',
-    `import type { components } from './api.gen';\n\n${declarations.join('')}`,
-  );
+  writeFileSync('src/catalog/type-guards.gen.d.ts', DECLARATION_HEADER + declarations.join(''));
 }
 
 /** Writes the API's TypeScript types, and the type guards that validate responses. */

@@ -10,6 +10,7 @@ import {
   isPooja,
   isSearchDocument,
   isText,
+  type TypeGuard,
 } from './type-guards.gen';
 import type {
   CatalogIndex,
@@ -29,7 +30,7 @@ const FALLBACK_ILLUSTRATION_ID: IllustrationId = 'diya';
 const CLIP_PATH_PATTERN = /^\/audio\/\w[\w.-]*$/;
 
 /** The type guards are generated from the OpenAPI contract, and accept unknown fields. */
-const TYPE_GUARD_BY_KIND: Record<Kind, (json: unknown) => json is Entity> = {
+const TYPE_GUARD_BY_KIND: Record<Kind, TypeGuard<Entity>> = {
   pooja: isPooja,
   havan: isPooja,
   mantra: isMantra,
@@ -38,7 +39,7 @@ const TYPE_GUARD_BY_KIND: Record<Kind, (json: unknown) => json is Entity> = {
 };
 
 /** Drops the elements that this app cannot read, such as those of an unknown kind. */
-function createLenientArraySchema<Element>(isElement: (json: unknown) => json is Element) {
+function createLenientArraySchema<Element>(isElement: TypeGuard<Element>) {
   return v.pipe(
     v.array(v.unknown()),
     v.transform((elements) => elements.filter((element) => isElement(element))),
@@ -82,7 +83,10 @@ export function parseSearchDocuments(json: unknown): SearchDocuments {
 
 export function parseEntity({ id, kind }: IndexItem, json: unknown): Entity {
   const entity: unknown = v.parse(illustratedEntitySchema, json);
-  if (!TYPE_GUARD_BY_KIND[kind](entity)) throw new Error(`Entity "${id}" is not a valid ${kind}`);
+  const isEntity = TYPE_GUARD_BY_KIND[kind];
+  if (!isEntity(entity)) {
+    throw new Error(`Entity "${id}" is not a valid ${kind}: ${JSON.stringify(isEntity.errors)}`);
+  }
   if (entity.id !== id) throw new Error(`Expected entity id "${id}", received "${entity.id}"`);
   const invalidFile = entity.audioFiles?.find(({ path }) => !CLIP_PATH_PATTERN.test(path));
   if (invalidFile) {

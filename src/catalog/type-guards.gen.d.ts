@@ -1,11 +1,17 @@
 import type { components } from './api.gen';
 
-export function isDeity(json: unknown): json is components['schemas']['Deity'];
-export function isEmblemId(json: unknown): json is components['schemas']['EmblemId'];
-export function isFestival(json: unknown): json is components['schemas']['Festival'];
-export function isIllustrationId(json: unknown): json is components['schemas']['IllustrationId'];
-export function isIndexItem(json: unknown): json is components['schemas']['IndexItem'];
-export function isMantra(json: unknown): json is components['schemas']['Mantra'];
-export function isPooja(json: unknown): json is components['schemas']['Pooja'];
-export function isSearchDocument(json: unknown): json is components['schemas']['SearchDocument'];
-export function isText(json: unknown): json is components['schemas']['Text'];
+export interface TypeGuard<Value> {
+  (json: unknown): json is Value;
+  /** Why the last call returned false. */
+  errors: unknown;
+}
+
+export const isDeity: TypeGuard<components['schemas']['Deity']>;
+export const isEmblemId: TypeGuard<components['schemas']['EmblemId']>;
+export const isFestival: TypeGuard<components['schemas']['Festival']>;
+export const isIllustrationId: TypeGuard<components['schemas']['IllustrationId']>;
+export const isIndexItem: TypeGuard<components['schemas']['IndexItem']>;
+export const isMantra: TypeGuard<components['schemas']['Mantra']>;
+export const isPooja: TypeGuard<components['schemas']['Pooja']>;
+export const isSearchDocument: TypeGuard<components['schemas']['SearchDocument']>;
+export const isText: TypeGuard<components['schemas']['Text']>;

@@ -75,7 +75,7 @@ export const userRecordsSchema = v.object({
     textId: idSchema,
     chapter: countSchema,
     verse: countSchema,
-    note: v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH)),
+    note: v.pipe(v.string(), v.maxCodePoints(MAX_NOTE_LENGTH)),
     createdAt: instantSchema,
   }),
   reading_progress: createTableSchema({
