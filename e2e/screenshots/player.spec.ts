@@ -38,7 +38,7 @@ captureScreens('pooja player', async ({ page, t, openPath, saveScreenshot }) => 
   await skipClip(page);
   await saveScreenshot('player-03-mantra');
 
-  await pressButton('player:pronunciation.title');
+  await pressButton('scripture:pronunciation.title');
   await saveScreenshot('player-04-pronunciation');
   await pressButton('common:close');
 

@@ -53,7 +53,10 @@ captureScreens('pooja detail', async ({ page, t, openPath, saveScreenshot }) => 
   await getButton('player:stepList.title').click();
   await getButton('player:stepList.step', { stepNumber: 7, title: '' }).click();
   // The covered detail screen shows the step once it is saved.
-  await page.getByText(t('poojas:resume.atStep', { stepNumber: 7 })).waitFor({ state: 'attached' });
+  await page
+    .getByText(t('poojas:resume.atStep', { stepNumber: 7 }))
+    .first()
+    .waitFor({ state: 'attached' });
   await page.goto('/poojas');
   await resumeButton.waitFor();
   await saveScreenshot('poojas-07-resume-banner');
