@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/almanac';
 import { useCatalogIndex, useDeityLookup, useJaapMantras, type Mantra } from '@/catalog';
 import { AppPressable, AppText, ArchFrame, SectionHeader } from '@/components';
+import { useLanguage } from '@/locales/use-language';
 import { getTransliteration } from '@/scripture';
 import { useSetting } from '@/store/use-settings';
 import { spacing } from '@/styles/theme';
@@ -15,15 +16,18 @@ import { ShortcutTile } from './shortcut-tile';
 import { getWeekdayWorship, listShortcuts } from './weekday-worship';
 
 function MantraLink({ mantra }: { mantra: Mantra }) {
+  const language = useLanguage();
   const transliterationStyle = useSetting('transliterationStyle');
   return (
     <AppPressable onPress={() => router.push(`/mantra/${mantra.id}`)}>
       <AppText variant="scriptureCompact" color="textAccent">
         {mantra.original}
       </AppText>
-      <AppText variant="transliteration" color="textSecondary">
-        {getTransliteration(mantra, transliterationStyle)}
-      </AppText>
+      {language === 'en' && (
+        <AppText variant="transliteration" color="textSecondary">
+          {getTransliteration(mantra, transliterationStyle)}
+        </AppText>
+      )}
     </AppPressable>
   );
 }

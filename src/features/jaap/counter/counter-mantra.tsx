@@ -25,7 +25,7 @@ export function CounterMantra({ mantra }: { mantra: Mantra }) {
   const transliteration = getTransliteration(mantra, useSetting('transliterationStyle'));
   const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const isVerse = splitLines(mantra.original).length > 1;
-  const hasBothScripts = isTallWindow || !isVerse;
+  const hasRoomForBothScripts = isTallWindow || !isVerse;
   // A verse keeps only the line breaks that follow a danda.
   const original = isVerse
     ? mantra.original.replace(/([^।])\n/g, '$1 ')
@@ -33,7 +33,7 @@ export function CounterMantra({ mantra }: { mantra: Mantra }) {
 
   return (
     <View style={styles.mantra}>
-      {(hasBothScripts || language === 'hi') && (
+      {(hasRoomForBothScripts || language === 'hi') && (
         <AppText
           variant={chooseVariant(original, isVerse)}
           color="textAccent"
@@ -43,7 +43,7 @@ export function CounterMantra({ mantra }: { mantra: Mantra }) {
           {original}
         </AppText>
       )}
-      {(hasBothScripts || language === 'en') && (
+      {language === 'en' && (
         <AppText
           variant="transliteration"
           color="textSecondary"

@@ -63,7 +63,7 @@ function Practice({ text, shouldAutoplay }: { text: Text; shouldAutoplay: boolea
         {verse && (
           <MantraCard
             mantra={{ ...verse, meaning: getVerseMeaning(verse, KIDS_TRANSLATION_ID) }}
-            isSyllabified
+            isSyllabified={language === 'en'}
           />
         )}
         {practice.hasAudio ? (
