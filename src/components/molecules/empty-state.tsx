@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import type { ArtId } from '@/styles/artwork';
 import { radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
+import { useIsCompactLayout } from '@/styles/use-is-compact-layout';
 
 import { AppText } from '../atoms/app-text';
 import { ArchFrame } from '../atoms/arch-frame';
 import { Icon, type IconName } from '../atoms/icon';
 import { Mandala } from '../atoms/ornaments';
-
-const MANDALA_SIZE = 290;
 
 interface EmptyStateProps {
   artId: ArtId;
@@ -23,12 +22,13 @@ interface EmptyStateProps {
 
 export function EmptyState({ artId, badgeIcon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const [mandalaSize, archWidth] = useIsCompactLayout() ? [170, 100] : [290, 150];
   return (
     <View>
-      <View style={styles.picture}>
-        <Mandala size={MANDALA_SIZE} />
+      <View style={[styles.picture, { height: mandalaSize + spacing.lg }]}>
+        <Mandala size={mandalaSize} />
         <View>
-          <ArchFrame artId={artId} width={150} />
+          <ArchFrame artId={artId} width={archWidth} />
           {badgeIcon && (
             <View style={styles.badge}>
               <Icon name={badgeIcon} size={26} color="textAccent" />
@@ -48,7 +48,7 @@ export function EmptyState({ artId, badgeIcon, title, message, children }: Empty
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  picture: { height: MANDALA_SIZE + spacing.lg, alignItems: 'center', justifyContent: 'center' },
+  picture: { alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
     right: -22,
