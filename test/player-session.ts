@@ -37,7 +37,7 @@ export async function startPlayerSession(poojaId: string, options: StartOptions 
   if (stepId !== undefined) {
     platform.audio.playedClips = [];
     const stepIndex = pooja.steps.findIndex(({ id }) => id === stepId);
-    session.dispatch({ type: 'selectStep', stepIndex });
+    session.dispatchAction({ type: 'selectStep', stepIndex });
     expect(getStepId()).toBe(stepId);
   }
   await waitForSoundStart();
@@ -51,7 +51,8 @@ export async function startPlayerSession(poojaId: string, options: StartOptions 
     readProgress,
     stopSession,
     readCompletions: () => services.database.getAll('SELECT * FROM pooja_completions'),
-    pressNext: () => session.dispatch({ type: 'completeStep', stepIndex: getState().stepIndex }),
+    pressNext: () =>
+      session.dispatchAction({ type: 'completeStep', stepIndex: getState().stepIndex }),
     listClipNames: () => platform.audio.audibleInputs.map((uri) => basename(String(uri), '.mp3')),
 
     async finishSounds(soundCount: number) {

@@ -2,7 +2,7 @@ import type { Database } from './database';
 import { deleteJaapSession, saveJaapSession, type JaapSession } from './jaap-session-repository';
 import { insertPoojaCompletion, type PoojaCompletion } from './pooja-completion-repository';
 
-export const HISTORY_PAGE_SIZE = 30;
+const HISTORY_PAGE_SIZE = 30;
 
 export type HistoryEntry = ({ kind: 'jaap' } & JaapSession) | ({ kind: 'pooja' } & PoojaCompletion);
 

@@ -1,4 +1,4 @@
-export { convertToEasySpelling, getTransliteration } from './easy-spelling';
+export { getTransliteration } from './easy-spelling';
 export * from './line-timing';
 export * from './mantra-card';
 export * from './meaning-text';

@@ -89,7 +89,7 @@ function SecondaryControls({ session, state }: PlayerProps) {
     icon: 'arrow-undo',
     label: t('ahuti.undo'),
     disabled: getAhutiCount(state) === 0,
-    onPress: () => session.dispatch({ type: 'undoAhuti' }),
+    onPress: () => session.dispatchAction({ type: 'undoAhuti' }),
   } as const;
   return (
     <View style={styles.secondaryRow}>
@@ -119,7 +119,7 @@ export function PlayerControls({ session, state, onNext }: PlayerProps & { onNex
           label={t('back')}
           direction="back"
           disabled={stepIndex === 0}
-          onPress={() => session.dispatch({ type: 'selectStep', stepIndex: stepIndex - 1 })}
+          onPress={() => session.dispatchAction({ type: 'selectStep', stepIndex: stepIndex - 1 })}
         />
         <PlayButton requestId={requestId} onPress={session.togglePlayback} />
         <StepButton

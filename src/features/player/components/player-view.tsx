@@ -52,7 +52,7 @@ export function PlayerView(props: PlayerProps) {
 
   function completeStep() {
     closeSheet();
-    session.dispatch({ type: 'completeStep', stepIndex: state.stepIndex });
+    session.dispatchAction({ type: 'completeStep', stepIndex: state.stepIndex });
   }
 
   function requestNextStep() {

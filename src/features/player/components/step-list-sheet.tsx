@@ -59,7 +59,7 @@ export function StepListSheet({ session, state, onClose }: PlayerProps & { onClo
   const counts = { completedCount: countCompletedSteps(state), stepCount: steps.length };
 
   function selectStep(stepIndex: number) {
-    if (stepIndex !== state.stepIndex) session.dispatch({ type: 'selectStep', stepIndex });
+    if (stepIndex !== state.stepIndex) session.dispatchAction({ type: 'selectStep', stepIndex });
     onClose();
   }
 

@@ -3,15 +3,15 @@ import { listRiteAudioFiles } from '../rules/segment-cues';
 import { getGuidance, type SessionContext } from './session-context';
 
 /** Fetches the rite's texts and clips ahead, so that a dropped connection does not stop it. */
-export function createContentLoader({ services, getState, dispatch }: SessionContext) {
+export function createContentLoader({ services, getState, dispatchAction }: SessionContext) {
   const { catalog, downloads, settingsStore } = services;
   let abortController: AbortController | undefined;
 
   async function loadText(textId: string, signal: AbortSignal) {
     if (getState().texts[textId]) return;
-    dispatch({ type: 'setText', textId, text: undefined });
+    dispatchAction({ type: 'setText', textId, text: undefined });
     const text = await catalog.loadText(textId).catch(() => null);
-    if (!signal.aborted) dispatch({ type: 'setText', textId, text });
+    if (!signal.aborted) dispatchAction({ type: 'setText', textId, text });
   }
 
   function abortLoading() {

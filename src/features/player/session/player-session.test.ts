@@ -89,7 +89,10 @@ describe('hands-free guidance', () => {
     const player = await startPooja({ stepId: 'achamana' });
     await player.finishSounds(3);
 
-    player.session.dispatch({ type: 'selectStep', stepIndex: player.getState().stepIndex - 1 });
+    player.session.dispatchAction({
+      type: 'selectStep',
+      stepIndex: player.getState().stepIndex - 1,
+    });
     await finishAllSounds(player.platform);
 
     expect(player.getStepId()).toBe('light-lamp');

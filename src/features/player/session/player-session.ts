@@ -36,14 +36,14 @@ export function createPlayerSession(
   const { isHandsFree } = settingsStore.getState().settings;
   const store = createStore(() => createPlayerState(rite, progress, isHandsFree));
   const sessionId = platform.createUuid();
-  const context = { services, sessionId, getState: store.getState, dispatch };
+  const context = { services, sessionId, getState: store.getState, dispatchAction };
   const segmentPlayer = createSegmentPlayer(context);
   const contentLoader = createContentLoader(context);
   const recorder = createRiteRecorder(context, progress);
   const loadContent = () => void contentLoader.loadContent();
   let isStarted = false;
 
-  function dispatch(action: PlayerAction) {
+  function dispatchAction(action: PlayerAction) {
     const previousState = store.getState();
     const state = reducePlayerState(previousState, action);
     if (!isStarted || state === previousState) return;
@@ -60,7 +60,7 @@ export function createPlayerSession(
   }
 
   function handleSettingsChange({ settings }: SettingsState, previousState: SettingsState) {
-    dispatch({ type: 'setHandsFree', isHandsFree: settings.isHandsFree });
+    dispatchAction({ type: 'setHandsFree', isHandsFree: settings.isHandsFree });
     const [guidance, previousGuidance] = [
       getGuidance(settings),
       getGuidance(previousState.settings),
@@ -73,7 +73,7 @@ export function createPlayerSession(
 
   /** For an explicit request to hear something, which ends a pause. */
   function dispatchAndResume(action: PlayerAction) {
-    dispatch(action);
+    dispatchAction(action);
     playback.resume(sessionId);
   }
 
@@ -81,14 +81,14 @@ export function createPlayerSession(
     requestId: sessionId,
     store,
     saveStatusStore: recorder.saveStatusStore,
-    dispatch,
+    dispatchAction,
     getMinuteCount: recorder.getMinuteCount,
     loadContent,
     playVerse: (verseIndex: number) => dispatchAndResume({ type: 'selectVerse', verseIndex }),
     replayStep: () => dispatchAndResume({ type: 'replayStep' }),
     retryPlayback: () => playback.retry(sessionId),
     retrySave: recorder.retrySave,
-    tapAhuti: () => dispatch({ type: 'tapAhuti', isAudioRunning: segmentPlayer.isRunning() }),
+    tapAhuti: () => dispatchAction({ type: 'tapAhuti', isAudioRunning: segmentPlayer.isRunning() }),
     togglePlayback: segmentPlayer.togglePlayback,
 
     /** Pauses guidance until the returned function is called. */

@@ -5,7 +5,12 @@ import { buildSegmentCues } from '../rules/segment-cues';
 import { getGuidance, type SessionContext } from './session-context';
 
 /** Plays the current segment, and reports its progress as actions. */
-export function createSegmentPlayer({ services, sessionId, getState, dispatch }: SessionContext) {
+export function createSegmentPlayer({
+  services,
+  sessionId,
+  getState,
+  dispatchAction,
+}: SessionContext) {
   const { playback, settingsStore } = services;
 
   function getPlaybackState() {
@@ -38,19 +43,19 @@ export function createSegmentPlayer({ services, sessionId, getState, dispatch }:
         subtitle: `${stepIndex + 1}/${rite.steps.length} · ${stepTitle}`,
       },
       onProgress(_cueIndex, positionMs) {
-        if (svahaMs !== undefined && positionMs >= svahaMs) dispatch({ type: 'reachSvaha' });
+        if (svahaMs !== undefined && positionMs >= svahaMs) dispatchAction({ type: 'reachSvaha' });
       },
       onCueEnd() {
-        if (svahaMs !== undefined) dispatch({ type: 'reachSvaha' });
+        if (svahaMs !== undefined) dispatchAction({ type: 'reachSvaha' });
       },
-      onEnd: () => dispatch({ type: 'endSegment' }),
+      onEnd: () => dispatchAction({ type: 'endSegment' }),
     });
   }
 
   function togglePlayback() {
     const { segment } = getState();
-    if (segment.type === 'ended') dispatch({ type: 'replayStep' });
-    else if (segment.type === 'awaitingAhuti') dispatch({ type: 'chantAhuti' });
+    if (segment.type === 'ended') dispatchAction({ type: 'replayStep' });
+    else if (segment.type === 'awaitingAhuti') dispatchAction({ type: 'chantAhuti' });
     else if (isIdle()) playSegment();
     else if (isRunning(getPlaybackState().status)) playback.pause(sessionId);
     else playback.resume(sessionId);

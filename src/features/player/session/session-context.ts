@@ -11,7 +11,7 @@ export interface SessionContext {
   /** Also the id of the session's playback requests, and of its completion. */
   sessionId: string;
   getState(): PlayerState;
-  dispatch(action: PlayerAction): void;
+  dispatchAction(action: PlayerAction): void;
 }
 
 export function getGuidance({ language, voiceLanguage, guidancePace }: Settings): Guidance {

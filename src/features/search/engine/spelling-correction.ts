@@ -12,7 +12,7 @@ const MIN_COMPOUND_PART_LENGTH = 3;
 const MISSPELT_TITLE_QUALITY = 0.75;
 
 /** An edit inserts, deletes or replaces a character, or swaps two adjacent ones. */
-export function isWithinOneEdit(left: string, right: string): boolean {
+function isWithinOneEdit(left: string, right: string): boolean {
   const lengthDifference = left.length - right.length;
   if (lengthDifference > 1 || lengthDifference < -1) return false;
   let index = 0;
