@@ -108,6 +108,16 @@ describe('a change of layout', () => {
     expect(getState().currentIndex).toBe(46);
   });
 
+  test('is followed although the timeout of an earlier seek expires during it', () => {
+    const { clock, scrollTo, layOutVerses } = createTestScroller(65);
+    layOutVerses(300);
+
+    clock.nowMs += SEEK_TIMEOUT_MS;
+    layOutVerses(500);
+
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 65 * 500, animated: false });
+  });
+
   test('does not change the verse when its scroll event arrives before its layout events', () => {
     const { scroller, layOutVerses, reportScroll, getState } = createTestScroller(0);
     layOutVerses(300);

@@ -88,6 +88,8 @@ export function createVerseScroller({ clock, startIndex, verseCount }: VerseScro
     if (y === null) return;
     if (isSameOffset(y, scrollOffset)) return finishSeek();
     cancelSeekTimeout = clock.startTimer(() => {
+      // `y` is stale, and the layout update will seek again.
+      if (isLayoutPending) return;
       scrollOffset = y;
       scrollView?.scrollTo({ y, animated: false });
       finishSeek();
