@@ -81,11 +81,14 @@ test('18.66 stays at the top through changes of text size and switches', async (
   await getButton(page, 'Larger text').click();
   await page.getByRole('switch', { name: 'Word by word' }).click();
   await expect(page.getByTestId('verse-frame').last()).toContainText('Word by word');
+  await getButton(page, 'Close').click();
   await expectVerseAtTop(page, 'Verse 18.66');
 
+  await getButton(page, 'Reading options').click();
   await page.getByRole('switch', { name: 'Word by word' }).click();
   await page.getByRole('switch', { name: 'Meaning' }).click();
   await expect(page.getByTestId('verse-frame').last()).not.toContainText('Meaning');
+  await getButton(page, 'Close').click();
   await expectVerseAtTop(page, 'Verse 18.66');
   await expect(getButton(page, 'Verse 66 of 78')).toBeVisible();
 });
