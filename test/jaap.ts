@@ -9,6 +9,7 @@ import {
 } from '@/database/pooja-completion-repository';
 
 import type { FakePlatform } from './fakes/fake-platform';
+import { createOnboardedPlatform, launchApp } from './launch-app';
 
 export const COUNTER_PATH = '/counter/shiv-panchakshara-mantra';
 
@@ -51,4 +52,18 @@ export async function seedPractice(
   await saveJaapSessions(database, sessions);
   for (const completion of completions) await insertPoojaCompletion(database, completion);
   await database.close();
+}
+
+/** A first launch with no network, which has only the bundled mantras. */
+export async function launchOffline(path, { settings = {}, sessions = [] } = {}) {
+  const platform = createOnboardedPlatform(settings);
+  platform.network.setOnline(false);
+  await seedPractice(platform, sessions);
+  return { ...(await launchApp(platform, path)), platform };
+}
+
+export async function openCounterFromList() {
+  const services = await launchOffline('/jaap');
+  await pressMantraRow('Ganesh Mantra');
+  return services;
 }

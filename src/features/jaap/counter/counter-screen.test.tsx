@@ -8,9 +8,9 @@ import { buildSession } from '@test/fixtures/practice-records';
 import {
   COUNTER_PATH,
   findMala,
+  launchOffline,
+  openCounterFromList,
   performAccessibilityAction,
-  pressMantraRow,
-  seedPractice,
   tapMala,
 } from '@test/jaap';
 import { createOnboardedPlatform, killApp, launchApp, pressControl } from '@test/launch-app';
@@ -20,68 +20,6 @@ import { finishSound } from '@test/playback';
 const VISIBLE_TEXT = { includeHiddenElements: true };
 
 const listStoredCounts = (database) => database.getAll('SELECT count, status FROM jaap_sessions');
-
-/** A first launch with no network, which has only the bundled mantras. */
-async function launchOffline(path, { settings = {}, sessions = [] } = {}) {
-  const platform = createOnboardedPlatform(settings);
-  platform.network.setOnline(false);
-  await seedPractice(platform, sessions);
-  return { ...(await launchApp(platform, path)), platform };
-}
-
-async function openCounterFromList() {
-  const services = await launchOffline('/jaap');
-  await pressMantraRow('Ganesh Mantra');
-  return services;
-}
-
-describe('Jaap Center', () => {
-  const listMantraTitles = () =>
-    screen
-      .getAllByLabelText(/^Meaning of /)
-      .map(({ props }) => props.accessibilityLabel.replace('Meaning of ', ''));
-
-  test('a starred mantra is listed first, also after a restart', async () => {
-    const { platform } = await launchOffline('/jaap');
-
-    await pressControl('Add Rudra Gayatri to favourites');
-    await screen.findByText('Favourites');
-    await killApp(platform);
-    await launchApp(platform, '/jaap');
-
-    await screen.findByText('Favourites');
-    expect(listMantraTitles().slice(0, 2)).toEqual(['Rudra Gayatri', 'Ganesh Mantra']);
-  });
-
-  test('removing the last favourite hides its section', async () => {
-    await launchOffline('/jaap');
-    await pressControl('Add Rudra Gayatri to favourites');
-
-    await pressControl('Remove Rudra Gayatri from favourites');
-
-    await screen.findByText('All mantras');
-    expect(screen.queryByText('Favourites')).toBeNull();
-  });
-
-  test("the deity filter lists only that deity's mantras", async () => {
-    await launchOffline('/jaap');
-    await screen.findByText('All mantras');
-
-    await pressControl('Hanuman', 'radio');
-
-    expect(listMantraTitles()).toEqual(['Hanuman Mantra', 'Hanuman Gayatri']);
-  });
-
-  test('leaving the counter keeps the session, and the top card resumes it', async () => {
-    await openCounterFromList();
-    await tapMala(64);
-
-    await pressControl('Back');
-    await pressControl('Resume at 64');
-
-    expect(await findMala()).toHaveAccessibleName('64 of 108');
-  });
-});
 
 describe('counter', () => {
   test('107 taps survive a kill with no lifecycle event', async () => {
@@ -375,49 +313,4 @@ describe('chant', () => {
 
     expect(await screen.findByText(/Connect to the internet/)).toBeOnTheScreen();
   });
-});
-
-describe('mantra screen', () => {
-  test('opens from the list with three forms and word by word', async () => {
-    await launchOffline('/jaap');
-
-    await pressControl('Meaning of Ganesh Mantra');
-
-    expect(await screen.findByText('ॐ गं गणपतये नमः॥')).toBeOnTheScreen();
-    expect(screen.getByText(/ganapataye/i)).toBeOnTheScreen();
-    expect(screen.getByText(/^I bow to /)).toBeOnTheScreen();
-    expect(screen.getByText('salutation')).toBeOnTheScreen();
-  });
-
-  test('Begin jaap returns to the counter that opened the screen', async () => {
-    await openCounterFromList();
-    await tapMala(5);
-    await pressControl('Jaap options');
-    await pressControl('Meaning of this mantra');
-
-    await pressControl('Begin jaap');
-    await tapMala(1);
-    await pressControl('Back');
-
-    expect(await screen.findByText('Resume at 6')).toBeOnTheScreen();
-  });
-
-  test('replaces the counter for a mantra that is not for jaap', async () => {
-    const platform = createOnboardedPlatform();
-    const { items } = platform.host.getIndex();
-    const { id } = items.find((item) => item.kind === 'mantra' && !item.jaapEnabled);
-
-    await launchApp(platform, `/counter/${id}`);
-
-    await screen.findByText('Word by word');
-    expect(screen.queryByRole('button', { name: 'Begin jaap' })).toBeNull();
-  });
-});
-
-test('a mantra has pronunciation help', async () => {
-  await launchApp(createOnboardedPlatform(), '/mantra/ganesh-mantra');
-
-  await pressControl('Pronunciation help');
-
-  expect(await screen.findByText('Repeat after me')).toBeOnTheScreen();
 });

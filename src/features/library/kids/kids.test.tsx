@@ -1,0 +1,59 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { LINE_DURATION_MS } from '@test/fakes/synthetic-audio';
+import { createOnboardedPlatform, launchApp } from '@test/launch-app';
+import { finishAllSounds, finishSound } from '@test/playback';
+import { pressLabel, pressText } from '@test/reader';
+
+describe('Kids', () => {
+  test('one touch plays each line three times, each followed by a silence', async () => {
+    const platform = createOnboardedPlatform();
+    await launchApp(platform, '/kids');
+
+    await pressText('Say it with me');
+    await waitFor(() => expect(platform.audio.isPlaying).toBe(true));
+    await act(() => finishAllSounds(platform));
+
+    const sounds = platform.audio.playedClips.map(({ input, startMs }) =>
+      input === 'silence' ? input : startMs / LINE_DURATION_MS,
+    );
+    expect(sounds).toEqual([0, 0, 0, 1, 1, 1].flatMap((lineIndex) => [lineIndex, 'silence']));
+    expect(screen.getByText('Well done!')).toBeVisible();
+  });
+
+  test("the child's turn lasts as long as the line", async () => {
+    const platform = createOnboardedPlatform();
+    await launchApp(platform, '/kids/vakratunda-shloka');
+    await pressLabel('Play');
+    await act(() => finishSound(platform));
+
+    await act(async () => platform.audio.advanceClip(LINE_DURATION_MS - 1));
+    expect(screen.getByText('Your turn')).toBeVisible();
+
+    await act(async () => platform.audio.advanceClip(1));
+    expect(screen.queryByText('Your turn')).toBeNull();
+  });
+
+  test('an aarti runs through all its verses, each line as often as was chosen', async () => {
+    const platform = createOnboardedPlatform();
+    const { verses } = platform.host.getEntity('ganesh-aarti').chapters[0];
+    await launchApp(platform, '/kids/ganesh-aarti');
+    await pressText('Once');
+
+    await pressLabel('Play');
+    await act(() => finishAllSounds(platform));
+
+    expect(platform.audio.audibleInputs).toHaveLength(
+      verses.flatMap(({ original }) => original.split('\n')).length,
+    );
+  });
+
+  test("without a network, a prayer shows the child's meaning and explains the missing voice", async () => {
+    const platform = createOnboardedPlatform();
+    platform.network.setOnline(false);
+    await launchApp(platform, '/kids/vakratunda-shloka');
+
+    expect(await screen.findByText(/^Dear Ganesha/)).toBeVisible();
+    expect(screen.getByText('The voice needs the internet')).toBeVisible();
+  });
+});
