@@ -40,8 +40,8 @@ test('a response is aborted after 10 s without a chunk', async () => {
 test('a body that neither ends nor observes the signal times out too', async () => {
   const clock = new FakeClock();
   const body = new ReadableStream({ pull: () => clock.advanceTime(10_000) }, { highWaterMark: 0 });
-  const fetch = async () => ({ status: 200, body });
-  const platform = { catalogUrl: 'https://catalog.test', clock, fetch };
+  const fetchStalledBody = async () => ({ status: 200, body });
+  const platform = { catalogUrl: 'https://catalog.test', clock, fetch: fetchStalledBody };
 
   await expect(requestIndex(platform, new AbortController().signal)).rejects.toThrow('JSON');
 });

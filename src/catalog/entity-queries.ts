@@ -7,10 +7,14 @@ export const RESPONSE_QUERY_PREFIX = 'catalog-response';
 
 /** Makes open screens read `ids` from the database, also where they wait for the host. */
 export async function reloadEntityQueries(queryClient: QueryClient, ids: string[]) {
-  const predicate = ({ queryKey }: Query) => ids.some((id) => id === queryKey[1]);
-  await queryClient.cancelQueries({ queryKey: [ENTITY_QUERY_PREFIX], predicate });
-  queryClient.removeQueries({ queryKey: [RESPONSE_QUERY_PREFIX], fetchStatus: 'idle', predicate });
-  await queryClient.invalidateQueries({ queryKey: [ENTITY_QUERY_PREFIX], predicate });
+  const hasListedId = ({ queryKey }: Query) => ids.some((id) => id === queryKey[1]);
+  await queryClient.cancelQueries({ queryKey: [ENTITY_QUERY_PREFIX], predicate: hasListedId });
+  queryClient.removeQueries({
+    queryKey: [RESPONSE_QUERY_PREFIX],
+    fetchStatus: 'idle',
+    predicate: hasListedId,
+  });
+  await queryClient.invalidateQueries({ queryKey: [ENTITY_QUERY_PREFIX], predicate: hasListedId });
 }
 
 export function retryFailedEntityQueries(queryClient: QueryClient) {
