@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { clampValue } from '@/styles/clamp-value';
 import { radii, type ColorName } from '@/styles/theme';
 import { useTheme } from '@/styles/theme-context';
 
@@ -14,7 +15,7 @@ interface ProgressProps {
   thickness?: number;
 }
 
-const clampFraction = (fraction: number) => Math.min(1, Math.max(0, fraction || 0));
+const clampFraction = (fraction: number) => clampValue(fraction || 0, 0, 1);
 
 /** Decorative: the caller states the same figure in words. */
 export function ProgressBar({

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, {
   cancelAnimation,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -11,13 +10,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { FADE_OPTIONS } from '@/styles/motion';
 import { radii } from '@/styles/theme';
 import { useTheme } from '@/styles/theme-context';
 
 /** Content that loads sooner than this never flashes a skeleton. */
 const APPEARANCE_DELAY_MS = 200;
-/** A fade is kept under reduced motion. */
-const FADE_OPTIONS = { duration: 600, reduceMotion: ReduceMotion.Never };
 
 interface SkeletonProps {
   height: number;

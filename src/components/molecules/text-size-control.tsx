@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { clampValue } from '@/styles/clamp-value';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
 
@@ -22,7 +23,7 @@ export function TextSizeControl({ fontScale, range, onChange }: TextSizeControlP
   const percent = Math.round(fontScale * 100);
 
   function renderStepButton(labelKey: 'smaller' | 'larger', stepPercent: number) {
-    const newScale = Math.min(range.max, Math.max(range.min, (percent + stepPercent) / 100));
+    const newScale = clampValue((percent + stepPercent) / 100, range.min, range.max);
     return (
       <AppPressable
         aria-label={t(labelKey)}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Screen } from '@/components';
+import { clampValue } from '@/styles/clamp-value';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 
@@ -44,7 +45,7 @@ export function OnboardingPage({
     <Screen isFullBleed hasDarkHeader={hasDarkPicture}>
       <ScrollView bounces={false}>
         <View style={[styles.header, { top: insets.top }]}>{header}</View>
-        <Picture height={Math.round(Math.min(max, Math.max(min, freeHeight)))} />
+        <Picture height={Math.round(clampValue(freeHeight, min, max))} />
         <View style={styles.content}>{children}</View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>

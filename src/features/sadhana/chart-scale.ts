@@ -1,4 +1,5 @@
 import { BEADS_PER_MALA } from '@/practice/mala';
+import { clampValue } from '@/styles/clamp-value';
 
 export const CHART_DAY_COUNT = 30;
 
@@ -12,5 +13,5 @@ export function calculateAxisMax(maxCount: number): number {
 }
 
 export function clampDayIndex(dayIndex: number): number {
-  return Math.min(CHART_DAY_COUNT - 1, Math.max(0, dayIndex));
+  return clampValue(dayIndex, 0, CHART_DAY_COUNT - 1);
 }

@@ -1,3 +1,5 @@
+import { clampValue } from '@/styles/clamp-value';
+
 /** `x` is measured from the left edge, and `altitude` upward from the horizon. */
 export type ArcPoint = { x: number; altitude: number };
 export type LabelBox = { left: number; bottom: number; width: number; height: number };
@@ -26,10 +28,6 @@ export function getArcPoint(fraction: number, width: number): ArcPoint {
     x: width / 2 - getArcHalfWidth(width) * Math.cos(angle),
     altitude: ARC_HEIGHT * Math.sin(angle),
   };
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 /** A box outside the arc, as near to the point at `fraction` as the edges allow. */

@@ -1,17 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Artwork, Glow, Mandala } from '@/components';
 import type { ArtId } from '@/styles/artwork';
-
-/** A fade is kept under reduced motion. */
-const FADE_OPTIONS = { duration: 600, reduceMotion: ReduceMotion.Never };
+import { FADE_OPTIONS } from '@/styles/motion';
 
 export function CompletionPicture({ artId, size }: { artId: ArtId; size: number }) {
   const opacity = useSharedValue(0);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   cancelAnimation,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
@@ -12,14 +11,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { AppPressable, AppText, Artwork, Glow } from '@/components';
+import { FADE_OPTIONS } from '@/styles/motion';
 import { spacing } from '@/styles/theme';
 
 import { AhutiRing } from './ahuti-ring';
 
 const PULSE_SCALE = 1.15;
 const PULSE_OPTIONS = { duration: 200 };
-/** A fade is kept under reduced motion. */
-const FADE_OPTIONS = { duration: 600, reduceMotion: ReduceMotion.Never };
 const RESTING_OPACITY = 0.6;
 const MIN_AMBIENT_OPACITY = 0.8;
 const AMBIENT_OPTIONS = { duration: 2400 };
