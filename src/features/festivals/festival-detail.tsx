@@ -32,7 +32,7 @@ export function FestivalDetail({
     <HeroScreen
       title={festival.name[language]}
       headerColor={gradients.maroon[0]}
-      hasDarkHeader
+      hasDarkHero
       headerActions={festival.isMajor && <AlertButton />}
       footer={
         pooja && (

@@ -28,7 +28,7 @@ function ChapterList({ outline }: { outline: TextOutline }) {
     <HeroScreen
       title={outline.title[language]}
       headerColor={gradient[0]}
-      hasDarkHeader
+      hasDarkHero
       footer={
         <>
           <PlaybackBar />
