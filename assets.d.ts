@@ -10,3 +10,8 @@ declare module '*.mp3' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.txt' {
+  const assetId: number;
+  export default assetId;
+}

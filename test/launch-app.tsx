@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { useEffect, type ReactNode } from 'react';
 
+import { TAB_ROLE } from '@/components';
 import { useServices, type ServicesContextValue } from '@/services/services-context';
 import { AppProviders } from '@/shell/app-providers';
 import type { Settings } from '@/store/settings';
@@ -57,4 +58,8 @@ export async function killApp(platform: FakePlatform) {
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+export function pressTab(name: string) {
+  return pressControl(name, TAB_ROLE);
 }

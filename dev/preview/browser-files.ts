@@ -1,7 +1,8 @@
 import { md5 } from '@noble/hashes/legacy';
 import { bytesToHex } from '@noble/hashes/utils';
 
-import type { FileService, PickedFile } from '@/platform/platform-services';
+import { resolveDataAssetUri } from '@/platform/native/data-assets';
+import type { DataAssetName, FileService, PickedFile } from '@/platform/platform-services';
 
 const readBytes = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
@@ -17,8 +18,15 @@ function pickFile(): Promise<PickedFile | null> {
   });
 }
 
+async function fetchDataAsset(name: DataAssetName): Promise<string> {
+  const response = await fetch(await resolveDataAssetUri(name));
+  return response.text();
+}
+
 /** Files persist in the Cache API, and are mirrored in memory for the synchronous operations. */
 export async function createBrowserFiles(): Promise<FileService> {
+  // Fetched in advance, since a phone reads them without a network.
+  const dataAssets = { catalog: fetchDataAsset('catalog'), cities: fetchDataAsset('cities') };
   const cache = await caches.open('files');
   const filesByPath = new Map<string, { blob: Blob; uri: string }>();
   const listEntries = (directory: string) =>
@@ -46,6 +54,7 @@ export async function createBrowserFiles(): Promise<FileService> {
   return {
     getUri: (path) => filesByPath.get(path)?.uri ?? '',
     hasFile: (path) => filesByPath.has(path),
+    readDataAsset: (name) => dataAssets[name],
     async getMd5(path) {
       const file = filesByPath.get(path);
       return file ? bytesToHex(md5(await readBytes(file.blob))) : null;

@@ -8,6 +8,7 @@ import { lifecycle } from '@/platform/native/lifecycle';
 import { location } from '@/platform/native/location';
 import { speech } from '@/platform/native/speech';
 import type {
+  FontScaleService,
   NetworkService,
   NotificationService,
   PlatformServices,
@@ -18,6 +19,12 @@ import packageJson from '../../package.json';
 import { createBrowserAudio } from './browser-audio';
 import { createBrowserFiles } from './browser-files';
 import { BrowserTimePicker } from './browser-time-picker';
+
+/** `localStorage.systemFontScale` stands in for the phone's text size setting. */
+const fontScale: FontScaleService = {
+  getScale: () => Number(localStorage.getItem('systemFontScale') ?? 1),
+  subscribe: () => () => undefined,
+};
 
 const network: NetworkService = {
   isOnline: async () => navigator.onLine,
@@ -67,6 +74,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     database,
     fetch: (url, options) => fetch(url, options),
     files: await createBrowserFiles(),
+    fontScale,
     haptics: { playPulse: () => undefined },
     keepAwake,
     lifecycle: { ...lifecycle, openSystemSettings: async () => undefined },

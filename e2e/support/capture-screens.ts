@@ -12,9 +12,9 @@ const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
 
 const VARIANTS = [
-  { name: 'en-light', language: 'en', theme: 'light', fontScale: 1, device: PHONE },
-  { name: 'hi-dark', language: 'hi', theme: 'dark', fontScale: 1, device: PHONE },
-  { name: 'hi-large', language: 'hi', theme: 'light', fontScale: 1.6, device: SMALL_PHONE },
+  { name: 'en-light', language: 'en', theme: 'light', systemFontScale: 1, device: PHONE },
+  { name: 'hi-dark', language: 'hi', theme: 'dark', systemFontScale: 1, device: PHONE },
+  { name: 'hi-large', language: 'hi', theme: 'light', systemFontScale: 2, device: SMALL_PHONE },
 ] as const;
 
 interface Scenario {
@@ -29,13 +29,17 @@ interface Scenario {
 
 /** Declares one test per variant, each of which runs `runScenario`. */
 export function captureScreens(title: string, runScenario: (scenario: Scenario) => Promise<void>) {
-  for (const { name: variantName, device, ...variantSettings } of VARIANTS) {
+  for (const { name: variantName, device, systemFontScale, ...variantSettings } of VARIANTS) {
     test(`${title} (${variantName})`, async ({ page, context }) => {
       const pageErrors: Error[] = [];
       page.on('pageerror', (error) => pageErrors.push(error));
       await page.setViewportSize(device.viewport);
       const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+      await page.addInitScript(
+        (scale) => localStorage.setItem('systemFontScale', String(scale)),
+        systemFontScale,
+      );
 
       await runScenario({
         page,

@@ -1,4 +1,4 @@
-// Writes assets/cities.gen.json, whose format is declared in src/features/location/city-list.ts.
+// Writes assets/data/cities.gen.txt, in the format declared in src/features/location/city-list.ts.
 import { writeFileSync } from 'node:fs';
 
 import { find as findTimeZones } from 'geo-tz/all';
@@ -9,10 +9,11 @@ import {
   CITY_NAMES,
   findListedRegion,
   getCountryNames,
+  getHindiName,
   REGION_NAMES,
 } from './name-lists.mjs';
 
-const OUTPUT_URL = new URL('../../assets/cities.gen.json', import.meta.url);
+const OUTPUT_URL = new URL('../../assets/data/cities.gen.txt', import.meta.url);
 
 /** Zones that an old phone's time zone database lacks, and older zones with the same rules. */
 const COMPATIBLE_TIME_ZONES = {
@@ -60,7 +61,8 @@ function applyNames(cities) {
   for (const { areaCode, name, hindiName, aliases } of CITY_NAMES) {
     const city = findMostPopulousCity(cities, areaCode, [name, ...aliases]);
     if (city.hindiName) throw new Error(`${name} and ${city.name} name one city in ${areaCode}`);
-    Object.assign(city, { name, hindiName, aliases: [...aliases, city.name, ...city.aliases] });
+    const allAliases = [...aliases, city.name, ...city.aliases];
+    Object.assign(city, { name, hindiName, aliases: allAliases, isWellKnown: true });
   }
 }
 
@@ -99,7 +101,7 @@ function describeArea(city, sameNameCities) {
   );
   const regionName = region || isAmbiguous ? city.regionName : undefined;
   if (!regionName) return [country.en, country.hi, ...aliases];
-  const hindiRegionName = region?.hindiName ?? regionName;
+  const hindiRegionName = region?.hindiName ?? getHindiName(city, regionName);
   return [`${regionName}, ${country.en}`, `${hindiRegionName}, ${country.hi}`, ...aliases];
 }
 
@@ -116,25 +118,31 @@ function internValue(table, value) {
   return table.indexOf(value);
 }
 
+function encodeNames(city) {
+  const hindiName = city.hindiName ?? getHindiName(city, city.name);
+  return [...new Set([city.name, hindiName, ...city.aliases])].join('|');
+}
+
 function encodeCities(cities) {
   const citiesByName = {};
   for (const city of cities) (citiesByName[city.name] ??= []).push(city);
 
-  const [timeZones, areas, otherNames] = [[], [], {}];
-  const positions = cities.map((city, cityId) => {
-    const aliases = [...new Set(city.aliases)].filter((alias) => alias !== city.name);
-    if (city.hindiName || aliases.length > 0) {
-      otherNames[cityId] = [city.hindiName, ...aliases].join('|');
-    }
-    return [
+  const [timeZones, areas] = [[], []];
+  const positions = cities.map((city) =>
+    [
       Math.round(city.lat * 100),
       Math.round(city.lon * 100),
       internValue(areas, describeArea(city, citiesByName[city.name]).join('|')),
       internValue(timeZones, findTimeZone(city)),
-    ].join('|');
-  });
-  const names = cities.map((city) => city.name);
-  return { timeZones, areas, otherNames, names: names.join('\n'), positions: positions.join('\n') };
+    ].join('|'),
+  );
+  return {
+    timeZones,
+    areas,
+    names: cities.map(encodeNames).join('\n'),
+    positions: positions.join('\n'),
+    wellKnownIds: cities.flatMap((city, cityId) => (city.isWellKnown ? cityId : [])),
+  };
 }
 
 const cities = readGeonamesCities();

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 /** Returns the fields of each line, preceded by the code in its `[section]` header. */
 function readRows(fileName) {
@@ -44,6 +44,21 @@ export function findListedRegion({ countryCode, regionName }) {
   return REGION_NAMES.find(
     (region) => region.countryCode === countryCode && region.name === regionName,
   );
+}
+
+/** Each line is `GeoNames name|Hindi name`, under the code of an Indian state or of a country. */
+const HINDI_NAMES = new Map(
+  readdirSync(new URL('hindi-names', import.meta.url))
+    .flatMap((fileName) => readRows(`hindi-names/${fileName}`))
+    .map(([areaCode, name, hindiName]) => [`${areaCode}|${name}`, hindiName]),
+);
+
+/** `name` is that of `city` or of its region. */
+export function getHindiName(city, name) {
+  const areaCode = city.countryCode === 'IN' ? findListedRegion(city).code : city.countryCode;
+  const hindiName = HINDI_NAMES.get(`${areaCode}|${name}`);
+  if (!hindiName) throw new Error(`no file in hindi-names/ lists "${name}" under [${areaCode}]`);
+  return hindiName;
 }
 
 /** Replaces or adds to the CLDR names, where those are not the ones in everyday use. */

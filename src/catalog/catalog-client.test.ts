@@ -1,11 +1,11 @@
+import { readBundledCatalog } from '@test/data-assets';
 import { ReadableStream } from 'node:stream/web';
 
 import { FakeClock } from '@test/fakes/fake-clock';
 
-import { loadBundledIndex } from './bundled-catalog';
 import { requestIndex } from './catalog-client';
 
-const { items, deities } = loadBundledIndex();
+const { items, deities } = readBundledCatalog().index;
 const INDEX = { version: 7, items: items.slice(0, 1), deities: deities.slice(0, 1) };
 
 /** Serves INDEX in chunks of 7 bytes, which split Devanagari characters. */

@@ -1,13 +1,17 @@
-import { findBundledEntity, isBundledItem, loadBundledIndex } from './bundled-catalog';
+import { isBundledItem, type BundledCatalog } from './bundled-catalog';
 import type { CatalogEntry, CatalogIndex, Entity, Festival, IndexItem, Mantra } from './types';
 
 type ItemsById = ReadonlyMap<string, IndexItem>;
 
-interface IndexState {
+interface IndexSources {
+  bundledCatalog: BundledCatalog;
   /** The last index that the host served, or else the bundled one, which is at version 0. */
   publishedIndex: CatalogIndex;
   /** The entities in the database, at their stored versions. */
   databaseItemsById: ItemsById;
+}
+
+interface IndexState extends IndexSources {
   /** `publishedIndex`, and the withdrawn items that are still on the device. */
   index: CatalogIndex;
   itemsById: ItemsById;
@@ -33,12 +37,13 @@ export function createEntry(item: IndexItem, entity: Entity): CatalogEntry {
   return { item: { ...item, version: entity.version }, entity };
 }
 
-export function deriveIndexState(
-  publishedIndex: CatalogIndex,
-  databaseItemsById: ItemsById,
-): IndexState {
+export function deriveIndexState({
+  bundledCatalog,
+  publishedIndex,
+  databaseItemsById,
+}: IndexSources): IndexState {
   const publishedItemsById = mapById(publishedIndex.items);
-  const bundledItems = loadBundledIndex().items.filter(
+  const bundledItems = bundledCatalog.index.items.filter(
     (item) => isBundledItem(item) && isBundledItem(publishedItemsById.get(item.id) ?? item),
   );
   const storedItemsById = mapById([...bundledItems, ...databaseItemsById.values()]);
@@ -48,6 +53,7 @@ export function deriveIndexState(
   );
   const items = [...publishedIndex.items, ...withdrawnItems];
   return {
+    bundledCatalog,
     publishedIndex,
     databaseItemsById,
     index: withdrawnItems.length > 0 ? { ...publishedIndex, items } : publishedIndex,
@@ -72,9 +78,10 @@ export function isPreloadedItem(item: IndexItem): boolean {
 }
 
 function selectEntities(state: CatalogState, isSelected: (item: IndexItem) => boolean): Entity[] {
-  return state.index.items
+  const { index, preloadedEntitiesById, bundledCatalog } = state;
+  return index.items
     .filter(isSelected)
-    .flatMap((item) => state.preloadedEntitiesById.get(item.id) ?? findBundledEntity(item) ?? []);
+    .flatMap(({ id }) => preloadedEntitiesById.get(id) ?? bundledCatalog.entitiesById[id] ?? []);
 }
 
 export function selectFestivals(state: CatalogState): Festival[] {

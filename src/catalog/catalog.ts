@@ -6,7 +6,7 @@ import type { Database } from '@/database/database';
 import { listStoredItems, readEntityRows } from '@/database/stored-entity-repository';
 import type { PlatformServices } from '@/platform/platform-services';
 
-import { loadBundledIndex } from './bundled-catalog';
+import { loadBundledCatalog } from './bundled-catalog';
 import { requestSearchDocuments } from './catalog-client';
 import { deriveIndexState, isPreloadedItem, mapById, type CatalogState } from './catalog-state';
 import { createEntityLoader } from './entity-loader';
@@ -24,14 +24,19 @@ async function loadInitialState({
   platform,
   database,
 }: CatalogDependencies): Promise<CatalogState> {
-  const [isOnline, storedIndex, databaseItems] = await Promise.all([
+  const [isOnline, bundledCatalog, storedIndex, databaseItems] = await Promise.all([
     platform.network.isOnline(),
+    loadBundledCatalog(platform.files),
     readCatalogIndex(database),
     listStoredItems(database),
   ]);
   const preloadedIds = databaseItems.filter(isPreloadedItem).map((item) => item.id);
   return {
-    ...deriveIndexState(storedIndex ?? loadBundledIndex(), mapById(databaseItems)),
+    ...deriveIndexState({
+      bundledCatalog,
+      publishedIndex: storedIndex ?? bundledCatalog.index,
+      databaseItemsById: mapById(databaseItems),
+    }),
     isOnline,
     isHostReachable: isOnline,
     indexFetchCount: 0,
@@ -62,9 +67,15 @@ export async function createCatalog(dependencies: CatalogDependencies) {
       const preloadedEntities = entries
         .filter(({ item }) => isPreloadedItem(item))
         .map(({ entity }) => entity);
-      store.setState(({ publishedIndex, databaseItemsById, preloadedEntitiesById }) => ({
-        ...deriveIndexState(publishedIndex, mapById([...databaseItemsById.values(), ...items])),
-        preloadedEntitiesById: mapById([...preloadedEntitiesById.values(), ...preloadedEntities]),
+      store.setState((state) => ({
+        ...deriveIndexState({
+          ...state,
+          databaseItemsById: mapById([...state.databaseItemsById.values(), ...items]),
+        }),
+        preloadedEntitiesById: mapById([
+          ...state.preloadedEntitiesById.values(),
+          ...preloadedEntities,
+        ]),
       }));
       const ids = items.map((item) => item.id);
       void reloadEntityQueries(queryClient, ids);
@@ -72,9 +83,11 @@ export async function createCatalog(dependencies: CatalogDependencies) {
 
     /** Must follow each deletion of `ids` from the database. An open screen keeps its content. */
     unregisterEntities(ids: string[]) {
-      const { publishedIndex, databaseItemsById } = store.getState();
-      const remainingItems = [...databaseItemsById.values()].filter(({ id }) => !ids.includes(id));
-      store.setState(deriveIndexState(publishedIndex, mapById(remainingItems)));
+      const state = store.getState();
+      const remainingItems = [...state.databaseItemsById.values()].filter(
+        ({ id }) => !ids.includes(id),
+      );
+      store.setState(deriveIndexState({ ...state, databaseItemsById: mapById(remainingItems) }));
     },
 
     dispose: () => lifetime.abort(),

@@ -5,7 +5,7 @@ import type { Database } from '@/database/database';
 import { readChapter, readEntity, readEntityRows } from '@/database/stored-entity-repository';
 import type { PlatformServices } from '@/platform/platform-services';
 
-import { findBundledEntity } from './bundled-catalog';
+import { isBundledItem } from './bundled-catalog';
 import { requestEntity } from './catalog-client';
 import type { CatalogState } from './catalog-state';
 import { RESPONSE_QUERY_PREFIX } from './entity-queries';
@@ -50,6 +50,11 @@ export function createEntityLoader(context: CatalogContext, refreshIndex: () => 
       staleTime: ({ state }) => (state.data && state.data.version < item.version ? 0 : Infinity),
       gcTime: Infinity,
     });
+  }
+
+  /** An item that the host has moved out of the bundled categories is no longer kept current. */
+  function findBundledEntity(item: IndexItem): Entity | undefined {
+    return isBundledItem(item) ? store.getState().bundledCatalog.entitiesById[item.id] : undefined;
   }
 
   async function loadEntity(id: string, kinds: Kind[]): Promise<Entity> {

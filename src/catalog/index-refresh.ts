@@ -14,7 +14,7 @@ async function fetchAndApplyIndex({ platform, database, store, lifetimeSignal }:
   // On a full disk the new index still serves this run, and the stored one serves the next.
   if (isNewRelease) await saveCatalogIndex(database, index).catch(() => undefined);
   store.setState((state) => ({
-    ...(isNewRelease && deriveIndexState(index, state.databaseItemsById)),
+    ...(isNewRelease && deriveIndexState({ ...state, publishedIndex: index })),
     isHostReachable: state.isOnline,
     indexFetchCount: state.indexFetchCount + 1,
   }));

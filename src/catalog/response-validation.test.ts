@@ -1,16 +1,17 @@
+import { readBundledCatalog } from '@test/data-assets';
 import { FakeRelease } from '@test/fakes/fake-release';
 
-import { findBundledEntity, isBundledItem, loadBundledIndex } from './bundled-catalog';
+import { isBundledItem } from './bundled-catalog';
 import { parseEntity, parseIndex } from './response-validation';
 
-const index = loadBundledIndex();
+const { index, entitiesById } = readBundledCatalog();
 const mantraItem = index.items.find(({ id }) => id === 'ganesh-mantra');
-const mantra = findBundledEntity(mantraItem);
+const mantra = entitiesById[mantraItem.id];
 
 test('the bundled index and entities satisfy the contract', () => {
   expect(parseIndex(index)).toEqual(index);
   for (const item of index.items.filter(isBundledItem)) {
-    const entity = findBundledEntity(item);
+    const entity = entitiesById[item.id];
     expect(parseEntity(item, entity)).toEqual({ ...entity, version: 0 });
   }
 });

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/services/services-context';
 
+import type { BundledCatalog } from './bundled-catalog';
 import { mapById, selectFestivals, selectJaapMantras, type CatalogState } from './catalog-state';
 import { FALLBACK_EMBLEM_ID } from './response-validation';
 import type { CatalogIndex, Deity, Festival, IndexItem, Mantra } from './types';
@@ -26,6 +27,10 @@ export function useIsOnline(): boolean {
 /** Never empty. Includes stored items that the host has withdrawn. */
 export function useCatalogIndex(): CatalogIndex {
   return useCatalogState((state) => state.index);
+}
+
+export function useBundledCatalog(): BundledCatalog {
+  return useCatalogState((state) => state.bundledCatalog);
 }
 
 export function useIndexItem(id: string | undefined): IndexItem | undefined {

@@ -11,6 +11,7 @@ export * from './atoms/ornaments';
 export * from './atoms/progress';
 export * from './atoms/row-group-item';
 export * from './atoms/skeleton';
+export * from './atoms/tab-roles';
 export * from './atoms/toggle-switch';
 export * from './atoms/use-scroll-threshold';
 export * from './molecules/checklist-row';

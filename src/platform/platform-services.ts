@@ -19,6 +19,7 @@ export interface PlatformServices {
   database: DatabaseService;
   fetch: FetchFunction;
   files: FileService;
+  fontScale: FontScaleService;
   haptics: HapticsService;
   keepAwake: KeepAwakeService;
   lifecycle: LifecycleService;
@@ -74,6 +75,9 @@ export interface DatabaseService {
  */
 export type FilePath = `${'documents' | 'cache'}/${string}`;
 
+/** A JSON file that ships in the app, beside its code. */
+export type DataAssetName = 'catalog' | 'cities';
+
 export interface PickedFile {
   bytes: number;
   readBytes(): Promise<Uint8Array>;
@@ -85,6 +89,7 @@ export interface PickedFile {
 export interface FileService {
   getUri(path: FilePath): string;
   hasFile(path: FilePath): boolean;
+  readDataAsset(name: DataAssetName): Promise<string>;
   getMd5(path: FilePath): Promise<string | null>;
   /** Returns an empty list when the directory does not exist. */
   listFiles(directory: FilePath): Promise<{ name: string; bytes: number }[]>;
@@ -165,6 +170,12 @@ export interface SpeechService {
   listVoices(): Promise<SpeechVoice[]>;
   speak(text: string, options: SpeechOptions): void;
   stop(): void;
+}
+
+/** The system's text size setting, where 1 is the default size. */
+export interface FontScaleService {
+  getScale(): number;
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 export type HapticPulse = 'selection' | 'light' | 'medium' | 'heavy' | 'success';

@@ -10,7 +10,7 @@ import LotusOutlineIcon from '@assets/art/tab-lotus-outline.svg';
 import LotusIcon from '@assets/art/tab-lotus.svg';
 import MalaIcon from '@assets/art/tab-mala.svg';
 import { PlaybackBar } from '@/audio';
-import { AppPressable, AppText, Icon, type IconName } from '@/components';
+import { AppPressable, AppText, Icon, TAB_LIST_PROPS, TAB_ROLE, type IconName } from '@/components';
 import { radii, spacing, type ColorName } from '@/styles/theme';
 import { createThemedStyles, useTheme } from '@/styles/theme-context';
 
@@ -41,14 +41,14 @@ function TabList({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, labelKey, icon, activeIcon }) => {
         const isActive = routeName === activeRouteName;
         const color = isActive ? 'textAccent' : 'textSecondary';
         return (
           <AppPressable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             onPress={() => selectTab(routeName)}
             style={styles.tab}

@@ -1,4 +1,4 @@
-import { useCallback, useState, type PropsWithChildren } from 'react';
+import { useCallback, useContext, useState, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { isSunAboveHorizon } from '@/panchang';
@@ -10,7 +10,7 @@ import { useNowMs } from '@/time/use-now';
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const themeSetting = useSetting('theme');
-  const fontScale = useSetting('fontScale');
+  const fontScale = useContext(FontScaleContext) * useSetting('fontScale');
   const location = useSetting('location');
   const nowMs = useNowMs();
   const isSystemDark = useColorScheme() === 'dark';

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { lightTheme, type Theme } from './theme';
 
@@ -7,7 +7,11 @@ const LARGE_TEXT_SCALE = 1.3;
 
 export const ThemeContext = createContext(lightTheme);
 
-/** The app's own text size setting, which multiplies the system's. */
+/**
+ * The product of the app's and the system's text size settings. The app applies both itself: React
+ * Native on Android does not limit a line height by `maxFontSizeMultiplier`, and Android 14 enlarges
+ * a line height less than its font size, which clips matras.
+ */
 export const FontScaleContext = createContext(1);
 
 export function useTheme(): Theme {
@@ -16,7 +20,7 @@ export function useTheme(): Theme {
 
 /** With large text, grids lose a column and hero cards drop their artwork. */
 export function useIsLargeText(): boolean {
-  return useContext(FontScaleContext) * useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
+  return useContext(FontScaleContext) > LARGE_TEXT_SCALE;
 }
 
 /** Returns a hook that gives the styles for the current theme, created once per theme. */

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { expectLabel, expectText } from '@test/calendar';
 import { createFakePlatform } from '@test/fakes/fake-platform';
-import { launchApp, pressControl } from '@test/launch-app';
+import { launchApp, pressControl, pressTab } from '@test/launch-app';
 import { pressLabel, pressText } from '@test/reader';
 
 test("a first launch with a typed city shows that city's Panchang and no user records", async () => {
@@ -24,15 +24,15 @@ test("a first launch with a typed city shows that city's Panchang and no user re
   await expectLabel('Sunrise 6:02 AM');
   await expectText('2:32 – 3:57 PM');
 
-  await pressControl('Jaap', 'tab');
+  await pressTab('Jaap');
   await expectText('All mantras');
   expect(screen.queryByText('Favourites')).toBeNull();
   expect(screen.queryAllByLabelText(/from favourites$/)).toHaveLength(0);
 
-  await pressControl('Sadhana', 'tab');
+  await pressTab('Sadhana');
   await expectText('Your first bead, today');
 
-  await pressControl('Library', 'tab');
+  await pressTab('Library');
   await pressLabel('Bookmarks');
   await expectText('No bookmarks yet');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressMantraRow, tapMala } from '@test/jaap';
-import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
+import { createOnboardedPlatform, launchApp, pressControl, pressTab } from '@test/launch-app';
 
 test('216 taps at goal 1008 are saved as a stopped session of 2 malas', async () => {
   const { database } = await launchApp(createOnboardedPlatform(), '/jaap');
@@ -11,7 +11,7 @@ test('216 taps at goal 1008 are saved as a stopped session of 2 malas', async ()
   await tapMala(216);
   await pressControl('Finish');
   await pressControl('Stop and save');
-  await pressControl('Sadhana', 'tab');
+  await pressTab('Sadhana');
 
   expect(await database.getAll('SELECT status, count, malas FROM jaap_sessions')).toEqual([
     { status: 'stopped', count: 216, malas: 2 },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
+import { createOnboardedPlatform, launchApp, pressTab } from '@test/launch-app';
 import { pressLabel, pressVerseAction } from '@test/reader';
 
 test('deleting the only bookmark shows the empty state', async () => {
@@ -8,7 +8,7 @@ test('deleting the only bookmark shows the empty state', async () => {
   await pressVerseAction('Verse 1', 'Bookmark');
   await pressLabel('Close');
   await pressLabel('Back');
-  await pressControl('Library', 'tab');
+  await pressTab('Library');
   await pressLabel('Bookmarks');
 
   await pressLabel('Delete bookmark: Vakratunda Mahakaya');

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type {
   Coordinates,
+  FontScaleService,
   HapticPulse,
   HapticsService,
   KeepAwakeService,
@@ -21,6 +22,16 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   getItem = async (key: string) => this.values.get(key) ?? null;
   setItem = async (key: string, value: string) => void this.values.set(key, value);
   clear = async () => this.values.clear();
+}
+
+export class FakeFontScale extends EventSource<void> implements FontScaleService {
+  private scale = 1;
+  getScale = () => this.scale;
+
+  setScale(scale: number) {
+    this.scale = scale;
+    this.emitEvent();
+  }
 }
 
 export class FakeHaptics implements HapticsService {

@@ -1,7 +1,14 @@
 import { createHash } from 'node:crypto';
 
 import { sumBytes } from '@/downloads/disk-space';
-import type { FetchFunction, FileService, PickedFile } from '@/platform/platform-services';
+import type {
+  DataAssetName,
+  FetchFunction,
+  FileService,
+  PickedFile,
+} from '@/platform/platform-services';
+
+import { readDataAsset } from '../data-assets';
 
 const URI_PREFIX = 'file:///';
 
@@ -26,6 +33,7 @@ export class FakeFiles implements FileService {
 
   getUri = (path: string) => `${URI_PREFIX}${path}`;
   hasFile = (path: string) => this.contentsByPath.has(path);
+  readDataAsset = async (name: DataAssetName) => readDataAsset(name);
   getMd5 = async (path: string) => (this.hasFile(path) ? calculateMd5(this.readFile(path)) : null);
   getFreeBytes = () => this.freeBytes;
   writeText = async (path: string, text: string) => this.writeFile(path, Buffer.from(text));

@@ -6,6 +6,7 @@ import { FakeClock } from './fake-clock';
 import { FakeDatabaseService } from './fake-database';
 import {
   createFakeTimePicker,
+  FakeFontScale,
   FakeHaptics,
   FakeKeepAwake,
   FakeKeyValueStorage,
@@ -33,6 +34,7 @@ export function createFakePlatform() {
     database: new FakeDatabaseService(),
     fetch: host.fetch,
     files: new FakeFiles(host.fetch),
+    fontScale: new FakeFontScale(),
     haptics: new FakeHaptics(),
     host,
     keepAwake: new FakeKeepAwake(),

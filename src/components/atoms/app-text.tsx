@@ -21,7 +21,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
-  /** Limits the product of the app's and the system's text scale, for text in a fixed space. */
+  /** Limits the value of FontScaleContext, for text in a fixed space. */
   maxScale?: number;
 }
 
@@ -54,7 +54,7 @@ export function AppText({
   return (
     <Text
       {...textProps}
-      maxFontSizeMultiplier={scaleLimit / scale}
+      allowFontScaling={false}
       style={[
         {
           fontFamily,

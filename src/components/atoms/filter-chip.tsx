@@ -3,6 +3,7 @@ import { createThemedStyles } from '@/styles/theme-context';
 
 import { AppPressable, type AppPressableProps } from './app-pressable';
 import { AppText } from './app-text';
+import { TAB_ROLE } from './tab-roles';
 
 interface FilterChipProps extends Omit<AppPressableProps, 'children'> {
   label: string;
@@ -20,7 +21,7 @@ export function FilterChip({
   const styles = useStyles();
   return (
     <AppPressable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       hitSlop={2}
       {...pressableProps}

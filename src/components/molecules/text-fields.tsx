@@ -26,7 +26,7 @@ function InputBox({
 }: InputProps & { leading?: ReactNode; trailing?: ReactNode }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const fontScale = useContext(FontScaleContext);
+  const fontScale = Math.min(useContext(FontScaleContext), MAX_INPUT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = TEXT_VARIANTS.bodyLarge;
   return (
@@ -37,7 +37,7 @@ function InputBox({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_INPUT_SCALE / fontScale}
+        allowFontScaling={false}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

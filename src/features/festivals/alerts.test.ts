@@ -1,5 +1,5 @@
-import festivalsById from '@assets/catalog/festivals.gen.json';
 import { createI18n } from '@/locales/i18n';
+import { readBundledCatalog } from '@test/data-assets';
 import { FakeClock } from '@test/fakes/fake-clock';
 import { FakeNotifications } from '@test/fakes/fake-notifications';
 import { EDISON, TORONTO, VARANASI } from '@test/locations';
@@ -7,7 +7,8 @@ import { EDISON, TORONTO, VARANASI } from '@test/locations';
 import { planFestivalAlerts } from './alert-plan';
 import { createAlertScheduler } from './alert-scheduler';
 
-const { diwali, chhath } = festivalsById;
+const { entitiesById } = readBundledCatalog();
+const { diwali, chhath } = entitiesById;
 const OPTIONS = {
   festivals: [diwali],
   i18n: createI18n('en'),
@@ -48,7 +49,7 @@ describe('planFestivalAlerts', () => {
   ])(
     "07:00 follows the end of Toronto's daylight saving time (%i days ahead)",
     (notifyDaysBefore, expectedTrigger) => {
-      const festivals = [{ ...festivalsById['kartik-purnima'], isMajor: true }];
+      const festivals = [{ ...entitiesById['kartik-purnima'], isMajor: true }];
 
       const alerts = planAlerts({ festivals, location: TORONTO, notifyDaysBefore });
 
@@ -64,7 +65,7 @@ describe('planFestivalAlerts', () => {
     (id, expectedTrigger, expectedDate, location) => {
       const monthStart = `${expectedTrigger.slice(0, 7)}-01`;
 
-      const [alert] = planAlerts({ festivals: [festivalsById[id]], location }, monthStart);
+      const [alert] = planAlerts({ festivals: [entitiesById[id]], location }, monthStart);
 
       expect(formatTrigger(alert)).toBe(expectedTrigger);
       expect(alert.body).toContain(expectedDate);

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { expectText, launchOffline } from '@test/calendar';
 import { expectDiwaliOverToday, launchWithAlerts } from '@test/festival-alerts';
-import { killApp, launchApp, pressControl } from '@test/launch-app';
+import { killApp, launchApp, pressControl, pressTab } from '@test/launch-app';
 import { EDISON, TORONTO } from '@test/locations';
 
 describe('Festival detail', () => {
@@ -65,7 +65,7 @@ describe('Festival detail', () => {
 describe('Festival alerts', () => {
   test('a tap while another screen is open also leaves Today behind the festival', async () => {
     const { platform, listDiwaliAlerts } = await launchWithAlerts();
-    await pressControl('Sadhana', 'tab');
+    await pressTab('Sadhana');
     await act(async () => router.push('/panchang'));
 
     await act(async () => platform.notifications.tapAlert(listDiwaliAlerts()[0]));

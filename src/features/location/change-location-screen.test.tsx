@@ -78,3 +78,22 @@ test('the preview says that there is no sunrise or sunset during the polar night
 
   expect(screen.getAllByText('None today')).toHaveLength(2);
 });
+
+test('the city list is not read before the first keystroke', async () => {
+  const platform = createOnboardedPlatform();
+  const readDataAsset = jest.spyOn(platform.files, 'readDataAsset');
+
+  await openLocationScreen(platform);
+
+  expect(readDataAsset.mock.calls).toEqual([['catalog']]);
+});
+
+test('a small town typed in Hindi is shown without Latin letters', async () => {
+  await launchApp(createOnboardedPlatform({ language: 'hi' }), '/location');
+  const searchField = await screen.findByLabelText('शहर या कस्बा');
+
+  await act(async () => fireEvent.changeText(searchField, 'डीडवाना'));
+
+  expect(await screen.findByRole('radio', { name: 'डीडवाना, राजस्थान' })).toBeOnTheScreen();
+  expect(screen.queryAllByText(/[a-z]/i)).toEqual([]);
+});

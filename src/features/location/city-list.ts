@@ -1,19 +1,17 @@
 import type { GeoLocation } from '@/panchang';
+import type { FileService } from '@/platform/platform-services';
 import type { Language, UserLocation } from '@/store/settings';
 
-/**
- * What scripts/cities generates. Fields are separated by `|`. `names` and `positions` have one line
- * per city, and are ASCII, which Hermes stores at one byte per character instead of two.
- */
+/** What scripts/cities generates. `|` separates fields. A line is one city. */
 interface CityFile {
   timeZones: string[];
   /** English name, Hindi name, then aliases. */
   areas: string[];
-  /** By city id: the Hindi name, which can be empty, then aliases. */
-  otherNames: Record<string, string>;
+  /** English name, Hindi name, then aliases. */
   names: string;
   /** Latitude and longitude in hundredths of a degree, area index, time zone index. */
   positions: string;
+  wellKnownIds: number[];
 }
 
 /** A state, a country, or a state with its country. */
@@ -25,16 +23,17 @@ export interface Area {
 export interface City extends GeoLocation {
   /** The zero-based rank by population. It changes when the list is regenerated. */
   id: number;
-  name: string;
-  /** Only large cities and pilgrimage towns have one. */
-  hindiName: string | undefined;
+  name: Record<Language, string>;
   area: Area;
+  /** A large city or a pilgrimage town. */
+  isWellKnown: boolean;
 }
 
 export interface CityList {
   areas: Area[];
   /** By city id: every name of the city, separated by `|`. */
   names: string[];
+  wellKnownIds: ReadonlySet<number>;
   /** Parses one city. A search needs only a few, and parsing them all would delay it. */
   getCity(id: number): City;
 }
@@ -44,46 +43,42 @@ function parseArea(text: string): Area {
   return { name: { en, hi }, aliases };
 }
 
-export function loadCityList(): CityList {
-  // Unlike an import, this is not evaluated at launch.
-  const file: CityFile = require('@assets/cities.gen.json');
+export function parseCityList(json: string): CityList {
+  const file: CityFile = JSON.parse(json);
   const areas = file.areas.map(parseArea);
-  const positions = file.positions.split('\n');
   const names = file.names.split('\n');
-  for (const [id, otherNames] of Object.entries(file.otherNames)) {
-    names[Number(id)] += `|${otherNames}`;
-  }
+  const positions = file.positions.split('\n');
+  const wellKnownIds = new Set(file.wellKnownIds);
 
   function getCity(id: number): City {
-    const [name, hindiName] = names[id]?.split('|') ?? [];
+    const [en, hi] = names[id]?.split('|') ?? [];
     const [lat, lon, areaIndex, timeZoneIndex] = positions[id]?.split('|') ?? [];
     const area = areas[Number(areaIndex)];
     const tz = file.timeZones[Number(timeZoneIndex)];
-    if (!name || !area || !tz) throw new RangeError(`no city has id ${id}`);
+    if (!en || !hi || !area || !tz) throw new RangeError(`no city has id ${id}`);
     return {
       id,
-      name,
-      hindiName: hindiName || undefined,
+      name: { en, hi },
       area,
+      isWellKnown: wellKnownIds.has(id),
       lat: Number(lat) / 100,
       lon: Number(lon) / 100,
       tz,
     };
   }
 
-  return { areas, names, getCity };
+  return { areas, names, wellKnownIds, getCity };
+}
+
+export async function loadCityList(files: FileService): Promise<CityList> {
+  return parseCityList(await files.readDataAsset('cities'));
 }
 
 /** Most populous first. */
-export function loadAllCities(): City[] {
-  const { names, getCity } = loadCityList();
+export function listAllCities({ names, getCity }: CityList): City[] {
   return names.map((_, id) => getCity(id));
 }
 
-export function getCityName({ name, hindiName }: City): Record<Language, string> {
-  return { en: name, hi: hindiName ?? name };
-}
-
-export function getCityLocation(city: City): UserLocation {
-  return { lat: city.lat, lon: city.lon, tz: city.tz, cityName: getCityName(city) };
+export function getCityLocation({ lat, lon, tz, name }: City): UserLocation {
+  return { lat, lon, tz, cityName: name };
 }

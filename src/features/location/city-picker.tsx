@@ -9,7 +9,7 @@ import type { UserLocation } from '@/store/settings';
 import { spacing } from '@/styles/theme';
 import { useIsCompactLayout } from '@/styles/use-is-compact-layout';
 
-import { getCityLocation, getCityName, type City } from './city-list';
+import { getCityLocation, type City } from './city-list';
 import { CityResults } from './city-results';
 import { SunPreview } from './sun-preview';
 import { useCitySearch } from './use-city-search';
@@ -86,7 +86,7 @@ export function CityPicker({
           <SunPreview location={selectedCity} />
           {progressIndicator}
           <ActionButton
-            label={t('useCity', { cityName: getCityName(selectedCity)[language] })}
+            label={t('useCity', { cityName: selectedCity.name[language] })}
             onPress={() => onConfirm(getCityLocation(selectedCity))}
           />
         </View>

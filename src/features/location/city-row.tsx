@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable, AppText, Icon, TextSpan } from '@/components';
 import { hasDevanagari } from '@/locales/scripts';
 import { useLanguage } from '@/locales/use-language';
+import type { Language } from '@/store/settings';
 import { spacing } from '@/styles/theme';
 
-import { getCityName, type City } from './city-list';
+import type { City } from './city-list';
 
 interface CityRowProps {
   city: City;
@@ -20,11 +21,16 @@ function getHighlightLength(name: string, query: string): number {
   return !hasDevanagari(name) && name.toLowerCase().startsWith(prefix) ? prefix.length : 0;
 }
 
+/** The Hindi interface shows the English name only to a user who has typed Latin letters. */
+function getOtherName({ name }: City, language: Language, query: string): string | undefined {
+  if (language === 'en') return name.hi;
+  return hasDevanagari(query) ? undefined : name.en;
+}
+
 export function CityRow({ city, query, isSelected, onSelect }: CityRowProps) {
   const language = useLanguage();
-  const names = getCityName(city);
-  const name = names[language];
-  const otherName = Object.values(names).find((candidate) => candidate !== name);
+  const name = city.name[language];
+  const otherName = getOtherName(city, language, query);
   const areaName = city.area.name[language];
   const highlightLength = getHighlightLength(name, query);
   return (

@@ -1,10 +1,12 @@
-import { loadCityList } from './city-list';
+import { readDataAsset } from '@test/data-assets';
+
+import { parseCityList } from './city-list';
 import { createCityIndex, searchCities } from './city-search';
 
-const index = createCityIndex(loadCityList());
+const index = createCityIndex(parseCityList(readDataAsset('cities')));
 
 function searchLabels(query: string): string[] {
-  return searchCities(index, query).map(({ name, area }) => `${name}, ${area.name.en}`);
+  return searchCities(index, query).map(({ name, area }) => `${name.en}, ${area.name.en}`);
 }
 
 function expectFirstResult(query: string, expectedLabel: string) {
@@ -48,6 +50,8 @@ test.each([
   ['गाजियाबाद', 'Ghaziabad, Uttar Pradesh'],
   ['रांची', 'Ranchi, Jharkhand'],
   ['लखनउ', 'Lucknow, Uttar Pradesh'],
+  ['दीदवाना', 'Didwana, Rajasthan'],
+  ['खगरिया', 'Khagaria, Bihar'],
   ['Haridvar', 'Haridwar, Uttarakhand'],
   ['newyork', 'New York, New York, United States'],
 ])('the variant spelling "%s" finds %s first', expectFirstResult);
@@ -62,8 +66,8 @@ test.each([
   ['चंपावत', 'Champawat'],
   ['रक्सौल', 'Raxaul'],
   ['सिरोही', 'Sirohi'],
-])('"%s" finds %s, which has no Hindi name in the list', (query, name) => {
-  expect(searchCities(index, query)[0]).toMatchObject({ name, hindiName: undefined });
+])('"%s" finds the small town of %s first', (query, expectedName) => {
+  expect(searchCities(index, query)[0].name.en).toBe(expectedName);
 });
 
 test('an exact match precedes a prefix match on a larger city', () => {

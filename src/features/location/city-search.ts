@@ -4,6 +4,7 @@ import type { Area, City, CityList } from './city-list';
 import { foldPronunciation, foldSpelling, listPronunciations } from './name-folding';
 
 const MAX_RESULT_COUNT = 12;
+const DEVANAGARI_NAME_PATTERN = /\|[\u0900-\u097f][^|]*/;
 
 /** Keys are indexed by city id. Each holds the folded names of a city: `|varanasi|banaras|`. */
 export interface CityIndex {
@@ -18,13 +19,22 @@ export interface CityIndex {
 /** Returns city ids, best match first. An id can repeat. */
 type NameMatcher = (index: CityIndex, name: string) => number[];
 
-export function createCityIndex({ areas, names, getCity }: CityList): CityIndex {
-  const spellings = foldSpelling(`|${names.join('|\n|')}|`);
+/** Transliteration is slow, so a small town is folded by its English name alone. */
+function createPronunciationKeys(spellingKeys: string[], wellKnownIds: ReadonlySet<number>) {
+  const keys = spellingKeys.map((key, id) =>
+    wellKnownIds.has(id) ? key : key.replace(DEVANAGARI_NAME_PATTERN, ''),
+  );
+  return foldPronunciation(keys.join('\n')).split('\n');
+}
+
+export function createCityIndex({ areas, names, wellKnownIds, getCity }: CityList): CityIndex {
+  const spellingKeys = foldSpelling(`|${names.join('|\n|')}|`).split('\n');
   let pronunciationKeys: string[] | undefined;
   return {
     getCity,
-    spellingKeys: spellings.split('\n'),
-    getPronunciationKeys: () => (pronunciationKeys ??= foldPronunciation(spellings).split('\n')),
+    spellingKeys,
+    getPronunciationKeys: () =>
+      (pronunciationKeys ??= createPronunciationKeys(spellingKeys, wellKnownIds)),
     areaKeys: areas.map((area) => ({
       area,
       key: foldSpelling(` ${area.name.en} ${area.name.hi} ${area.aliases.join(' ')}`),
@@ -86,7 +96,7 @@ export function searchCities(index: CityIndex, query: string): City[] {
   const words = foldSpelling(query).match(/[^\s|]+/g);
   if (!words) return [];
   const spellingIds = matchWords(index, words, matchSpelling);
-  // Small towns have no Hindi name, so a Devanagari query finds them only by pronunciation.
+  // A small town's Hindi name has several spellings, so sound-alikes fill a Devanagari search.
   const sufficientCount = hasDevanagari(query) ? MAX_RESULT_COUNT : 1;
   const pronunciationIds =
     spellingIds.length < sufficientCount ? matchWords(index, words, matchPronunciation) : [];

@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { FakeClock } from '@test/fakes/fake-clock';
-import { FakeLocation } from '@test/fakes/fake-device';
+import type { FakeLocation } from '@test/fakes/fake-device';
+import { createFakePlatform } from '@test/fakes/fake-platform';
 import { TORONTO, VARANASI } from '@test/locations';
 
 import { locateDevice } from './locate-device';
@@ -10,8 +10,9 @@ const VARANASI_RESULT = { location: { cityName: VARANASI.cityName } };
 const rejectRequest = () => Promise.reject(new Error('location request failed'));
 
 function createPlatform(locationState: Partial<FakeLocation>) {
-  const location = Object.assign(new FakeLocation(), { isPermissionGranted: true }, locationState);
-  return { clock: new FakeClock(), location };
+  const platform = createFakePlatform();
+  Object.assign(platform.location, { isPermissionGranted: true }, locationState);
+  return platform;
 }
 
 test('a denied permission is reported as denied', async () => {

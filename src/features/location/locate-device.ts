@@ -1,7 +1,7 @@
 import type { Coordinates, PlatformServices } from '@/platform/platform-services';
 import type { UserLocation } from '@/store/settings';
 
-import { loadAllCities } from './city-list';
+import { listAllCities, loadCityList } from './city-list';
 import { resolvePosition } from './resolve-position';
 
 const POSITION_TIMEOUT_MS = 10_000;
@@ -10,7 +10,7 @@ export const LOCATION_FAILURES = ['denied', 'disabled', 'unavailable'] as const;
 export type LocationFailure = (typeof LOCATION_FAILURES)[number];
 export type LocationResult = { location: UserLocation } | { failure: LocationFailure };
 
-type LocationPlatform = Pick<PlatformServices, 'clock' | 'location'>;
+type LocationPlatform = Pick<PlatformServices, 'clock' | 'files' | 'location'>;
 
 /** Rejects when there is no fix within POSITION_TIMEOUT_MS. */
 function readPosition({ clock, location }: LocationPlatform): Promise<Coordinates> {
@@ -34,7 +34,8 @@ export async function locateDevice(platform: LocationPlatform): Promise<Location
     if (!(await platform.location.requestPermission())) return { failure: 'denied' };
     if (!(await platform.location.isEnabled())) return { failure: 'disabled' };
     const position = await readPosition(platform);
-    return { location: resolvePosition(position, loadAllCities(), platform.clock) };
+    const cities = listAllCities(await loadCityList(platform.files));
+    return { location: resolvePosition(position, cities, platform.clock) };
   } catch {
     return { failure: 'unavailable' };
   }

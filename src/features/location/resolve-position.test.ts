@@ -1,9 +1,10 @@
+import { readDataAsset } from '@test/data-assets';
 import { FakeClock } from '@test/fakes/fake-clock';
 
-import { loadAllCities } from './city-list';
+import { listAllCities, parseCityList } from './city-list';
 import { resolvePosition } from './resolve-position';
 
-const cities = loadAllCities();
+const cities = listAllCities(parseCityList(readDataAsset('cities')));
 
 function resolveOnDevice(lat: number, lon: number, timeZone: string) {
   return resolvePosition({ lat, lon }, cities, Object.assign(new FakeClock(), { timeZone }));
@@ -19,7 +20,7 @@ test('a position is rounded and named by the nearest city', () => {
 });
 
 test('a position in an inner suburb is named by its well-known city', () => {
-  const suburb = cities.find(({ name }) => name === 'Islington');
+  const suburb = cities.find(({ name }) => name.en === 'Islington');
 
   expect(resolveOnDevice(suburb.lat, suburb.lon, 'Europe/London').cityName.en).toBe('London');
 });

@@ -2,7 +2,7 @@ import type { Clock, Coordinates } from '@/platform/platform-services';
 import type { UserLocation } from '@/store/settings';
 import { getUtcOffsetMinutes, isTimeZone, MS_PER_DAY } from '@/time/zoned-time';
 
-import { getCityName, type City } from './city-list';
+import type { City } from './city-list';
 
 const KM_PER_DEGREE = 111.2;
 const SEASON_DURATION_MS = 91 * MS_PER_DAY;
@@ -56,7 +56,8 @@ function chooseCity(nearbyCities: NearbyCity[]): NearbyCity {
   const [nearest] = nearbyCities;
   if (!nearest) throw new RangeError('nearbyCities must not be empty');
   const wellKnown = nearbyCities.find(
-    ({ city, distanceKm }) => city.hindiName && distanceKm <= nearest.distanceKm + SUBURB_MARGIN_KM,
+    ({ city, distanceKm }) =>
+      city.isWellKnown && distanceKm <= nearest.distanceKm + SUBURB_MARGIN_KM,
   );
   return wellKnown ?? nearest;
 }
@@ -80,6 +81,6 @@ export function resolvePosition(position: Coordinates, cities: City[], clock: Cl
     lat: Number(position.lat.toFixed(2)),
     lon: Number(position.lon.toFixed(2)),
     tz: isDeviceTzValid && distanceKm > MAX_CITY_DISTANCE_KM ? deviceTz : city.tz,
-    cityName: getCityName(city),
+    cityName: city.name,
   };
 }

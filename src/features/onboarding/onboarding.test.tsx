@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components';
 import { SETTINGS_STORAGE_KEY } from '@/store/settings-store';
 import { createFakePlatform, type FakePlatform } from '@test/fakes/fake-platform';
 import { killApp, launchApp, pressControl } from '@test/launch-app';
@@ -12,7 +13,7 @@ beforeEach(() => {
 
 const readStoredSettings = () =>
   JSON.parse(platform.settingsStorage.values.get(SETTINGS_STORAGE_KEY));
-const findTodayTab = () => screen.findByRole('tab', { name: 'Today', selected: true });
+const findTodayTab = () => screen.findByRole(TAB_ROLE, { name: 'Today', selected: true });
 
 async function openLocationStep() {
   const services = await launchApp(platform);

@@ -10,7 +10,7 @@ import {
 import { readSamagriChecks } from '@/database/samagri-check-repository';
 import { MS_PER_MINUTE } from '@/time/zoned-time';
 import type { FakePlatform } from '@test/fakes/fake-platform';
-import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
+import { createOnboardedPlatform, launchApp, pressControl, pressTab } from '@test/launch-app';
 import { TORONTO } from '@test/locations';
 
 let platform: FakePlatform;
@@ -54,7 +54,7 @@ describe('list', () => {
   test("weekly poojas start with today's", async () => {
     await launchApp(platform, '/poojas');
 
-    await pressControl('Weekly', 'tab');
+    await pressTab('Weekly');
 
     expect(listTexts(/day .* Pooja$/).slice(0, 3)).toEqual([
       'Tuesday Hanuman Pooja',
@@ -66,7 +66,7 @@ describe('list', () => {
   test('festival poojas start with the nearest, and show their local dates', async () => {
     await launchApp(createOnboardedPlatform({ location: TORONTO }), '/poojas');
 
-    await pressControl('Festival', 'tab');
+    await pressTab('Festival');
 
     expect(listTexts(/ Pooja$/).slice(0, 2)).toEqual(['Dhanteras Pooja', 'Diwali Lakshmi Pooja']);
     expect(screen.getByRole('button', { name: 'Diwali Lakshmi Pooja' })).toHaveTextContent(

@@ -4,7 +4,7 @@ import { SectionList } from 'react-native';
 
 import { buildCompletion, buildDailySessions, buildSession } from '@test/fixtures/practice-records';
 import { COUNTER_PATH, performAccessibilityAction, seedPractice, tapMala } from '@test/jaap';
-import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
+import { createOnboardedPlatform, launchApp, pressControl, pressTab } from '@test/launch-app';
 
 const TODAY = '2027-10-26';
 const YESTERDAY = '2027-10-25';
@@ -110,7 +110,7 @@ describe('history', () => {
     const platform = await launchWithHistory([buildSession(YESTERDAY)], { path: '/jaap' });
     platform.clock.timeZone = 'America/Los_Angeles';
 
-    await pressControl('Sadhana', 'tab');
+    await pressTab('Sadhana');
 
     expect(await screen.findByRole('heading', { name: /^Yesterday/ })).toBeOnTheScreen();
     await expectFigure('day in a row', '1');
@@ -130,7 +130,7 @@ describe('history', () => {
   test('a failed read offers Retry', async () => {
     const platform = await launchWithHistory([buildSession(TODAY)], { path: '/jaap' });
     platform.database.failurePattern = /FROM pooja_completions/;
-    await pressControl('Sadhana', 'tab');
+    await pressTab('Sadhana');
     await screen.findByText('Could not load this');
 
     platform.database.failurePattern = null;

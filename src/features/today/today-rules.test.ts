@@ -1,4 +1,4 @@
-import { loadBundledIndex } from '@/catalog/bundled-catalog';
+import { readBundledCatalog } from '@test/data-assets';
 import {
   createToday,
   createTwelveHourPanchang,
@@ -37,11 +37,11 @@ test.each([
 });
 
 test.each([1, 2, 3, 4, 5, 6, 7])('the catalog has all four shortcuts of weekday %i', (weekday) => {
-  expect(listShortcuts(weekday, loadBundledIndex().items)).toHaveLength(4);
+  expect(listShortcuts(weekday, readBundledCatalog().index.items)).toHaveLength(4);
 });
 
 test('a shortcut whose item is not in the index is omitted', () => {
-  const items = loadBundledIndex().items.filter(({ id }) => id !== 'hanuman-aarti');
+  const items = readBundledCatalog().index.items.filter(({ id }) => id !== 'hanuman-aarti');
 
   expect(listShortcuts(2, items).map(({ path }) => path)).toEqual([
     '/pooja/tuesday-hanuman',

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { MS_PER_MINUTE } from '@/time/zoned-time';
 import { expectLabel, expectText, launchOffline } from '@test/calendar';
-import { pressControl } from '@test/launch-app';
+import { pressTab } from '@test/launch-app';
 import { pressText } from '@test/reader';
 
 test('moves to the next date, tithi, countdown and deity at midnight', async () => {
@@ -80,7 +80,7 @@ test("without a location, asks for one and gives India's festival date", async (
 test('scrolls to the top when its tab is pressed again', async () => {
   await launchOffline('/');
 
-  await pressControl('Today', 'tab');
+  await pressTab('Today');
 
   await waitFor(() =>
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: true }),

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { FilePath, FileService } from '../platform-services';
+import { resolveDataAssetUri } from './data-assets';
 
 function splitPath(path: FilePath): [Directory, ...string[]] {
   const [root, ...segments] = path.split('/');
@@ -20,6 +21,7 @@ function prepareDestination(path: FilePath): File {
 export const files: FileService = {
   getUri: (path) => getFile(path).uri,
   hasFile: (path) => getFile(path).exists,
+  readDataAsset: async (name) => new File(await resolveDataAssetUri(name)).text(),
   getMd5: async (path) => getFile(path).md5,
   async listFiles(path) {
     const directory = getDirectory(path);

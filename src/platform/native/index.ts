@@ -10,6 +10,7 @@ import { resolveCatalogUrl } from './catalog-url';
 import { clock } from './clock';
 import { database } from './database';
 import { files } from './files';
+import { fontScale } from './font-scale';
 import { haptics } from './haptics';
 import { keepAwake } from './keep-awake';
 import { lifecycle } from './lifecycle';
@@ -34,6 +35,7 @@ export const nativePlatform: PlatformServices = {
   database,
   fetch,
   files,
+  fontScale,
   haptics,
   keepAwake,
   lifecycle,

@@ -1,8 +1,8 @@
-import { loadBundledIndex } from '@/catalog/bundled-catalog';
+import { readBundledCatalog } from '@test/data-assets';
 
 import { findPrayerForHour, groupKidsTexts } from './kids-texts';
 
-const { items } = loadBundledIndex();
+const { items } = readBundledCatalog().index;
 const { dailyPrayers, aartis, otherPrayers } = groupKidsTexts(items);
 
 test('every text for children is in exactly one group', () => {

@@ -53,6 +53,7 @@ export function ShareSheet({ position, verse, onClose }: ShareSheetProps) {
 
   return (
     <OptionsSheet isOpen onClose={onClose} title={t('share.title')}>
+      {/* The image is the same whatever the sender's text size. */}
       <FontScaleContext value={1}>
         <VerseImage
           ref={imageRef}

@@ -8,8 +8,6 @@ import type { ArtId } from '@/styles/artwork';
 import { lightTheme, spacing } from '@/styles/theme';
 
 const ART_SIZE = 76;
-/** The image is the same whatever the sender's text size. */
-const TEXT_PROPS = { align: 'center', maxScale: 1, allowFontScaling: false } as const;
 
 interface VerseImageProps {
   ref: Ref<View>;
@@ -45,21 +43,21 @@ export function VerseImage({
             <AppText
               variant="translation"
               color="onHeroAccent"
-              {...TEXT_PROPS}
+              align="center"
               style={styles.original}
             >
               {original}
             </AppText>
           )}
           <OrnamentDivider />
-          <AppText color="onHero" {...TEXT_PROPS}>
+          <AppText color="onHero" align="center">
             {meaning}
           </AppText>
           <View style={styles.credits}>
-            <AppText variant="label" color="onHeroAccent" {...TEXT_PROPS}>
+            <AppText variant="label" color="onHeroAccent" align="center">
               {reference}
             </AppText>
-            <AppText variant="caption" color="onHero" {...TEXT_PROPS}>
+            <AppText variant="caption" color="onHero" align="center">
               {t('appName')}
             </AppText>
           </View>

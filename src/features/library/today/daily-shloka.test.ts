@@ -1,5 +1,5 @@
-import { loadBundledIndex } from '@/catalog/bundled-catalog';
 import { addDays } from '@/time/zoned-time';
+import { readBundledCatalog } from '@test/data-assets';
 
 import { chooseDailyShloka } from './daily-shloka';
 
@@ -10,13 +10,14 @@ const LONG_SHLOKA_IDS = [
   'ya-kundendu-shloka',
 ];
 
-const { items } = loadBundledIndex();
+const bundledCatalog = readBundledCatalog();
+const { items } = bundledCatalog.index;
 const shlokas = items.filter(({ category }) => category === 'shloka');
 
 function listChosenIds(dayCount: number) {
   return Array.from(
     { length: dayCount },
-    (_, dayIndex) => chooseDailyShloka(items, addDays('2027-12-20', dayIndex)).id,
+    (_, dayIndex) => chooseDailyShloka(items, bundledCatalog, addDays('2027-12-20', dayIndex)).id,
   );
 }
 
@@ -31,5 +32,7 @@ test.each(LONG_SHLOKA_IDS)('%s needs more than four lines and is never chosen', 
 });
 
 test('a shloka that is not bundled is never chosen', () => {
-  expect(chooseDailyShloka([{ ...shlokas[0], id: 'new-shloka' }], '2027-10-26')).toBeUndefined();
+  const newShloka = { ...shlokas[0], id: 'new-shloka' };
+
+  expect(chooseDailyShloka([newShloka], bundledCatalog, '2027-10-26')).toBeUndefined();
 });

@@ -1,5 +1,5 @@
-import { findBundledEntity } from '@/catalog/bundled-catalog';
-import type { IndexItem } from '@/catalog/types';
+import type { BundledCatalog } from '@/catalog/bundled-catalog';
+import type { Entity, IndexItem } from '@/catalog/types';
 import { splitLines } from '@/scripture/passage';
 import { getUtcMidnightMs, MS_PER_DAY, type IsoDate } from '@/time/zoned-time';
 
@@ -9,9 +9,7 @@ const MAX_CARD_LINE_COUNT = 4;
 /** About how many Devanagari code points fit on one line of the card. */
 const CARD_LINE_LENGTH = 36;
 
-/** False also for a shloka that is not bundled, which could be unavailable offline. */
-function canFitCard(item: IndexItem): boolean {
-  const entity = findBundledEntity(item);
+function canFitCard(entity: Entity | undefined): boolean {
   if (!entity || !('chapters' in entity)) return false;
   const lineCount = entity.chapters
     .flatMap(({ verses }) => verses.flatMap(({ original }) => splitLines(original)))
@@ -19,8 +17,12 @@ function canFitCard(item: IndexItem): boolean {
   return lineCount <= MAX_CARD_LINE_COUNT;
 }
 
-/** Cycles through the bundled shlokas that fit the card, one a day. */
-export function chooseDailyShloka(items: IndexItem[], date: IsoDate): IndexItem | undefined {
-  const shlokas = listTexts(items, 'shloka').filter(canFitCard);
+/** Cycles, one a day, through the shlokas that fit the card and are bundled, so work offline. */
+export function chooseDailyShloka(
+  items: IndexItem[],
+  { entitiesById }: BundledCatalog,
+  date: IsoDate,
+): IndexItem | undefined {
+  const shlokas = listTexts(items, 'shloka').filter(({ id }) => canFitCard(entitiesById[id]));
   return shlokas.at((getUtcMidnightMs(date) / MS_PER_DAY) % shlokas.length);
 }

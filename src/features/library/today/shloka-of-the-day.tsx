@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/almanac';
 import { ListenButton } from '@/audio';
-import { useCatalogIndex, useChapter, type Verse } from '@/catalog';
+import { useBundledCatalog, useCatalogIndex, useChapter, type Verse } from '@/catalog';
 import { ActionButton, OrnamentDivider, SectionHeader, Skeleton, VerseCard } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { getVerseMeaning, MeaningText, OriginalLines, useRecitedLineIndex } from '@/scripture';
@@ -25,7 +25,7 @@ export function ShlokaOfTheDay() {
   const language = useLanguage();
   const rate = useSetting('recitationRate');
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
-  const item = chooseDailyShloka(useCatalogIndex().items, useToday().date);
+  const item = chooseDailyShloka(useCatalogIndex().items, useBundledCatalog(), useToday().date);
   const { data: chapter, isLoading } = useChapter(item?.id, 1);
   const verse = chapter?.verses[0];
   if (isLoading) return <Skeleton height={320} />;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { FilterChip } from '@/components';
+import { FilterChip, TAB_LIST_PROPS } from '@/components';
 import { spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
 
@@ -20,7 +20,7 @@ export function CategoryChips({ selectedCategory, onSelect }: CategoryChipsProps
   const styles = useStyles();
   return (
     <ScrollView
-      role="tablist"
+      {...TAB_LIST_PROPS}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bar}

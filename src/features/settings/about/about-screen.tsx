@@ -15,7 +15,7 @@ import { useLanguage } from '@/locales/use-language';
 import { usePlatform } from '@/services/services-context';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
-import editions from '@assets/catalog/editions.gen.json';
+import editions from '@assets/data/editions.gen.json';
 
 import { IconBadge } from '../icon-badge';
 import { CREDITS } from './credits';
