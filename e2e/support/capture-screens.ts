@@ -4,6 +4,7 @@ import { createI18n } from '@/locales/i18n';
 import type { Language } from '@/store/settings';
 
 import { openApp, type OpenAppOptions } from './open-app';
+import { listScreenDefects } from './screen-audit';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DURATION_MS = 600;
@@ -23,13 +24,13 @@ interface Scenario {
   /** Translates a key such as `poojas:start` into the variant's language. */
   t(key: string, values?: object): string;
   openPath(path: string, options?: OpenAppOptions): Promise<void>;
-  /** Writes `<name>.<variant>.png`. */
-  saveScreenshot(name: string): Promise<void>;
+  /** Writes `<name>.<variant>.png`, and fails the test on what `listScreenDefects` finds. */
+  saveScreenshot(name: string, options?: { expectedLatinPattern: RegExp }): Promise<void>;
 }
 
 /** Declares one test per variant, each of which runs `runScenario`. */
 export function captureScreens(title: string, runScenario: (scenario: Scenario) => Promise<void>) {
-  for (const { name: variantName, device, systemFontScale, ...variantSettings } of VARIANTS) {
+  for (const { name: variantName, language, theme, systemFontScale, device } of VARIANTS) {
     test(`${title} (${variantName})`, async ({ page, context }) => {
       const pageErrors: Error[] = [];
       page.on('pageerror', (error) => pageErrors.push(error));
@@ -43,16 +44,18 @@ export function captureScreens(title: string, runScenario: (scenario: Scenario) 
 
       await runScenario({
         page,
-        language: variantSettings.language,
-        t: createI18n(variantSettings.language).t,
+        language,
+        t: createI18n(language).t,
         openPath: (path, options) =>
           openApp(page, path, {
             ...options,
-            settings: { ...variantSettings, ...options?.settings },
+            settings: { language, theme, ...options?.settings },
           }),
-        async saveScreenshot(name) {
+        async saveScreenshot(name, options) {
           await page.waitForTimeout(ANIMATION_DURATION_MS);
           await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png` });
+          const defects = await listScreenDefects(page, language, options?.expectedLatinPattern);
+          expect.soft(defects, name).toEqual([]);
         },
       });
 

@@ -1,4 +1,6 @@
-import { radii, spacing } from '@/styles/theme';
+import { View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
 
 import { AppPressable, type AppPressableProps } from './app-pressable';
@@ -23,10 +25,10 @@ export function FilterChip({
     <AppPressable
       role={TAB_ROLE}
       aria-selected={isSelected}
-      hitSlop={2}
       {...pressableProps}
-      style={[styles.chip, isSelected && styles.selectedChip, style]}
+      style={[styles.chip, style]}
     >
+      <View style={[styles.pill, isSelected && styles.selectedPill]} />
       <AppText
         variant="bodyStrong"
         color={isSelected ? 'onAccent' : 'textSecondary'}
@@ -40,12 +42,20 @@ export function FilterChip({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
-    minHeight: 44,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+  },
+  pill: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    left: 0,
+    right: 0,
     borderRadius: radii.full,
     backgroundColor: colors.surfaceMuted,
   },
-  selectedChip: { backgroundColor: colors.accent },
+  selectedPill: { backgroundColor: colors.accent },
 }));

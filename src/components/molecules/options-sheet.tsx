@@ -76,6 +76,8 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       topInset={insets.top + spacing.lg}
       stackBehavior="push"
       keyboardBlurBehavior="restore"

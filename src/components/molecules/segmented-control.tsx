@@ -32,10 +32,10 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onSelect(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={styles.segment}
           >
+            {isSelected && <View style={styles.selection} />}
             <AppText
               variant="bodyStrong"
               color={isSelected ? 'textAccent' : 'textSecondary'}
@@ -54,7 +54,7 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
   track: {
     flexDirection: 'row',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.hero,
     backgroundColor: colors.surfaceMuted,
   },
@@ -62,14 +62,19 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
-    minHeight: 40,
+    minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
+  },
+  selection: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: 'transparent',
-  },
-  selectedSegment: {
     backgroundColor: isDark ? colors.surfaceAccent : colors.surface,
     borderColor: isDark ? colors.accent : colors.border,
     boxShadow: shadows.card,

@@ -8,7 +8,7 @@ import { AppPressable, AppText, ArchFrame, SectionHeader } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { getTransliteration } from '@/scripture';
 import { useSetting } from '@/store/use-settings';
-import { spacing } from '@/styles/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 import { getIsoWeekday } from '@/time/zoned-time';
 
@@ -19,7 +19,7 @@ function MantraLink({ mantra }: { mantra: Mantra }) {
   const language = useLanguage();
   const transliterationStyle = useSetting('transliterationStyle');
   return (
-    <AppPressable onPress={() => router.push(`/mantra/${mantra.id}`)}>
+    <AppPressable onPress={() => router.push(`/mantra/${mantra.id}`)} style={styles.mantraLink}>
       <AppText variant="scriptureCompact" color="textAccent">
         {mantra.original}
       </AppText>
@@ -65,5 +65,6 @@ export function WeekdayDeitySection() {
 const styles = StyleSheet.create({
   deity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1, gap: spacing.xs },
+  mantraLink: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: spacing.xs },
 });
