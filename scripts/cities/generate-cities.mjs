@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { find as findTimeZones } from 'geo-tz/all';
 
-import { isSameCity, readGeonamesCities } from './geonames.mjs';
+import { isNearby, isSameCity, readGeonamesCities } from './geonames.mjs';
 import {
   CITY_CORRECTIONS,
   CITY_NAMES,
@@ -71,19 +71,28 @@ function appendDistrict(city) {
   return { ...city, name: `${city.name} (${districtName})` };
 }
 
-/** A city that shares its name and region with a larger one gets its district, or is dropped. */
-function disambiguateNames(sortedCities) {
-  const getLabel = ({ name, regionName, countryCode }) => [name, regionName, countryCode].join();
+function getCityHindiName(city) {
+  return city.hindiName ?? getHindiName(city, city.name);
+}
+
+/**
+ * Makes the result of `getName` unique within each region. A city that shares it with a larger one
+ * gets its district as a suffix. If the two are nearby or the district does not distinguish them,
+ * its names become aliases of the larger one instead.
+ */
+function disambiguateNames(sortedCities, getName) {
+  const getLabel = (city) => [getName(city), city.regionName, city.countryCode].join();
   const citiesByLabel = new Map();
   for (const city of sortedCities) {
     const largerCity = citiesByLabel.get(getLabel(city));
     const needsDistrict =
       largerCity &&
       ![undefined, largerCity.districtName].includes(city.districtName) &&
-      !isSameCity(city, largerCity);
+      !isNearby(city, largerCity);
     const labeledCity = needsDistrict ? appendDistrict(city) : city;
     const label = getLabel(labeledCity);
-    if (!citiesByLabel.has(label)) citiesByLabel.set(label, labeledCity);
+    if (citiesByLabel.has(label)) citiesByLabel.get(label).aliases.push(city.name, ...city.aliases);
+    else citiesByLabel.set(label, labeledCity);
   }
   return [...citiesByLabel.values()];
 }
@@ -119,8 +128,7 @@ function internValue(table, value) {
 }
 
 function encodeNames(city) {
-  const hindiName = city.hindiName ?? getHindiName(city, city.name);
-  return [...new Set([city.name, hindiName, ...city.aliases])].join('|');
+  return [...new Set([city.name, getCityHindiName(city), ...city.aliases])].join('|');
 }
 
 function encodeCities(cities) {
@@ -148,8 +156,9 @@ function encodeCities(cities) {
 const cities = readGeonamesCities();
 applyCorrections(cities);
 applyNames(cities);
+const englishUniqueCities = disambiguateNames(sortByPopulation(cities), ({ name }) => name);
 const cityFile = {
   attribution: 'GeoNames (CC BY 4.0); time zones from OpenStreetMap contributors (ODbL)',
-  ...encodeCities(disambiguateNames(sortByPopulation(cities))),
+  ...encodeCities(disambiguateNames(englishUniqueCities, getCityHindiName)),
 };
 writeFileSync(OUTPUT_URL, `${JSON.stringify(cityFile, null, 1)}\n`);

@@ -107,6 +107,10 @@ export function readGeonamesCities() {
   return [...indianCities, ...foreignCities];
 }
 
+export function isNearby(left, right) {
+  return getDistanceKm(left, right) <= SAME_NAME_KM;
+}
+
 export function isSameCity(left, right) {
-  return left.name === right.name && getDistanceKm(left, right) <= SAME_NAME_KM;
+  return left.name === right.name && isNearby(left, right);
 }

@@ -34,8 +34,8 @@ test('the Hindi name of every state and country is in Devanagari', () => {
   expect(cities.filter(({ area }) => !HINDI_NAME_PATTERN.test(area.name.hi))).toEqual([]);
 });
 
-test('no two cities have the same name and area', () => {
-  const labels = cities.map(({ name, area }) => `${name.en}, ${area.name.en}`);
+test.each(['en', 'hi'])('no two cities have the same name and area in language %s', (language) => {
+  const labels = cities.map(({ name, area }) => `${name[language]}, ${area.name[language]}`).sort();
 
-  expect(new Set(labels).size).toBe(labels.length);
+  expect(labels.filter((label, index) => label === labels[index - 1])).toEqual([]);
 });

@@ -70,6 +70,22 @@ test.each([
   expect(searchCities(index, query)[0].name.en).toBe(expectedName);
 });
 
+test.each([
+  ['Alwaye', 'Aluva, Kerala'],
+  ['Shertallai', 'Cherthala, Kerala'],
+  ['Kot Kapura', 'Kotkapura, Punjab'],
+  ['Korwai', 'Kurwai, Madhya Pradesh'],
+  ['Saint Albans, Victoria', 'St Albans, Victoria, Australia'],
+])('the merged spelling "%s" finds only %s', (query, expectedLabel) => {
+  expect(searchLabels(query)).toEqual([expectedLabel]);
+});
+
+test('distant towns with one Hindi name and state are distinguished by district', () => {
+  const hindiNames = searchCities(index, 'शेखपुरा बिहार').map(({ name }) => name.hi);
+
+  expect(hindiNames.slice(0, 2)).toEqual(['शेखपुरा', 'शेखपुरा (मुज़फ़्फ़रपुर)']);
+});
+
 test('an exact match precedes a prefix match on a larger city', () => {
   expect(searchLabels('Durg').slice(0, 2)).toEqual(['Durg, Chhattisgarh', 'Durgapur, West Bengal']);
 });
