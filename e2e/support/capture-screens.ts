@@ -35,6 +35,7 @@ export function captureScreens(title: string, runScenario: (scenario: Scenario) 
       const pageErrors: Error[] = [];
       page.on('pageerror', (error) => pageErrors.push(error));
       await page.setViewportSize(device.viewport);
+      await page.emulateMedia({ colorScheme: theme });
       const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
       await page.addInitScript(
