@@ -47,6 +47,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/without-push-entitlement',
+    './plugins/with-font-scale-config-change',
     './plugins/with-text-width-fix',
     ['expo-router', { sitemap: false }],
     ['expo-notifications', { icon: './assets/icons/notification-icon.png', color: '#CA3500' }],

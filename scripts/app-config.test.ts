@@ -26,6 +26,12 @@ test('Android does not back the records up to a cloud', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
+test('Android does not recreate the activity when the font scale or the UI mode changes', () => {
+  const configChanges = manifest.application[0].activity[0].$['android:configChanges'].split('|');
+
+  expect(configChanges).toEqual(expect.arrayContaining(['fontScale', 'uiMode']));
+});
+
 test('iOS declares neither the microphone nor background location', () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 

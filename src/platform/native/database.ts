@@ -6,7 +6,9 @@ const DATABASE_NAME = 'vidhivat.db';
 
 export const database: DatabaseService = {
   async open() {
-    const connection = await openDatabaseAsync(DATABASE_NAME);
+    // A recreated Android activity can open the database before the previous one has closed it.
+    // A shared connection would then be destroyed when its first handle is garbage-collected.
+    const connection = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
     return {
       execute: (sql) => connection.execAsync(sql),
       async run(sql, parameters = []) {
