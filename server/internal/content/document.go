@@ -1,29 +1,27 @@
 package content
 
 import (
-	"bytes"
 	"errors"
 	"fmt"
 	"io"
 	"io/fs"
+	"strings"
 
 	"go.yaml.in/yaml/v4"
 )
-
-const maxFileBytes = 1 << 20
 
 // loadDocument returns the top-level value of a YAML file, which is null if the file is empty or
 // missing. If the file cannot be parsed, it reports the cause and returns a value without a node.
 func (l *loader) loadDocument(path string) value {
 	document := value{name: rootName, path: path, line: 1}
-	data, err := readLimitedFile(l.fileSystem, path)
+	source, err := readTextFile(l.fileSystem, path)
 	if err != nil && !errors.Is(err, fs.ErrNotExist) {
 		l.errors.addf(path, 1, "%v", err)
 		return document
 	}
-	root, err := parseYAML(data)
+	root, err := parseYAML(source)
 	if syntaxError, ok := errors.AsType[*yaml.LoadError](err); ok {
-		l.errors.addf(path, syntaxError.Mark.Line, "invalid YAML: %s", describeSyntaxError(syntaxError, string(data)))
+		l.errors.addf(path, syntaxError.Mark.Line, "invalid YAML: %s", describeSyntaxError(syntaxError, source))
 		return document
 	}
 	if err != nil {
@@ -39,20 +37,9 @@ func (l *loader) loadDocument(path string) value {
 	return document
 }
 
-func readLimitedFile(fileSystem fs.FS, path string) ([]byte, error) {
-	info, err := fs.Stat(fileSystem, path)
-	if err != nil {
-		return nil, err
-	}
-	if info.Size() > maxFileBytes {
-		return nil, fmt.Errorf("file has %d bytes, and the limit is %d", info.Size(), maxFileBytes)
-	}
-	return fs.ReadFile(fileSystem, path)
-}
-
-// parseYAML returns the root node of the only document in data. Empty input gives a null node.
-func parseYAML(data []byte) (*yaml.Node, error) {
-	decoder := yaml.NewDecoder(bytes.NewReader(data))
+// parseYAML returns the root node of the only document in source. Empty input gives a null node.
+func parseYAML(source string) (*yaml.Node, error) {
+	decoder := yaml.NewDecoder(strings.NewReader(source))
 	var document, nextDocument yaml.Node
 	err := decoder.Decode(&document)
 	if err != nil && !errors.Is(err, io.EOF) {

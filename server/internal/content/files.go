@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"slices"
 	"strconv"
+	"strings"
 
 	"vidhivat/server/internal/api"
 )
@@ -88,6 +89,8 @@ func (index *fileIndex) addFile(filePath string, errors *ErrorList) {
 	switch {
 	case recordingPathPattern.MatchString(filePath):
 		index.recordingPaths = append(index.recordingPaths, filePath)
+	case strings.HasPrefix(filePath, "recordings/"):
+		errors.addf(filePath, 1, "file would be ignored: a recording is NAME.wav and NAME.txt, with lowercase extensions")
 	case path.Ext(filePath) == ".yml":
 		errors.addf(filePath, 1, "file would be ignored: its extension must be .yaml")
 	case !slices.Contains(rootPaths, filePath):

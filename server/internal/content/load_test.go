@@ -9,6 +9,7 @@ import (
 	"testing/fstest"
 
 	"github.com/google/go-cmp/cmp"
+	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/unicode/norm"
 
 	"vidhivat/server/internal/api"
@@ -109,10 +110,14 @@ func TestFileEncodingChangesNothing(t *testing.T) {
 		"byte order mark": func(text string) string { return "\ufeff" + text },
 		"CRLF":            func(text string) string { return strings.ReplaceAll(text, "\n", "\r\n") },
 		"NFD":             norm.NFD.String,
+		"UTF-16": func(text string) string {
+			encoded, _ := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(text)
+			return encoded
+		},
 	}
 	for name, convertText := range conversions {
 		t.Run(name, func(t *testing.T) {
-			fixture := contenttest.NewFixture(t)
+			fixture := newRecordedFixture(t)
 			fixture.ReplaceText(mantraPath, "Ganesh Mantra", "Gaṇeśa Mantra")
 			expected := fixture.LoadCatalog()
 
@@ -133,6 +138,10 @@ func TestEquivalentSpellingChangesNothing(t *testing.T) {
 		{"repeated spaces", aartiPath, "माता जाकी", "माता   जाकी"},
 		{"zero-width space", aartiPath, "माता", "मा\u200bता"},
 		{"zero-width joiner in svaha", ahutiPath, "स्वाहा", "स्\u200dवाहा"},
+		{"zero-width space in a key", mantraPath, "deity", "\u200bdeity"},
+		{"zero-width space before a quote", mantraPath, `"I bow`, "\u200b\"I bow"},
+		{"non-breaking space before a quote", mantraPath, `"I bow`, "\u00a0\"I bow"},
+		{"non-breaking spaces as indentation", mantraPath, "  ॐ गं", "\u00a0\u00a0ॐ गं"},
 		{"two dandas", mantraPath, "॥", "।।"},
 		{"uppercase boolean", mantraPath, "true", "TRUE"},
 		{"reviewer without a value", mantraPath, "match: all", "match: all\n  reviewer:"},

@@ -42,8 +42,8 @@ func (v value) readLines() []textLine {
 // readUnfoldedLines is like readLines, but rejects the YAML styles that join lines with spaces.
 func (v value) readUnfoldedLines() []textLine {
 	lines := v.readLines()
-	if len(lines) > 0 && (v.node.Style&yaml.FoldedStyle != 0 || v.node.Style == 0 && v.node.Line > v.line) {
-		v.reportf(`requires "|" after its colon, or YAML joins its lines`)
+	if len(lines) > 0 && v.node.Style&yaml.LiteralStyle == 0 {
+		v.reportf(`requires "|" after its colon and its text on the lines below`)
 		return nil
 	}
 	return lines
@@ -57,12 +57,12 @@ func joinLines(lines []textLine) string {
 	return strings.Join(texts, "\n")
 }
 
-// readPassage reads the `original` and `transliteration` keys of a mantra, verse or sankalp purpose.
+// readPassage reads the `original` and `transliteration` keys of a mantra or verse.
 func readPassage(fields mapping, language api.OriginalLanguage) (original, transliteration string) {
 	lines := fields.get("original").readUnfoldedLines()
 	switch language {
 	case api.OriginalLanguageSa:
-		fields.get("transliteration").requireAbsent("for Sanskrit, since it is derived")
+		fields.get("transliteration").requireAbsent(`for Sanskrit, since it is derived; Hindi requires "language: hi"`)
 		transliteration = transliterateSanskrit(lines)
 	case api.OriginalLanguageHi:
 		for _, line := range lines {
@@ -119,10 +119,12 @@ func (line textLine) checkVerse(text string) bool {
 		line.reportf(verticalBarCause)
 	case strings.Contains(text, ":"):
 		line.reportf(colonCause)
+	case strings.ContainsFunc(text, unicode.IsSymbol):
+		line.reportf("contains an emoji or other symbol")
 	case !strings.ContainsFunc(text, unicode.IsLetter):
 		line.reportf("has no letter in %q", text)
 	default:
-		return line.checkScript(text)
+		return line.checkScript(text) && line.checkVowelSigns(text)
 	}
 	return false
 }

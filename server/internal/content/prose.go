@@ -5,8 +5,6 @@ import (
 	"strings"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
-
 	"vidhivat/server/internal/api"
 )
 
@@ -26,6 +24,8 @@ func (v value) readProse() string {
 	switch {
 	case isUnquoted && strings.IndexAny(text, curlyQuotes) == 0:
 		v.reportf(`begins with a curly quote, which YAML keeps as text; put it in straight quotes (")`)
+	case isUnquoted && strings.HasSuffix(text, `"`) && strings.Count(text, `"`)%2 == 1:
+		v.reportf("has a closing quote but no opening one")
 	case isUnquoted && v.node.LineComment != "":
 		v.reportf("is unquoted, so it ends before %q; put it in double quotes", v.node.LineComment)
 	}
@@ -34,39 +34,42 @@ func (v value) readProse() string {
 
 func (v value) readHindiProse() string {
 	text := v.readProse()
-	v.checkHindiPunctuation(text)
+	v.checkHindiProse(text)
 	return text
 }
 
-// checkHindiPunctuation reports ASCII in text, which is part of v, that imitates a Devanagari sign.
-func (v value) checkHindiPunctuation(text string) {
+// checkHindiProse reports defects in text, which is part of v.
+func (v value) checkHindiProse(text string) {
+	if !strings.ContainsFunc(text, isDevanagari) && strings.ContainsFunc(text, unicode.IsLetter) {
+		v.reportf("has no Devanagari in %.40q, where Hindi is expected", text)
+	}
 	if strings.Contains(text, "|") {
 		v.reportf(verticalBarCause)
 	}
 	if colonInWordPattern.MatchString(text) {
 		v.reportf(colonCause)
 	}
+	v.checkVowelSigns(text)
+}
+
+// checkVowelSigns reports whether each vowel sign and virama in text, which is part of v, follows a
+// consonant. Text copied from a PDF often breaks this rule, and a font then draws a dotted circle.
+func (v value) checkVowelSigns(text string) bool {
+	const firstVowelSign, virama, nukta = '\u093e', '\u094d', '\u093c'
+	for word := range strings.FieldsSeq(text) {
+		followsConsonant := false
+		for _, character := range word {
+			if firstVowelSign <= character && character <= virama && !followsConsonant {
+				v.reportf("has no consonant before the sign %U in %q; type the word again", character, word)
+				return false
+			}
+			followsConsonant = 'क' <= character && character <= 'ह' || character == nukta
+		}
+	}
+	return true
 }
 
 func (v value) readLocalizedText() api.LocalizedText {
 	fields := v.readMapping("hi", "en")
 	return api.LocalizedText{Hi: fields.get("hi").readHindiProse(), En: fields.get("en").readProse()}
-}
-
-// normalizeText returns text in NFC, without invisible format characters, with "॥" for two dandas,
-// and with one space between the words of a line and none around them.
-func normalizeText(text string) string {
-	text = strings.ReplaceAll(strings.Map(dropFormatCharacter, text), "।।", "॥")
-	lines := strings.Split(norm.NFC.String(strings.TrimSpace(text)), "\n")
-	for index, line := range lines {
-		lines[index] = strings.Join(strings.Fields(line), " ")
-	}
-	return strings.Join(lines, "\n")
-}
-
-func dropFormatCharacter(character rune) rune {
-	if unicode.Is(unicode.Cf, character) {
-		return -1
-	}
-	return character
 }

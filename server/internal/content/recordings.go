@@ -9,6 +9,8 @@ import (
 // loadRecordings pairs each NAME.wav with its transcript, NAME.txt. A recording is matched by its
 // transcript, so a transcript that the catalog does not speak means that the text has changed.
 func (l *loader) loadRecordings(catalog *Catalog) map[string]string {
+	// A text may be absent from catalog only because its file has an error.
+	isCatalogComplete := len(l.errors) == 0
 	isSpoken := map[string]bool{}
 	for _, utterance := range catalog.ListUtterances() {
 		isSpoken[utterance.Text] = true
@@ -24,13 +26,13 @@ func (l *loader) loadRecordings(catalog *Catalog) map[string]string {
 		}
 		l.requireCompanionFile(transcriptPath, wavPath)
 
-		data, err := readLimitedFile(l.fileSystem, transcriptPath)
-		text := normalizeText(string(data))
+		transcript, err := readTextFile(l.fileSystem, transcriptPath)
+		text := normalizeText(transcript)
 		switch {
 		case err != nil:
 			l.errors.addf(transcriptPath, 1, "%v", err)
-		case !isSpoken[text]:
-			l.errors.addf(transcriptPath, 1, "transcript matches no text of the catalog; record the new text or delete the recording")
+		case isCatalogComplete && !isSpoken[text]:
+			l.errors.addf(transcriptPath, 1, "transcript matches no text of the catalog; copy the text from its YAML file or, if that has changed, replace or delete the recording")
 		case pathByText[text] != "":
 			l.errors.addf(transcriptPath, 1, "transcript duplicates that of %s", pathByText[text])
 		default:

@@ -28,6 +28,13 @@ func TestRecordingOfChangedTextIsAnError(t *testing.T) {
 	assertOnlyError(t, fixture, "recordings/agni.txt:1: transcript matches no text of the catalog")
 }
 
+func TestSyntaxErrorDoesNotInvalidateRecording(t *testing.T) {
+	fixture := newRecordedFixture(t)
+	fixture.ReplaceText(ahutiPath, "deity", "\tdeity")
+
+	assertOnlyError(t, fixture, ahutiPath+":2: invalid YAML")
+}
+
 func TestRecordingRequiresTranscript(t *testing.T) {
 	fixture := newRecordedFixture(t)
 	delete(fixture.Files, "recordings/agni.txt")

@@ -77,8 +77,12 @@ func readRiteCategory(v value, kind api.Kind) api.PoojaCategory {
 
 func readSankalpPurpose(v value) api.SankalpPurpose {
 	fields := v.readMapping("original", "meaning")
-	purpose := api.SankalpPurpose{Meaning: fields.get("meaning").readLocalizedText()}
-	purpose.Original, purpose.Transliteration = readPassage(fields, api.OriginalLanguageSa)
+	lines := fields.get("original").readLines()
+	purpose := api.SankalpPurpose{
+		Original:        joinLines(lines),
+		Transliteration: transliterateSanskrit(lines),
+		Meaning:         fields.get("meaning").readLocalizedText(),
+	}
 	if purpose.Original != "" && !endsWithWord(purpose.Original, sankalpVerb) {
 		fields.get("original").reportf("must end in %s", sankalpVerb)
 	}

@@ -1,6 +1,7 @@
 package content
 
 import (
+	"cmp"
 	"fmt"
 	"regexp"
 	"strings"
@@ -14,8 +15,10 @@ var syntaxHints = []struct {
 	description string
 }{
 	{regexp.MustCompile(`^ *\t`), "is indented with a tab instead of spaces"},
-	{regexp.MustCompile(`(^[ -]*|:)\x{00a0}`), "has a non-breaking space instead of a space"},
 	{regexp.MustCompile(`: "[^"]*”[^"]*$`), "closes a straight quote with a curly one"},
+	{regexp.MustCompile(`^[ -]*\w+: “`), "opens its value with a curly quote instead of a straight one"},
+	{regexp.MustCompile(`: "[^"]*$`), "has no closing quote"},
+	{regexp.MustCompile(`^[ -]*\w+: "[^"\\]*"[^#]*"`), "has straight quotes inside straight quotes; make the inner ones curly"},
 }
 
 func describeSyntaxError(err *yaml.LoadError, source string) string {
@@ -23,9 +26,10 @@ func describeSyntaxError(err *yaml.LoadError, source string) string {
 	if err.ContextMsg != "" && err.ContextMark.Line != err.Mark.Line {
 		description += fmt.Sprintf(" %s from line %d", err.ContextMsg, err.ContextMark.Line)
 	}
-	// The parser often fails one line after the defect.
+	// The parser often fails after the defect: on the next line, or at the next quote.
+	firstLineNumber := max(min(err.Mark.Line-1, cmp.Or(err.ContextMark.Line, err.Mark.Line)), 1)
 	lines := strings.Split(source, "\n")
-	for lineNumber := max(err.Mark.Line-1, 1); lineNumber <= min(err.Mark.Line, len(lines)); lineNumber++ {
+	for lineNumber := min(err.Mark.Line, len(lines)); lineNumber >= firstLineNumber; lineNumber-- {
 		for _, hint := range syntaxHints {
 			if hint.linePattern.MatchString(lines[lineNumber-1]) {
 				return fmt.Sprintf("line %d %s (%s)", lineNumber, hint.description, description)

@@ -71,12 +71,18 @@ func (v value) readString() string {
 		v.reportf("is empty")
 	}
 	for _, character := range text {
-		if unicode.IsControl(character) && character != '\n' || character == unicode.ReplacementChar {
+		if isInvalidCharacter(character) {
 			v.reportf("contains the invalid character %U", character)
 			return ""
 		}
 	}
 	return text
+}
+
+func isInvalidCharacter(character rune) bool {
+	const objectReplacementCharacter = '\ufffc' // What an image becomes when rich text is pasted.
+	return unicode.IsControl(character) && character != '\n' || unicode.Is(unicode.Co, character) ||
+		character == unicode.ReplacementChar || character == objectReplacementCharacter
 }
 
 func (v value) readID() string {

@@ -59,8 +59,9 @@ func readKathaParagraph(fields mapping) string {
 	fields.get("words").requireAbsent("in a katha")
 	lines := fields.get("original").readLines()
 	for _, line := range lines {
-		line.checkScript(line.text)
-		line.checkHindiPunctuation(line.text)
+		if line.checkScript(line.text) {
+			line.checkHindiProse(line.text)
+		}
 	}
 	return joinLines(lines)
 }

@@ -23,7 +23,7 @@ func (v value) readWords() []api.Word {
 			continue
 		}
 		line.checkVerse(columns[0])
-		line.checkHindiPunctuation(columns[1])
+		line.checkHindiProse(columns[1])
 		words = append(words, api.Word{Word: columns[0], Meaning: api.LocalizedText{Hi: columns[1], En: columns[2]}})
 	}
 	return words

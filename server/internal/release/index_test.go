@@ -50,12 +50,15 @@ func TestFirstLineSkipsADhyanaVerse(t *testing.T) {
 	fixture := contenttest.NewFixture(t)
 	fixture.ReplaceText("texts/ganesh-aarti.yaml", "  - verses:\n", `  - verses:
       - label: dhyana
-        original: "ध्यान"
-        transliteration: "Dhyan"
+        original: |
+          ध्यान
+        transliteration: |
+          Dhyan
         translations:
           simple: { hi: "ध्यान करें।", en: "Meditate." }
           kids: { hi: "सोचो।", en: "Think." }
-        words: "ध्यान | ध्यान | meditation"
+        words: |
+          ध्यान | ध्यान | meditation
 `)
 
 	items := decodeIndexItems(t, buildRelease(t, fixture, release.Manifest{}, firstVersion))

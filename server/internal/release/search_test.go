@@ -52,10 +52,12 @@ func TestSearchDocuments(t *testing.T) {
 func TestOnlyFirstVerseHasChapterNames(t *testing.T) {
 	const chapterPath = "texts/gita/chapter-01.yaml"
 	fixture := contenttest.NewFixture(t)
-	fixture.WriteFile(chapterPath, fixture.ReadFile(chapterPath)+`  - original: "दृष्ट्वा"
+	fixture.WriteFile(chapterPath, fixture.ReadFile(chapterPath)+`  - original: |
+      दृष्ट्वा
     translations:
       simple: { hi: "देखकर।", en: "Having seen." }
-    words: "दृष्ट्वा | देखकर | having seen"
+    words: |
+      दृष्ट्वा | देखकर | having seen
 `)
 
 	passages := decodeSearchDocuments(t, buildRelease(t, fixture, release.Manifest{}, firstVersion))["gita"].Passages
