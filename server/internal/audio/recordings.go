@@ -44,5 +44,8 @@ func (j recordingJob) run(context.Context) (jobResult, error) {
 	if err != nil {
 		return jobResult{}, fmt.Errorf("%s: %w", j.path, err)
 	}
+	if samples.isTruncated {
+		return jobResult{}, fmt.Errorf("%s: WAV audio is shorter than its header declares; copy or export it again", j.path)
+	}
 	return jobResult{source: api.AudioSourceRecording, samples: samples}, nil
 }

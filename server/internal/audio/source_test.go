@@ -80,6 +80,14 @@ func TestErrorNamesInvalidRecording(t *testing.T) {
 	assertErrorContains(t, "recordings/verse.wav: audio is not in WAV format", err)
 }
 
+func TestTruncatedRecordingIsRejected(t *testing.T) {
+	recordings := newRecordings(sanskritVerse, buildSilentWAV(500)[:10_000])
+
+	_, err := newTestRenderer(t, "").RenderClips(t.Context(), []Utterance{sanskritVerse}, recordings, ignoreProgress)
+
+	assertErrorContains(t, "recordings/verse.wav: WAV audio is shorter than its header declares", err)
+}
+
 func TestSpeechCommandReceivesEachLineVerbatim(t *testing.T) {
 	program := writeSpeechCommand(t, "hi voice-1", speakScript)
 	verse := Utterance{Language: Hindi, Text: "गाएँ $HOME\n[[जय]] & जय", IsVerse: true}

@@ -11,6 +11,10 @@ const (
 	bytesPerSample = 2
 	minSampleRate  = 8000
 	maxSampleRate  = 96000
+
+	// A "fmt " chunk with extensibleEncoding holds the actual encoding at subformatOffset.
+	extensibleEncoding = 0xfffe
+	subformatOffset    = 24
 )
 
 // wavFormat is the body of a WAV file's "fmt " chunk.
@@ -28,6 +32,7 @@ type pcm struct {
 	sampleRate   int
 	channelCount int
 	data         []byte
+	isTruncated  bool // The WAV file declared more data than it held.
 }
 
 // decodeWAV accepts a data chunk that is shorter than its declared size, since a program that
@@ -44,8 +49,13 @@ func decodeWAV(file []byte) (pcm, error) {
 			if _, err := binary.Decode(body, binary.LittleEndian, &format); err != nil {
 				return pcm{}, fmt.Errorf("decode WAV format: %w", err)
 			}
+			if format.Encoding == extensibleEncoding && len(body) >= subformatOffset+2 {
+				format.Encoding = binary.LittleEndian.Uint16(body[subformatOffset:])
+			}
 		case "data":
-			return newPCM(format, body[:min(size, len(body))])
+			samples, err := newPCM(format, body[:min(size, len(body))])
+			samples.isTruncated = size > len(body)
+			return samples, err
 		}
 		paddedSize := size + size%2
 		chunks = body[min(paddedSize, len(body)):]

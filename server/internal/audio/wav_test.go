@@ -6,6 +6,7 @@ import (
 )
 
 const (
+	formatSizeOffset    = 16
 	sampleRateOffset    = 24
 	bitsPerSampleOffset = 34
 	dataChunkOffset     = 36
@@ -14,6 +15,19 @@ const (
 func TestDecodeWAVSkipsUnknownChunks(t *testing.T) {
 	const oddSizedChunk = "LIST\x03\x00\x00\x00abc\x00"
 	file := slices.Insert(buildSilentWAV(250), dataChunkOffset, []byte(oddSizedChunk)...)
+
+	samples, err := decodeWAV(file)
+
+	if err != nil {
+		t.Fatal(err)
+	}
+	assertEqual(t, 250, samples.getDurationMs())
+}
+
+func TestDecodeWAVReadsExtensibleFormat(t *testing.T) {
+	const pcmExtension = "\x16\x00\x10\x00\x03\x00\x00\x00" + "\x01\x00\x00\x00\x00\x00\x10\x00\x80\x00\x00\xaa\x00\x38\x9b\x71"
+	file := slices.Insert(buildSilentWAV(250), dataChunkOffset, []byte(pcmExtension)...)
+	copy(file[formatSizeOffset:], "\x28\x00\x00\x00\xfe\xff")
 
 	samples, err := decodeWAV(file)
 
