@@ -33,6 +33,7 @@ func (app application) runPublish(ctx context.Context, options []string) error {
 	}
 	recordings := audio.Recordings{FileSystem: os.DirFS(*contentDirectory), PathByText: catalog.RecordingPathByText}
 
+	var changes release.Changes
 	// Rendering is inside the publish lock, so that two publishes never write the same clip.
 	version, isNew, err := store.Publish(ctx, func(previous release.Manifest) (*release.Release, error) {
 		progress := progressBar{output: app.stderr}
@@ -42,15 +43,28 @@ func (app application) runPublish(ctx context.Context, options []string) error {
 			return nil, err
 		}
 		catalog.AttachClips(clips)
-		return release.Build(catalog, previous, release.CalculateNextVersion(previous.Version(), time.Now()))
+		next, err := release.Build(catalog, previous, release.CalculateNextVersion(previous.Version(), time.Now()))
+		if err == nil && len(previous) > 0 { // A first release would list the whole catalog.
+			changes = next.ListChanges(previous)
+		}
+		return next, err
 	})
 	if err != nil {
 		return err
 	}
 	if isNew {
+		app.printPaths("Added", changes.AddedPaths)
+		app.printPaths("Changed", changes.ChangedPaths)
+		app.printPaths("Removed", changes.RemovedPaths)
 		fmt.Fprintf(app.stdout, "Published release %d (%s).\n", version, formatItemCounts(catalog))
 	} else {
 		fmt.Fprintf(app.stdout, "Content is unchanged since release %d.\n", version)
 	}
 	return nil
+}
+
+func (app application) printPaths(label string, paths []string) {
+	for _, path := range paths {
+		fmt.Fprintln(app.stdout, label, path)
+	}
 }

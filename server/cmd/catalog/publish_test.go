@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"path/filepath"
 	"slices"
+	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -74,6 +75,19 @@ func TestCorrectedVerseAddsOneClip(t *testing.T) {
 	publishFixture(t, settings, fixture)
 
 	assertEqual(t, expected, countClips(t, settings))
+}
+
+func TestPublishListsEntitiesThatDiffer(t *testing.T) {
+	settings, fixture := newMigratedConfig(t), contenttest.NewFixture(t)
+	firstListing, _, _ := strings.Cut(publishFixture(t, settings, fixture).stdout, "Published")
+	fixture.ReplaceText("texts/ganesh-aarti.yaml", "Victory", "Glory")
+	fixture.WriteFile("texts/vinayak-katha.yaml", fixture.ReadFile("texts/ganesh-katha.yaml"))
+	delete(fixture.Files, "texts/ganesh-katha.yaml")
+
+	secondListing, _, _ := strings.Cut(publishFixture(t, settings, fixture).stdout, "Published")
+
+	assertEqual(t, "", firstListing)
+	assertEqual(t, "Added text/vinayak-katha\nChanged text/ganesh-aarti\nRemoved text/ganesh-katha\n", secondListing)
 }
 
 func TestInvalidContentPublishesNothing(t *testing.T) {
