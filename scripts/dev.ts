@@ -5,14 +5,22 @@ import { CATALOG_BINARY, publishCatalog } from './catalog-command';
 import { findProgram } from './find-program';
 
 const REQUIRED_PROGRAMS = ['go', 'espeak-ng', 'lame'];
+const DEFAULT_CATALOG_PORT = '8080';
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
 function startExpo(args: string[]) {
   const expoArgs = [EXPO_CLI, 'start', ...args.filter((arg) => arg !== '--preview')];
-  // Expo keeps the terminal, for its QR code and its keyboard commands.
-  if (!args.includes('--preview')) return spawn(process.execPath, expoArgs, { stdio: 'inherit' });
+  const catalogPort = process.env.LISTEN_ADDRESS?.split(':').at(-1) || DEFAULT_CATALOG_PORT;
 
-  const catalogPort = process.env.LISTEN_ADDRESS?.split(':').at(-1) ?? '8080';
+  // Expo keeps the terminal, for its QR code and its keyboard commands.
+  if (!args.includes('--preview')) {
+    if (catalogPort !== DEFAULT_CATALOG_PORT && !process.env.EXPO_PUBLIC_CATALOG_URL) {
+      console.warn(
+        `The app expects the host on port ${DEFAULT_CATALOG_PORT}, but LISTEN_ADDRESS has port ${catalogPort}. Set EXPO_PUBLIC_CATALOG_URL.`,
+      );
+    }
+    return spawn(process.execPath, expoArgs, { stdio: 'inherit' });
+  }
   return spawn(process.execPath, [...expoArgs, '--web'], {
     stdio: 'inherit',
     cwd: 'dev/preview',
