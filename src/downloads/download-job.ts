@@ -1,12 +1,12 @@
 import { listAudioFiles } from '@/catalog/audio-files';
 import { assertNotAborted, forEachConcurrently } from '@/catalog/concurrency';
-import type { CatalogEntry } from '@/catalog/types';
+import type { AudioFile, CatalogEntry } from '@/catalog/types';
 import type { Download } from '@/database/download-repository';
 
 import { assertFreeSpace, sumBytes } from './disk-space';
 import type { DownloadContext } from './download-context';
 import { createDownloadResolver, type ResolvedDownload } from './download-resolver';
-import { markDone } from './download-transitions';
+import { includesAudio, markDone, needsTextJob } from './download-transitions';
 
 const RESOLVE_CONCURRENCY = 4;
 
@@ -16,7 +16,15 @@ const listEntryClips = (entries: CatalogEntry[]) =>
   listAudioFiles(entries.map(({ entity }) => entity));
 
 const listAudioEntries = ({ download, entries }: ResolvedDownload) =>
-  download.requestedContent === 'textAndAudio' ? entries : [];
+  includesAudio(download) ? entries : [];
+
+function createPendingRow({ download, entries }: ResolvedDownload, clips: AudioFile[]): Download {
+  return {
+    ...download,
+    entityIds: download.savedContent ? download.entityIds : listEntryIds(entries),
+    pendingClipPaths: clips.map(({ path }) => path),
+  };
+}
 
 function createDoneRow(resolvedDownload: ResolvedDownload): Download {
   const { download, entries, jsonBytes } = resolvedDownload;
@@ -55,6 +63,11 @@ async function storeBatch(
     });
   }
 
+  if (batch.every(({ download }) => needsTextJob(download))) {
+    const textRows = batch.map((member) => createPendingRow(member, []));
+    return commitStage(textRows, isMissing);
+  }
+
   const { audioEntityIds } = storage.store.getState();
   const audioFiles = listEntryClips([
     ...batch.flatMap(listAudioEntries),
@@ -71,11 +84,7 @@ async function storeBatch(
   }
 
   if (audioFiles.length > 0) {
-    const pendingRows = batch.map(({ download, entries }) => ({
-      ...download,
-      entityIds: download.savedContent ? download.entityIds : listEntryIds(entries),
-      pendingClipPaths: audioFiles.map((file) => file.path),
-    }));
+    const pendingRows = batch.map((member) => createPendingRow(member, audioFiles));
     await commitStage(pendingRows, isMissing);
     await clips.saveClips(audioFiles, signal, reportProgress);
   }
@@ -83,8 +92,8 @@ async function storeBatch(
 }
 
 /**
- * Brings each of `downloads` to the state `done`, or passes it to `onFailure`. Safe to repeat after
- * an interruption at any point.
+ * Brings each of `downloads` to the state `done`, or passes it to `onFailure`. Downloads that need a
+ * text job stay queued for their clips. Safe to repeat after an interruption at any point.
  */
 export async function runDownloadJob(
   context: DownloadContext,

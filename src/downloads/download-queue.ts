@@ -1,27 +1,37 @@
+import type { CatalogState } from '@/catalog/catalog-state';
 import type { Download } from '@/database/download-repository';
 
 import { isFullDiskError } from './disk-space';
 import type { DownloadContext } from './download-context';
 import { runDownloadJob } from './download-job';
 import { deriveDownloadState } from './download-state';
+import { includesAudio, needsTextJob } from './download-transitions';
 import { STORAGE_USAGE_QUERY_KEY } from './storage-usage';
 
-/** Text-only downloads of one job, which share a transaction and a screen update. */
+/** The texts of one job, which share a transaction and a screen update. */
 const TEXT_BATCH_SIZE = 16;
 
 interface RunningJob {
   contentIds: string[];
+  isTextOnly: boolean;
   controller: AbortController;
   completion: Promise<void>;
 }
 
-const includesAudio = ({ requestedContent }: Download) => requestedContent === 'textAndAudio';
-
-/** A download with audio goes first, so that it does not wait behind "Save all texts". */
-function selectNextBatch(downloads: Download[]): Download[] {
+/**
+ * Orders the work for a connection that may not last: the texts of the downloads with audio, the
+ * text-only downloads, and then the clips of one item at a time, from the smallest.
+ */
+function selectNextBatch(downloads: Download[], { itemsById }: CatalogState): Download[] {
   const queuedDownloads = downloads.filter(({ state }) => state === 'queued');
-  const audioDownload = queuedDownloads.find(includesAudio);
-  return audioDownload ? [audioDownload] : queuedDownloads.slice(0, TEXT_BATCH_SIZE);
+  const textDownloads = [
+    queuedDownloads.filter(needsTextJob),
+    queuedDownloads.filter((download) => !includesAudio(download)),
+  ].find((group) => group.length > 0);
+  if (textDownloads) return textDownloads.slice(0, TEXT_BATCH_SIZE);
+
+  const getBytes = ({ contentId }: Download) => itemsById.get(contentId)?.bytes ?? 0;
+  return queuedDownloads.sort((left, right) => getBytes(left) - getBytes(right)).slice(0, 1);
 }
 
 /** Runs the queued downloads, one job at a time, while the device is online. */
@@ -51,9 +61,15 @@ export function createDownloadQueue(context: DownloadContext) {
     unsubscribe();
   }
 
+  function refreshStorageUsage() {
+    // Measuring lists every clip, which is too slow to repeat for each of hundreds of texts.
+    if (runningJob?.isTextOnly) return;
+    void queryClient.invalidateQueries({ queryKey: STORAGE_USAGE_QUERY_KEY });
+  }
+
   function startNextJob() {
     if (runningJob || lifetimeSignal.aborted || !catalog.store.getState().isOnline) return;
-    const downloads = selectNextBatch(storage.listDownloads());
+    const downloads = selectNextBatch(storage.listDownloads(), catalog.store.getState());
     if (downloads.length === 0) return;
 
     const contentIds = downloads.map(({ contentId }) => contentId);
@@ -62,12 +78,9 @@ export function createDownloadQueue(context: DownloadContext) {
       runningJob = null;
       storage.store.setState({ runningContentIds: [], progress: null });
       startNextJob();
-      // Measuring lists every clip, which is too slow to repeat for each of hundreds of texts.
-      if (downloads.some(includesAudio) || !runningJob) {
-        void queryClient.invalidateQueries({ queryKey: STORAGE_USAGE_QUERY_KEY });
-      }
+      refreshStorageUsage();
     });
-    runningJob = { contentIds, controller, completion };
+    runningJob = { contentIds, isTextOnly: !downloads.some(includesAudio), controller, completion };
     storage.store.setState({ runningContentIds: contentIds });
   }
 

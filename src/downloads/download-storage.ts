@@ -9,7 +9,7 @@ import * as entityRepository from '@/database/stored-entity-repository';
 
 import type { ClipStore } from './clip-store';
 import { deriveDownloadState, type DownloadState } from './download-state';
-import { markQueued, type StorageChanges } from './download-transitions';
+import { includesAudio, markQueued, type StorageChanges } from './download-transitions';
 import { calculateStorageUsage, type DownloadWithClips } from './storage-usage';
 
 /**
@@ -47,7 +47,7 @@ export async function createDownloadStorage(
   async function listDownloadsWithClips(): Promise<DownloadWithClips[]> {
     const downloads = listDownloads();
     const listAudioEntityIds = (download: downloadRepository.Download) =>
-      download.requestedContent === 'textAndAudio' ? download.entityIds : [];
+      includesAudio(download) ? download.entityIds : [];
     const clipPathsByEntityId = await entityRepository.readClipPathsByEntityId(
       database,
       downloads.flatMap(listAudioEntityIds),

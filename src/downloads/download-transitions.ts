@@ -26,6 +26,15 @@ function createDownload({ id, kind }: IndexItem, requestedContent: DownloadConte
   };
 }
 
+export function includesAudio({ requestedContent }: Download): boolean {
+  return requestedContent === 'textAndAudio';
+}
+
+/** A first download with audio takes two jobs: one for its text, then one for its clips. */
+export function needsTextJob(download: Download): boolean {
+  return includesAudio(download) && download.entityIds.length === 0;
+}
+
 export function markQueued(download: Download): Download {
   return { ...download, state: 'queued', failure: null };
 }

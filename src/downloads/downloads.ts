@@ -48,20 +48,25 @@ export async function createDownloads(dependencies: DownloadDependencies) {
     await storage.requeueDownloadsWithMissingClips();
   }
 
+  function resumeDownloads() {
+    void retryNetworkFailures().catch(logMaintenanceError).then(queue.startNextJob);
+  }
+
   await clips.deleteTemporaryFiles().catch(logMaintenanceError);
-  void storage.runExclusively(async () => {
-    await recoverFromPreviousRun().catch(logMaintenanceError);
-    queue.startNextJob();
-  });
+  storage.runExclusively(recoverFromPreviousRun).catch(logMaintenanceError);
+  resumeDownloads();
 
   if (catalog.store.getState().indexFetchCount > 0) scheduleBundledRefresh();
-  const unsubscribe = catalog.store.subscribe((state, previousState) => {
+  const unsubscribeFromCatalog = catalog.store.subscribe((state, previousState) => {
     if (state.indexFetchCount !== previousState.indexFetchCount) scheduleBundledRefresh();
     if (!state.isOnline) void queue.abortJob();
-    if (state.isHostReachable && !previousState.isHostReachable) {
-      queue.startNextJob();
-      retryNetworkFailures().catch(logMaintenanceError);
-    }
+    // Requests fail before the system reports a lost network, so those failures are requeued too.
+    const hasLostNetwork = previousState.isOnline && !state.isOnline;
+    const hasReachedHost = state.isHostReachable && !previousState.isHostReachable;
+    if (hasLostNetwork || hasReachedHost) resumeDownloads();
+  });
+  const unsubscribeFromLifecycle = platform.lifecycle.subscribe((isForeground) => {
+    if (isForeground) resumeDownloads();
   });
 
   return {
@@ -84,7 +89,8 @@ export async function createDownloads(dependencies: DownloadDependencies) {
 
     /** No file is written after this resolves. */
     async dispose() {
-      unsubscribe();
+      unsubscribeFromCatalog();
+      unsubscribeFromLifecycle();
       cancelRefreshTimer?.();
       lifetime.abort();
       await Promise.all([queue.abortJob(), queue.waitUntilIdle(), ...backgroundTasks]);

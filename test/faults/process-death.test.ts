@@ -9,9 +9,14 @@ const TEXT_ID = 'ganesh-aarti';
 const STAGES = [
   { stage: 'before the text arrives', callPattern: /^fetch .*\/text\//, hasText: false },
   {
-    stage: 'in the first transaction',
-    callPattern: /^run REPLACE INTO downloads.*mp3/s,
+    stage: 'while its text is written',
+    callPattern: /^run INSERT INTO stored_chapters/,
     hasText: false,
+  },
+  {
+    stage: 'while its clip paths are written',
+    callPattern: /^run REPLACE INTO downloads.*mp3/s,
+    hasText: true,
   },
   { stage: 'before the first clip', callPattern: /^download/, hasText: true },
   { stage: 'before a clip is verified', callPattern: /^getMd5/, hasText: true },
