@@ -26,7 +26,10 @@ async function fetchDataAsset(name: DataAssetName): Promise<string> {
 /** Files persist in the Cache API, and are mirrored in memory for the synchronous operations. */
 export async function createBrowserFiles(): Promise<FileService> {
   // Fetched in advance, since a phone reads them without a network.
-  const dataAssets = { catalog: fetchDataAsset('catalog'), cities: fetchDataAsset('cities') };
+  const dataAssets = {
+    catalog: fetchDataAsset('catalog').catch(() => null),
+    cities: fetchDataAsset('cities').catch(() => null),
+  };
   const cache = await caches.open('files');
   const filesByPath = new Map<string, { blob: Blob; uri: string }>();
   const listEntries = (directory: string) =>
@@ -54,7 +57,7 @@ export async function createBrowserFiles(): Promise<FileService> {
   return {
     getUri: (path) => filesByPath.get(path)?.uri ?? '',
     hasFile: (path) => filesByPath.has(path),
-    readDataAsset: (name) => dataAssets[name],
+    readDataAsset: async (name) => (await dataAssets[name]) ?? fetchDataAsset(name),
     async getMd5(path) {
       const file = filesByPath.get(path);
       return file ? bytesToHex(md5(await readBytes(file.blob))) : null;

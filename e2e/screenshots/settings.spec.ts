@@ -6,6 +6,9 @@ import { buildSampleRecords } from '@test/fixtures/user-records';
 
 import { captureScreens } from '../support/capture-screens';
 
+/** A credit ends with the name of its licence. */
+const CREDIT_PATTERN = / · (CC BY|ODbL|MIT|GPL|SIL OFL)[ \d.]*$/;
+
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
 
 captureScreens('settings', async ({ page, t, openPath, saveScreenshot }) => {
@@ -56,15 +59,36 @@ captureScreens('settings', async ({ page, t, openPath, saveScreenshot }) => {
   await saveScreenshot('settings-09-alerts-denied');
 
   await pressButton(page, t('settings:about.title'));
-  await saveScreenshot('settings-10-about');
+  await saveScreenshot('settings-10-about', { expectedLatinPattern: CREDIT_PATTERN });
   await page.getByText('Ionicons').scrollIntoViewIfNeeded();
-  await saveScreenshot('settings-11-credits');
+  await saveScreenshot('settings-11-credits', { expectedLatinPattern: CREDIT_PATTERN });
 
   await page.goto('/settings/clear-data');
   await page.getByRole('textbox').fill('CLEAR');
-  await saveScreenshot('settings-12-clear-data');
+  await page.getByText(t('settings:clearData.exportFirst')).scrollIntoViewIfNeeded();
+  await saveScreenshot('settings-12-clear-data', { expectedLatinPattern: /\bCLEAR\b/ });
   await pressButton(page, t('settings:clearData.title'));
   await page.getByRole('button', { name: 'Continue' }).waitFor();
+});
+
+captureScreens('settings storage failure', async ({ page, t, openPath, saveScreenshot }) => {
+  await openPath('/settings');
+  await page.getByRole('switch').waitFor();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = Storage.prototype.clear = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
+
+  await pressButton(page, t('settings:alerts.moreDays'));
+  await page.getByText(t('common:saveFailed')).waitFor();
+  await saveScreenshot('settings-13-save-failed');
+
+  await pressButton(page, t('settings:clearData.title'));
+  await page.getByRole('textbox').fill('CLEAR');
+  await pressButton(page, t('settings:clearData.title'));
+  await page.getByText(t('common:eraseError.title')).waitFor();
+  await saveScreenshot('settings-14-clear-failed');
 });
 
 captureScreens('downloads', async ({ page, language, t, openPath, saveScreenshot }) => {
@@ -98,7 +122,8 @@ captureScreens('downloads', async ({ page, language, t, openPath, saveScreenshot
   findItem('hanuman-chalisa').version = index.version;
   await page.route('**/catalog/index', (route) => route.fulfill({ json: index }));
   await page.goto('/settings/downloads');
-  await getControl('hanuman-chalisa', 'outdated').waitFor();
+  await getControl('durga-chalisa', 'failed').waitFor();
+  await getControl('hanuman-chalisa', 'outdated').scrollIntoViewIfNeeded();
   await saveScreenshot('downloads-2-states');
 
   await page.context().setOffline(true);

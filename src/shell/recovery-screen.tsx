@@ -1,8 +1,9 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ActionButton, EmptyState, ScreenScrollView } from '@/components';
-import { createThemedStyles } from '@/styles/theme-context';
+import { createThemedStyles, useTheme } from '@/styles/theme-context';
 
 interface RecoveryScreenProps {
   reason: 'startupError' | 'eraseError' | 'renderError';
@@ -13,8 +14,10 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isDark } = useTheme();
   return (
     <SafeAreaView style={styles.screen}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <ScreenScrollView contentContainerStyle={styles.content}>
         <EmptyState artId="diya" title={t(`${reason}.title`)} message={t(`${reason}.message`)}>
           <ActionButton icon="refresh" label={t('retry')} onPress={onRetry} />

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
@@ -8,13 +8,22 @@ import { AppProviders } from './app-providers';
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => jest.restoreAllMocks());
 
-function renderWithFailingMigration(platform) {
-  platform.database.failurePattern = /CREATE TABLE/;
+function renderProviders(platform) {
   render(
     <AppProviders platform={platform}>
       <Text>Started</Text>
     </AppProviders>,
   );
+}
+
+function renderWithFailingMigration(platform) {
+  platform.database.failurePattern = /CREATE TABLE/;
+  renderProviders(platform);
+}
+
+async function typeCityQuery(query: string) {
+  const searchField = await screen.findByLabelText('City or town');
+  await act(async () => fireEvent.changeText(searchField, query));
 }
 
 test("a failed migration is reported in the user's language", async () => {
@@ -32,6 +41,33 @@ test('Retry starts the app once the migration can run', async () => {
   await pressControl('Retry');
 
   expect(await screen.findByText('Started')).toBeVisible();
+});
+
+test.each([
+  ['fails', () => Promise.reject(new Error('read failed: EIO'))],
+  ['returns truncated JSON', async () => '{"index":'],
+])('Retry starts the app after a read of the bundled catalog %s', async (_, readDataAsset) => {
+  const platform = createOnboardedPlatform();
+  jest.spyOn(platform.files, 'readDataAsset').mockImplementationOnce(readDataAsset);
+  renderProviders(platform);
+  await screen.findByText('Vidhivat could not open');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Started')).toBeVisible();
+});
+
+test('Retry restores the city search after a failed read of the city list', async () => {
+  const platform = createOnboardedPlatform();
+  await launchApp(platform, '/location');
+  jest.spyOn(platform.files, 'readDataAsset').mockRejectedValueOnce(new Error('read failed: EIO'));
+  await typeCityQuery('Almora');
+  await screen.findByText('Something went wrong');
+
+  await pressControl('Retry');
+  await typeCityQuery('Almora');
+
+  expect(await screen.findByRole('radio', { name: /^Almora/ })).toBeVisible();
 });
 
 test('a render error shows a recovery screen, whose Retry renders again', async () => {
