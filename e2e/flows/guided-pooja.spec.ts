@@ -7,6 +7,7 @@ import type { Pooja, Step } from '@/catalog/types';
 
 import { openApp } from '../support/open-app';
 import { fetchRite } from '../support/player';
+import { scrollUntilMounted } from '../support/scroll';
 
 /** Longer than the interval in which the player ignores a second tap. */
 const TAP_INTERVAL_MS = 600;
@@ -69,10 +70,7 @@ test('a newcomer performs Diwali Lakshmi Pooja by ear and finds it saved', async
     await page.getByRole('tab', { name: 'Festival' }).click();
     // The list is virtualized and ordered by date, so the card can be anywhere in it.
     const card = page.getByRole('button', { name: `${pooja.title.en} Lakshmi` });
-    await expect(async () => {
-      await page.mouse.wheel(0, 400);
-      expect(await card.count()).toBe(1);
-    }).toPass(POLL_OPTIONS);
+    await scrollUntilMounted(card);
     await card.click();
     for (const itemIndex of [0, 1, 2]) await page.getByRole('checkbox').nth(itemIndex).click();
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);

@@ -1,7 +1,10 @@
 import type { Locator } from '@playwright/test';
 
+import { EDISON } from '@test/locations';
+
 import { captureScreens } from '../support/capture-screens';
 import { fetchRite } from '../support/player';
+import { scrollUntilMounted } from '../support/scroll';
 
 const DURING_RAHU_KAAL = '2027-10-26T14:52:00+05:30';
 /** The player ignores a tap that closely follows a change of its content. */
@@ -24,6 +27,7 @@ captureScreens('pooja list', async ({ page, t, openPath, saveScreenshot }) => {
   await saveScreenshot('poojas-02-festival');
 
   await page.context().setOffline(true);
+  await scrollUntilMounted(chhathCard);
   await scrollToCenter(chhathCard);
   await saveScreenshot('poojas-03-offline');
 
@@ -82,6 +86,38 @@ captureScreens('festival pooja', async ({ page, t, openPath, saveScreenshot }) =
   await openPath('/pooja/saraswati-pooja');
   await scrollToCenter(page.getByText(t('poojas:plannedStart.title')));
   await saveScreenshot('poojas-10-festival-window');
+});
+
+captureScreens('pooja preparation', async ({ page, t, openPath, saveScreenshot }) => {
+  const getButton = (key: string) => page.getByRole('button', { name: t(key) });
+
+  await openPath('/pooja/diwali-lakshmi-pooja', {
+    settings: { location: EDISON },
+    time: '2027-10-24T10:00:00-04:00',
+  });
+  await getButton('poojas:plannedStart.title').click();
+  await page.locator('input[type=time]').fill('18:00');
+  await getButton('common:done').click();
+  await scrollToCenter(getButton('poojas:preparation.steps'));
+  await saveScreenshot('poojas-14-preparation');
+
+  await getButton('poojas:preparation.steps').click();
+  await saveScreenshot('poojas-15-steps');
+});
+
+captureScreens('pooja with a failing host', async ({ page, t, openPath, saveScreenshot }) => {
+  const entityUrlPattern = '**/catalog/pooja/ganesh-pooja';
+
+  // A route that is never fulfilled keeps the request pending.
+  await page.route(entityUrlPattern, () => undefined);
+  await openPath('/pooja/ganesh-pooja');
+  await page.getByRole('progressbar', { name: t('poojas:loading') }).waitFor();
+  await saveScreenshot('poojas-16-loading');
+
+  await page.route(entityUrlPattern, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await page.getByRole('button', { name: t('common:retry') }).waitFor();
+  await saveScreenshot('poojas-17-host-failed');
 });
 
 captureScreens('havan preparation', async ({ page, t, openPath, saveScreenshot }) => {

@@ -14,6 +14,7 @@ import { TimingSection } from '../timing/timing-section';
 import { DetailLayout } from './detail-layout';
 import { LastCompletionNote } from './last-completion-note';
 import { PoojaHero } from './pooja-hero';
+import { PreparationCard } from './preparation-card';
 import { StartBar } from './start-bar';
 
 export function PoojaDetail({ pooja }: { pooja: Pooja }) {
@@ -38,6 +39,7 @@ export function PoojaDetail({ pooja }: { pooja: Pooja }) {
         plannedStartMs={plannedStartMs}
         onPlannedStartChange={setPlannedStartMs}
       />
+      <PreparationCard pooja={pooja} />
       <SamagriSection pooja={pooja} />
       <ProvenanceRow title={t('about')} provenance={pooja.provenance} />
     </DetailLayout>

@@ -10,6 +10,7 @@ import { useTheme } from '@/styles/theme-context';
 
 import { DetailLayout } from '../detail/detail-layout';
 import { LastCompletionNote } from '../detail/last-completion-note';
+import { PreparationCard } from '../detail/preparation-card';
 import { StartBar } from '../detail/start-bar';
 import { SamagriSection } from '../samagri/samagri-section';
 import { RahuKaalWarning } from '../timing/rahu-kaal-warning';
@@ -56,6 +57,7 @@ export function HavanPreparation({ havan }: { havan: Pooja }) {
         plannedStartMs={plannedStartMs}
         onPlannedStartChange={setPlannedStartMs}
       />
+      <PreparationCard pooja={havan} />
       <SamagriSection pooja={havan} />
       <ProvenanceRow title={t('havan.about')} provenance={havan.provenance} />
     </DetailLayout>

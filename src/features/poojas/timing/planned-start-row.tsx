@@ -5,9 +5,11 @@ import { useToday } from '@/almanac';
 import { ContentRow, Icon, IconButton } from '@/components';
 import { useFormatters } from '@/locales/use-formatters';
 import { usePlatform } from '@/services/services-context';
-import { getZonedDate, getZonedTime } from '@/time/zoned-time';
+import { countDaysBetween, getZonedDate, getZonedTime, type IsoDate } from '@/time/zoned-time';
 
 import { resolvePlannedStartMs } from './planned-start';
+
+const KEYS_BY_DAYS_AHEAD = ['today', 'tomorrow'] as const;
 
 export interface PlannedStartProps {
   /** Null, or an instant that is not in the future, means now. */
@@ -15,9 +17,18 @@ export interface PlannedStartProps {
   onPlannedStartChange(plannedStartMs: number | null): void;
 }
 
-export function PlannedStartRow({ plannedStartMs, onPlannedStartChange }: PlannedStartProps) {
+interface PlannedStartRowProps extends PlannedStartProps {
+  /** The next date of a weekly or a festival pooja. */
+  scheduledDate: IsoDate | undefined;
+}
+
+export function PlannedStartRow({
+  plannedStartMs,
+  onPlannedStartChange,
+  scheduledDate,
+}: PlannedStartRowProps) {
   const { t } = useTranslation('poojas', { keyPrefix: 'plannedStart' });
-  const { formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { Picker } = usePlatform().timePicker;
   const { nowMs, tz, date } = useToday();
   // A choice is resolved against this instant, so a minute spent in the picker is not "past".
@@ -25,13 +36,17 @@ export function PlannedStartRow({ plannedStartMs, onPlannedStartChange }: Planne
 
   const startMs = Math.max(plannedStartMs ?? nowMs, nowMs);
   const isPlanned = startMs > nowMs;
-  const dayKey = getZonedDate(startMs, tz) === date ? 'today' : 'tomorrow';
+  const startDate = getZonedDate(startMs, tz);
+  const dayKey = KEYS_BY_DAYS_AHEAD[countDaysBetween(date, startDate)] ?? 'later';
   return (
     <>
       <ContentRow
         leading={<Icon name="alarm-outline" size={26} color="textGold" />}
         title={t('title')}
-        detail={t(isPlanned ? dayKey : 'now', { time: formatTime(startMs, tz) })}
+        detail={t(isPlanned ? dayKey : 'now', {
+          date: formatDate(startDate, 'short'),
+          time: formatTime(startMs, tz),
+        })}
         detailColor={isPlanned ? 'textAccent' : 'textSecondary'}
         onPress={() => setPickerOpenedAtMs(nowMs)}
         trailing={
@@ -51,7 +66,7 @@ export function PlannedStartRow({ plannedStartMs, onPlannedStartChange }: Planne
           onCancel={() => setPickerOpenedAtMs(null)}
           onConfirm={(time) => {
             setPickerOpenedAtMs(null);
-            onPlannedStartChange(resolvePlannedStartMs(time, pickerOpenedAtMs, tz));
+            onPlannedStartChange(resolvePlannedStartMs(time, pickerOpenedAtMs, tz, scheduledDate));
           }}
         />
       )}

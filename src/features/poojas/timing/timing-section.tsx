@@ -39,6 +39,7 @@ export function TimingSection({
 
   const occurrence = findNextOccurrence(occurrences, today);
   const suggestion = suggestTime({ timing: pooja, nowMs, location }, occurrence);
+  const weeklyDate = pooja.weekday && suggestion.type === 'window' ? suggestion.date : undefined;
   return (
     <>
       {suggestion.type === 'window' ? (
@@ -53,7 +54,7 @@ export function TimingSection({
       )}
       <RowGroup>
         {occurrence && <OccurrenceRow occurrence={occurrence} />}
-        <PlannedStartRow {...plannedStartProps} />
+        <PlannedStartRow {...plannedStartProps} scheduledDate={occurrence?.date ?? weeklyDate} />
       </RowGroup>
       <TimeZoneNote />
     </>

@@ -1,25 +1,19 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openDatabase } from '@/database/database';
 import { completePooja } from '@/database/pooja-completion-repository';
-import {
-  findPoojaProgress,
-  savePoojaProgress,
-  type PoojaProgress,
-} from '@/database/pooja-progress-repository';
+import { findPoojaProgress } from '@/database/pooja-progress-repository';
 import { readSamagriChecks } from '@/database/samagri-check-repository';
 import { MS_PER_MINUTE } from '@/time/zoned-time';
 import type { FakePlatform } from '@test/fakes/fake-platform';
-import { createOnboardedPlatform, launchApp, pressControl, pressTab } from '@test/launch-app';
-import { TORONTO } from '@test/locations';
+import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
+import { EDISON } from '@test/locations';
+import { listTexts, seedProgress } from '@test/poojas';
 
 let platform: FakePlatform;
 beforeEach(() => {
   platform = createOnboardedPlatform();
 });
-
-const listTexts = (pattern: RegExp) =>
-  screen.getAllByText(pattern).map(({ props }) => props.children);
 
 async function openDetail(path = '/pooja/ganesh-pooja') {
   const services = await launchApp(platform, path);
@@ -27,79 +21,21 @@ async function openDetail(path = '/pooja/ganesh-pooja') {
   return services;
 }
 
-/** Leaves the record of an app that was killed at step 7. */
-async function seedProgress(poojaId: string, fields: Partial<PoojaProgress> = {}) {
-  const database = await openDatabase(platform.database);
-  await savePoojaProgress(database, {
-    poojaId,
-    stepId: platform.host.getEntity(poojaId).steps[6].id,
-    completedStepIds: [],
-    ahutiCounts: {},
-    mainAhutiTarget: null,
-    isExperienced: false,
-    localDate: '2027-10-26',
-    startedAt: platform.clock.nowMs,
-    updatedAt: platform.clock.nowMs,
-    ...fields,
-  });
-  await database.close();
-}
-
 async function planStart(hour: number, minute: number) {
   platform.timePicker.selectedTime = { hour, minute };
   await pressControl('Planned start');
 }
 
-describe('list', () => {
-  test("weekly poojas start with today's", async () => {
-    await launchApp(platform, '/poojas');
-
-    await pressTab('Weekly');
-
-    expect(listTexts(/day .* Pooja$/).slice(0, 3)).toEqual([
-      'Tuesday Hanuman Pooja',
-      'Wednesday Ganesha Pooja',
-      'Thursday Vishnu Pooja',
-    ]);
-  });
-
-  test('festival poojas start with the nearest, and show their local dates', async () => {
-    await launchApp(createOnboardedPlatform({ location: TORONTO }), '/poojas');
-
-    await pressTab('Festival');
-
-    expect(listTexts(/ Pooja$/).slice(0, 2)).toEqual(['Dhanteras Pooja', 'Diwali Lakshmi Pooja']);
-    expect(screen.getByRole('button', { name: 'Diwali Lakshmi Pooja' })).toHaveTextContent(
-      /Thu, 28 Oct/,
-    );
-  });
-
-  test('offline, a pooja that is not saved says so on its card and its screen', async () => {
-    platform.network.setOnline(false);
-    await launchApp(platform, '/poojas');
-    expect(await screen.findByRole('button', { name: 'Ganesh Pooja' })).toHaveTextContent(
-      /Download when online/,
-    );
-
-    await pressControl('Ganesh Pooja');
-
-    expect(await screen.findByRole('heading', { name: 'Download when online' })).toBeVisible();
-  });
-});
-
 describe('unfinished pooja', () => {
-  beforeEach(() => seedProgress('ganesh-pooja'));
+  beforeEach(() => seedProgress(platform, 'ganesh-pooja'));
 
-  test.each(['/', '/poojas', '/pooja/ganesh-pooja'])(
-    '%s resumes at the saved step',
-    async (path) => {
-      await launchApp(platform, path);
+  test('Resume opens the saved step', async () => {
+    await openDetail();
 
-      await pressControl('Resume at step 7');
+    await pressControl('Resume at step 7');
 
-      expect(await screen.findByText(/^Step 7 of/)).toBeVisible();
-    },
-  );
+    expect(await screen.findByText(/^Step 7 of/)).toBeVisible();
+  });
 
   test('Start over opens the first step', async () => {
     await openDetail();
@@ -107,17 +43,6 @@ describe('unfinished pooja', () => {
     await pressControl('Start over');
 
     expect(await screen.findByText(/^Step 1 of/)).toBeVisible();
-  });
-
-  test('dismissing the banner discards the progress, and Undo restores it', async () => {
-    const { database } = await launchApp(platform, '/poojas');
-
-    await pressControl('Do not resume Ganesh Pooja');
-    await waitFor(() => expect(screen.queryAllByText(/^Resume/)).toHaveLength(0));
-    expect(await findPoojaProgress(database, 'ganesh-pooja')).toBeNull();
-
-    await pressControl('Undo');
-    expect(await screen.findByText('Resume at step 7')).toBeVisible();
   });
 });
 
@@ -170,6 +95,25 @@ describe('timing', () => {
     expect(screen.getByText('Your planned start is in Rahu Kaal')).toBeVisible();
   });
 
+  test("a start planned four days before Diwali is not checked against today's Rahu Kaal", async () => {
+    platform = createOnboardedPlatform({ location: EDISON });
+    platform.clock.setTime('2027-10-24T10:00:00-04:00');
+    await openDetail('/pooja/diwali-lakshmi-pooja');
+
+    await planStart(18, 0);
+
+    expect(screen.getByText('Thu, 28 Oct, 6:00 PM')).toBeVisible();
+    expect(screen.queryByText('Your planned start is in Rahu Kaal')).toBeNull();
+  });
+
+  test("a weekly pooja's planned start is checked against its own weekday's Rahu Kaal", async () => {
+    await openDetail('/pooja/friday-lakshmi');
+
+    await planStart(11, 0);
+
+    expect(screen.getByText('Your planned start is in Rahu Kaal')).toBeVisible();
+  });
+
   test('the warning appears when Rahu Kaal begins, whatever the planned start', async () => {
     platform.clock.setTime('2027-10-26T14:30:00+05:30');
     await openDetail();
@@ -182,8 +126,39 @@ describe('timing', () => {
   });
 });
 
+describe('preparation', () => {
+  test('every instruction can be read without starting the pooja', async () => {
+    const { database } = await openDetail('/pooja/surya-arghya');
+
+    await pressControl('Read the steps');
+
+    for (const { instruction } of platform.host.getEntity('surya-arghya').steps) {
+      expect(screen.getByText(instruction.en)).toBeOnTheScreen();
+    }
+    expect(await findPoojaProgress(database, 'surya-arghya')).toBeNull();
+  });
+
+  test("the sankalp's name can be entered before the start", async () => {
+    await openDetail();
+
+    await pressControl('Name and gotra');
+    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Priya');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', { name: 'Name and gotra' })).toHaveTextContent(
+      /Priya/,
+    );
+  });
+
+  test('a pooja without a sankalp does not ask for a name', async () => {
+    await openDetail('/pooja/surya-arghya');
+
+    expect(screen.queryByText('Name and gotra')).toBeNull();
+  });
+});
+
 describe('samagri', () => {
-  test('rapid ticks are all saved', async () => {
+  test('rapid checks are all saved', async () => {
     const { database } = await openDetail('/pooja/surya-arghya');
     const checkboxes = screen.getAllByRole('checkbox');
 
@@ -195,7 +170,7 @@ describe('samagri', () => {
     ).toBeVisible();
   });
 
-  test('a tick shows while the database is busy', async () => {
+  test('a check shows while the database is busy', async () => {
     const { database } = await openDetail('/pooja/surya-arghya');
     let finishTransaction;
     void database.runTransaction(() => new Promise((resolve) => (finishTransaction = resolve)));
@@ -206,7 +181,7 @@ describe('samagri', () => {
     finishTransaction();
   });
 
-  test('undoing a reset restores the ticks and keeps a newer one', async () => {
+  test('undoing a reset restores the checks and keeps a newer one', async () => {
     await openDetail();
     await pressControl('Ghee', 'checkbox');
     await screen.findByText(/^1 of/);
@@ -220,7 +195,7 @@ describe('samagri', () => {
     expect(screen.getByRole('checkbox', { name: 'Ghee' })).toBeChecked();
   });
 
-  test('a tick that cannot be saved is reported, and Retry saves it', async () => {
+  test('a check that cannot be saved is reported, and Retry saves it', async () => {
     await openDetail();
     platform.database.failurePattern = /REPLACE INTO samagri_checks/;
     await pressControl('Ghee', 'checkbox');
@@ -233,7 +208,7 @@ describe('samagri', () => {
     expect(await screen.findByRole('checkbox', { name: 'Ghee', checked: true })).toBeVisible();
   });
 
-  test('the shared shopping list holds only the unticked items', async () => {
+  test('the shared shopping list holds only the unchecked items', async () => {
     await openDetail();
     await pressControl('Ghee', 'checkbox');
     await screen.findByText(/^1 of/);
@@ -301,7 +276,7 @@ describe('havan preparation', () => {
   });
 
   test('an unfinished havan shows its own ahuti count', async () => {
-    await seedProgress('sankalp-havan', { isExperienced: true, mainAhutiTarget: 108 });
+    await seedProgress(platform, 'sankalp-havan', { isExperienced: true, mainAhutiTarget: 108 });
 
     await openDetail('/havan/sankalp-havan');
 
