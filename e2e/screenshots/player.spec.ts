@@ -5,6 +5,10 @@ import type { Pooja } from '@/catalog/types';
 import { captureScreens } from '../support/capture-screens';
 import { fetchRite, skipClip } from '../support/player';
 
+const SYLLABLES_PATTERN = /^[a-z]+(-[a-z]+)+/;
+/** The sankalp's script control labels each option with a sample of its script. */
+const SCRIPT_SAMPLE_PATTERN = /^Abc$/;
+
 function createPlayerDriver(page: Page, t: (key: string, values?: object) => string, rite: Pooja) {
   async function pressButton(key: string) {
     // The last match is the one in an open sheet.
@@ -39,7 +43,7 @@ captureScreens('pooja player', async ({ page, t, openPath, saveScreenshot }) => 
   await saveScreenshot('player-03-mantra');
 
   await pressButton('scripture:pronunciation.title');
-  await saveScreenshot('player-04-pronunciation');
+  await saveScreenshot('player-04-pronunciation', { expectedLatinPattern: SYLLABLES_PATTERN });
   await pressButton('common:close');
 
   await pressButton('player:stepList.title');
@@ -49,10 +53,10 @@ captureScreens('pooja player', async ({ page, t, openPath, saveScreenshot }) => 
   await selectStep('sankalp');
   await skipClip(page);
   await skipClip(page);
-  await saveScreenshot('player-06-sankalp');
+  await saveScreenshot('player-06-sankalp', { expectedLatinPattern: SCRIPT_SAMPLE_PATTERN });
 
   await pressButton('player:voiceAndPace');
-  await saveScreenshot('player-07-voice');
+  await saveScreenshot('player-07-voice', { expectedLatinPattern: SCRIPT_SAMPLE_PATTERN });
   await pressButton('common:close');
 
   await selectStep('sing-aarti');
@@ -95,6 +99,13 @@ captureScreens('havan player', async ({ page, t, openPath, saveScreenshot }) => 
   await saveScreenshot('player-15-leave');
   await pressButton('player:leave.cancel');
 
+  await selectStep('purna-ahuti');
+  await page
+    .getByRole('button', { name: t('player:ahuti.counterLabel', { offered: 0, target: 1 }) })
+    .click();
+  await skipClip(page);
+  await saveScreenshot('player-23-purna-ahuti-offered');
+
   await selectStep('shanti-path');
   await skipClip(page);
   await skipClip(page);
@@ -119,6 +130,8 @@ captureScreens('player texts and profile', async ({ page, t, openPath, saveScree
 
   await selectStep(findTextStepId('ganesh-aarti'));
   await skipClip(page);
+  await page.getByText(t('player:hints.countdown')).waitFor();
+  await page.getByText(t('player:textFailed.detail')).scrollIntoViewIfNeeded();
   await saveScreenshot('player-19-text-failed');
 
   await page.goto('/sankalp-profile');
@@ -132,4 +145,25 @@ captureScreens('player texts and profile', async ({ page, t, openPath, saveScree
   await openPath('/player/tuesday-hanuman', { time: '2027-10-26T15:00:00+05:30' });
   await skipClip(page);
   await saveScreenshot('player-22-rahu-kaal');
+});
+
+captureScreens('player with a failing database', async ({ page, t, openPath, saveScreenshot }) => {
+  const rite = await fetchRite(page, 'pooja', 'ganesh-pooja');
+  const { pressButton, selectStep } = createPlayerDriver(page, t, rite);
+
+  await openPath('/player/ganesh-pooja', { time: null });
+  await skipClip(page);
+  // The preview's SQLite runs in a worker, so this fails every later statement.
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+  await selectStep('share-prasad');
+  await page.getByText(t('player:saveFailed.title')).waitFor();
+  await saveScreenshot('player-24-save-failed');
+
+  await pressButton('player:finish');
+  await page.getByText(t('player:completion.title.pooja')).waitFor();
+  await saveScreenshot('player-25-completion-save-failed');
 });

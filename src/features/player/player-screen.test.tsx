@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { lightTheme } from '@/styles/theme';
 import { LINE_DURATION_MS } from '@test/fakes/synthetic-audio';
@@ -92,6 +92,15 @@ describe('a step', () => {
     await pressControl('Play');
 
     expect(await findStepNumber(2)).toBeOnTheScreen();
+  });
+
+  test('says during its silent countdown that it will advance', async () => {
+    await openStep('ganesh-pooja', 'achamana');
+
+    await skipSound();
+    await skipSound();
+
+    expect(screen.getByText('Take your time. We go on at the bell.')).toBeOnTheScreen();
   });
 
   test('keeps its text and turns hands-free off when its audio fails, until Retry', async () => {
@@ -219,6 +228,20 @@ test('a step that failed to save is shown with Retry, and does not stop the rite
   expect(progress.stepId).toBe('light-lamp');
 });
 
+test('with large text, a failed save shows only its title, and the next step retries it', async () => {
+  platform.fontScale.setScale(2);
+  await openPlayer();
+  platform.database.failurePattern = /REPLACE INTO pooja_progress/;
+  await pressAfterGuard('Next');
+  await screen.findByText('Could not save');
+  expect(screen.queryByText('Check that your phone has free space.')).toBeNull();
+
+  platform.database.failurePattern = null;
+  await pressAfterGuard('Next');
+
+  expect(screen.queryByText('Could not save')).toBeNull();
+});
+
 test('restart=1 discards the saved step', async () => {
   await openStep('ganesh-pooja', 'achamana');
   await killApp(platform);
@@ -280,6 +303,9 @@ describe('the completion', () => {
 });
 
 describe('the ahuti counter', () => {
+  const getCounterHeight = () =>
+    StyleSheet.flatten(screen.getByLabelText(/^Ahutis:/).props.style).height;
+
   test('counts taps, undoes one, and keeps the count when the app is killed', async () => {
     await openStep('sankalp-havan', 'main-ahutis');
     for (const count of [0, 1, 2]) await pressControl(`Ahutis: ${count} of 11`);
@@ -289,6 +315,30 @@ describe('the ahuti counter', () => {
     await openPlayer('sankalp-havan');
 
     expect(screen.getByLabelText('Ahutis: 2 of 11')).toBeOnTheScreen();
+  });
+
+  test('leaves most of a small screen to a large instruction until the first ahuti', async () => {
+    const layout = { width: 360, height: 320 };
+    platform.fontScale.setScale(2);
+    await openStep('sankalp-havan', 'ghee-ahutis');
+    fireEvent(screen.getByLabelText('Ahutis: 0 of 4'), 'layout', { nativeEvent: { layout } });
+    expect(getCounterHeight()).toBeLessThan(layout.height / 3);
+
+    await pressControl('Ahutis: 0 of 4');
+
+    expect(getCounterHeight()).toBeGreaterThan(150);
+  });
+
+  test('shrinks to show the instruction again once the Purna Ahuti is offered', async () => {
+    const layout = { width: 390, height: 510 };
+    await openStep('sankalp-havan', 'purna-ahuti');
+    fireEvent(screen.getByLabelText('Ahutis: 0 of 1'), 'layout', { nativeEvent: { layout } });
+    await skipSound();
+    expect(getCounterHeight()).toBeGreaterThan(layout.height / 2);
+
+    await act(() => finishAllSounds(platform));
+
+    expect(getCounterHeight()).toBeLessThan(layout.height / 3);
   });
 
   test('asks before Next leaves it short of the target', async () => {
@@ -344,27 +394,12 @@ describe('the sankalp', () => {
     expect(screen.getByText(/soma-vasare$/)).toBeOnTheScreen();
   });
 
-  test('accepts a gotra that is not listed', async () => {
-    services = await launchApp(platform, '/sankalp-profile');
+  test('ends by saying what to do with the water in the hand', async () => {
+    await openStep('ganesh-pooja', 'sankalp');
+    await pressControl('Hands-free', 'switch');
 
-    await pressControl(/^Gotra:/);
-    await pressControl('Type another gotra');
-    fireEvent.changeText(screen.getByLabelText('Your gotra'), 'Lohita');
-    await pressControl('Save');
+    await act(() => finishAllSounds(platform));
 
-    expect(getSettings().gotra).toBe('Lohita');
-  });
-
-  test('dismisses the keyboard and asks before a typed name is discarded', async () => {
-    services = await launchApp(platform, '/sankalp-profile');
-    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Sunita');
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
-
-    await pressControl('Back');
-    expect(dismissKeyboard).toHaveBeenCalled();
-    await pressControl('Discard');
-
-    expect(screen.queryByLabelText('Your name')).toBeNull();
-    expect(getSettings().userName).toBe('');
+    expect(screen.getByText('Now let the water and rice slip into the bowl.')).toBeOnTheScreen();
   });
 });

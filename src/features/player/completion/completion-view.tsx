@@ -14,6 +14,7 @@ import {
   StatusBanner,
   Toran,
 } from '@/components';
+import { clampValue } from '@/styles/clamp-value';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText, useTheme } from '@/styles/theme-context';
 
@@ -36,7 +37,7 @@ function SavedNote() {
   return (
     <View aria-live="polite" style={styles.savedNote}>
       <Icon name="checkmark-circle" size={18} color="success" />
-      <AppText variant="bodySmall" color="success" style={styles.savedText}>
+      <AppText variant="bodySmall" color="success" maxScale={1.3} style={styles.savedText}>
         {t('completion.saved')}
       </AppText>
     </View>
@@ -71,16 +72,13 @@ export function CompletionView({ session, state }: PlayerProps) {
   const riteKind = getRiteKind(state.rite);
   const { artId, reservedHeight } = LAYOUTS[riteKind];
   const freeHeight = useWindowDimensions().height - reservedHeight;
-  const pictureSize = Math.min(
-    PICTURE_SIZE_RANGE.max,
-    Math.max(PICTURE_SIZE_RANGE.min, freeHeight),
-  );
+  const pictureSize = clampValue(freeHeight, PICTURE_SIZE_RANGE.min, PICTURE_SIZE_RANGE.max);
 
   return (
     <Screen>
       <LinearGradient colors={[colors.surfaceAccent, colors.background]} style={styles.gradient} />
       <Toran />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         <SaveFailure session={session} />
         {!isLargeText && <CompletionPicture artId={artId} size={pictureSize} />}
         <View>

@@ -23,6 +23,7 @@ const MIN_AMBIENT_OPACITY = 0.8;
 const AMBIENT_OPTIONS = { duration: 2400 };
 /** A smaller counter has no room for large digits under the kund. */
 const MIN_SIZE_FOR_LARGE_DIGITS = 270;
+const MIN_SIZE_FOR_KUND = 130;
 
 interface AhutiCounterProps {
   count: number;
@@ -65,6 +66,7 @@ function FireGlow({ count, target, size }: Omit<AhutiCounterProps, 'onPress'>) {
 export function AhutiCounter({ count, target, size, onPress }: AhutiCounterProps) {
   const { t } = useTranslation('player');
   const hasLargeDigits = size >= MIN_SIZE_FOR_LARGE_DIGITS;
+  const hasKund = size >= MIN_SIZE_FOR_KUND;
   return (
     <AppPressable
       aria-label={t('ahuti.counterLabel', { offered: count, target })}
@@ -75,8 +77,8 @@ export function AhutiCounter({ count, target, size, onPress }: AhutiCounterProps
     >
       <FireGlow count={count} target={target} size={size} />
       <AhutiRing count={count} target={target} size={size} />
-      <Artwork artId="havan-kund" size={size * 0.58} />
-      <View style={[styles.countRow, { marginTop: -size * 0.06 }]}>
+      {hasKund && <Artwork artId="havan-kund" size={size * 0.58} />}
+      <View style={[styles.countRow, hasKund && { marginTop: -size * 0.06 }]}>
         <AppText variant={hasLargeDigits ? 'wordmark' : 'display'} maxScale={1}>
           {count}
         </AppText>

@@ -12,19 +12,27 @@ import {
   PronunciationButton,
 } from '@/scripture';
 import { useSetting } from '@/store/use-settings';
+import { clampValue } from '@/styles/clamp-value';
 import { spacing, type ColorName } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 
 import { getAhutiChant, type AhutiChant } from '../rules/ahuti-chant';
-import { getAhutiCount, getStep } from '../rules/player-state';
+import { getAhutiCount, getStep, type PlayerState } from '../rules/player-state';
 import { AhutiCounter } from './ahuti-counter';
 import { AutoScrollView, ScrollTarget } from './auto-scroll';
 import type { StepProps } from './player-props';
 import { StepInstruction } from './step-instruction';
 
-const MAX_COUNTER_SIZE = 340;
+const COUNTER_SIZE_RANGE = { min: 96, max: 340 };
 /** The part of the step's height that the counter takes. The text scrolls in the rest. */
-const COUNTER_HEIGHT_FRACTIONS = { regularText: 0.58, largeText: 0.48 };
+const COUNTER_HEIGHT_FRACTIONS = { regularText: 0.58, largeText: 0.48, reading: 0.3 };
+
+/** The full instruction is in view, and the offering has either not begun or is complete. */
+function isReadingInstruction(state: PlayerState): boolean {
+  if (getStep(state).isAbridged) return false;
+  const { type } = state.segment;
+  return type === 'awaitingUser' || (type === 'instruction' && getAhutiCount(state) === 0);
+}
 
 /** The lines run on, so that a whole chant fits above the counter. */
 function ChantLines({ mantra, chant }: { mantra: Mantra; chant: AhutiChant }) {
@@ -55,11 +63,11 @@ function ChantLines({ mantra, chant }: { mantra: Mantra; chant: AhutiChant }) {
   );
 }
 
-/** The counter lies outside the scrolling text, so that it never moves under a finger. */
+/** The counter lies outside the scrolling text, so that it stays still during the offering. */
 export function AhutiStep({ session, state, onOpenPronunciation }: StepProps) {
   const language = useLanguage();
-  const heightFraction = COUNTER_HEIGHT_FRACTIONS[useIsLargeText() ? 'largeText' : 'regularText'];
-  const [counterSize, setCounterSize] = useState(MAX_COUNTER_SIZE);
+  const textSize = useIsLargeText() ? 'largeText' : 'regularText';
+  const [layout, setLayout] = useState({ width: 0, height: 0 });
   const { segment } = state;
   const step = getStep(state);
   const count = getAhutiCount(state);
@@ -67,26 +75,27 @@ export function AhutiStep({ session, state, onOpenPronunciation }: StepProps) {
     segment.type === 'ahuti'
       ? segment.chant
       : getAhutiChant(step, Math.min(count, step.ahutiTarget - 1));
-
-  function fitCounter({ width, height }: { width: number; height: number }) {
-    setCounterSize(Math.min(MAX_COUNTER_SIZE, width - 2 * spacing.gutter, height * heightFraction));
-  }
+  const isReading = isReadingInstruction(state);
+  const isSpoken = segment.type === 'instruction';
+  const isInstructionActive = isSpoken || isReading;
+  const heightFraction = COUNTER_HEIGHT_FRACTIONS[isReading ? 'reading' : textSize];
+  const availableSize = Math.min(layout.width - 2 * spacing.gutter, layout.height * heightFraction);
 
   return (
-    <View onLayout={({ nativeEvent }) => fitCounter(nativeEvent.layout)} style={styles.step}>
+    <View onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)} style={styles.step}>
       <AutoScrollView requestId={session.requestId}>
         <ScrollTarget
-          isActive={segment.type === 'instruction'}
-          spokenFraction={1}
+          isActive={isInstructionActive}
+          spokenFraction={isSpoken ? 1 : 0}
           style={styles.instruction}
         >
-          <AppText role="heading" variant="heading" align="center">
+          <AppText role="heading" variant="heading" align="center" maxScale={1.6}>
             {step.title[language]}
           </AppText>
           <StepInstruction state={state} align="center" />
         </ScrollTarget>
         {step.mantra && (
-          <ScrollTarget isActive={segment.type !== 'instruction'} isLast spokenFraction={0}>
+          <ScrollTarget isActive={!isInstructionActive} isLast spokenFraction={0}>
             <ChantLines mantra={step.mantra} chant={chant} />
             <MeaningText meaning={step.mantra.meaning} color="textSecondary" align="center" />
             <PronunciationButton onPress={onOpenPronunciation} />
@@ -96,7 +105,7 @@ export function AhutiStep({ session, state, onOpenPronunciation }: StepProps) {
       <AhutiCounter
         count={count}
         target={step.ahutiTarget}
-        size={counterSize}
+        size={clampValue(availableSize, COUNTER_SIZE_RANGE.min, COUNTER_SIZE_RANGE.max)}
         onPress={session.tapAhuti}
       />
     </View>

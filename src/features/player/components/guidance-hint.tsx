@@ -7,6 +7,7 @@ import { AppText } from '@/components';
 import { spacing } from '@/styles/theme';
 
 import { countRemainingAhutis, getStep, isLastStep, type PlayerState } from '../rules/player-state';
+import { isClosingSegment } from '../rules/segment-order';
 import type { PlayerProps } from './player-props';
 
 function getHint(t: TFunction<'player'>, state: PlayerState, isAudioRunning: boolean) {
@@ -16,10 +17,11 @@ function getHint(t: TFunction<'player'>, state: PlayerState, isAudioRunning: boo
     return t(isLastStep(state) ? 'hints.awaitingFinish' : 'hints.awaitingNext');
   }
   if (segment.type === 'vow') return t('hints.vow');
+  if (type === 'sankalp' && isClosingSegment(segment)) return t('hints.afterVow');
   if (segment.type === 'mantra' && repeatCount > 1) {
     return t('hints.repetition', { repetitionNumber: segment.repetitionIndex + 1, repeatCount });
   }
-  if (type !== 'ahuti') return null;
+  if (type !== 'ahuti') return segment.type === 'countdown' ? t('hints.countdown') : null;
   if (countRemainingAhutis(state) === 0) return t('hints.ahutisOffered');
   return t(state.isHandsFree && isAudioRunning ? 'hints.guidedAhuti' : 'hints.manualAhuti');
 }

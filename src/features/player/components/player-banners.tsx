@@ -22,31 +22,30 @@ export function ProgressLoadFailure({ onRetry }: { onRetry(): void }) {
   );
 }
 
-interface SaveFailureProps {
+interface FailureBannerProps {
   session: PlayerSession;
+  isTitleOnly?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing unless the latest save failed. */
-export function SaveFailure({ session, style }: SaveFailureProps) {
+export function SaveFailure({ session, isTitleOnly, style }: FailureBannerProps) {
   const { t } = useTranslation(['player', 'common']);
   if (useStore(session.saveStatusStore) !== 'failed') return null;
+  const retryAction = { label: t('common:retry'), onPress: session.retrySave };
   return (
     <StatusBanner
       tone="warning"
       icon="alert-circle-outline"
       title={t('saveFailed.title')}
-      detail={t('saveFailed.detail')}
-      action={{ label: t('common:retry'), onPress: session.retrySave }}
+      {...(!isTitleOnly && { detail: t('saveFailed.detail'), action: retryAction })}
       style={style}
     />
   );
 }
 
-/** With large text only the title fits above the step, and the play button offers the retry. */
-function AudioFailure({ session }: { session: PlayerSession }) {
+function AudioFailure({ session, isTitleOnly, style }: FailureBannerProps) {
   const { t } = useTranslation('player');
-  const isLargeText = useIsLargeText();
   if (usePlaybackStatus(session.requestId) !== 'failed') return null;
   const retryAction = { label: t('audioFailed.retry'), onPress: session.retryPlayback };
   return (
@@ -54,17 +53,22 @@ function AudioFailure({ session }: { session: PlayerSession }) {
       tone="warning"
       icon="cloud-offline-outline"
       title={t('audioFailed.title')}
-      {...(!isLargeText && { detail: t('audioFailed.detail'), action: retryAction })}
-      style={styles.banner}
+      {...(!isTitleOnly && { detail: t('audioFailed.detail'), action: retryAction })}
+      style={style}
     />
   );
 }
 
+/**
+ * With large text only the titles fit above the step. The play button then retries the audio, and
+ * the next step or ahuti retries the save.
+ */
 export function FailureBanners({ session }: { session: PlayerSession }) {
+  const bannerProps = { session, isTitleOnly: useIsLargeText(), style: styles.banner };
   return (
     <>
-      <AudioFailure session={session} />
-      <SaveFailure session={session} style={styles.banner} />
+      <AudioFailure {...bannerProps} />
+      <SaveFailure {...bannerProps} />
     </>
   );
 }

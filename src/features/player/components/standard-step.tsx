@@ -5,6 +5,7 @@ import { AppText, Thumbnail } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { MantraCard, PronunciationButton } from '@/scripture';
 import { spacing } from '@/styles/theme';
+import { useIsLargeText } from '@/styles/theme-context';
 import { useNowMs } from '@/time/use-now';
 
 import { getStep, type PlayerState } from '../rules/player-state';
@@ -18,13 +19,14 @@ import { StepText } from './step-text';
 function InstructionSection({ state }: { state: PlayerState }) {
   const language = useLanguage();
   const nowMs = useNowMs();
+  const isLargeText = useIsLargeText();
   const { title, illustrationId, purpose } = getStep(state);
   const isSpoken = state.segment.type === 'instruction';
   // The instruction returns to view while the user acts on it, unless they may still be reading.
   const isActedOn = !purpose && ['countdown', 'awaitingUser'].includes(state.segment.type);
   return (
     <ScrollTarget isActive={isSpoken || isActedOn} spokenFraction={isSpoken ? 1 : 0}>
-      {state.stepIndex === 0 && <RahuKaalBanner instantMs={nowMs} />}
+      {state.stepIndex === 0 && <RahuKaalBanner instantMs={nowMs} hasDetail={!isLargeText} />}
       <View style={styles.heading}>
         <Thumbnail artId={illustrationId} size={56} />
         <AppText role="heading" variant="title" maxScale={1.2} style={styles.title}>
