@@ -25,7 +25,8 @@ export function CityScreen() {
             <AppText role="heading" variant="title">
               {t('city.title')}
             </AppText>
-            <AppText color="textSecondary">
+            {/* At a larger scale this pushes the focused field under a small phone's keyboard. */}
+            <AppText color="textSecondary" maxScale={1.3}>
               {failure ? `${t(`location:failures.${failure}`)} ${message}` : message}
             </AppText>
           </View>

@@ -43,7 +43,7 @@ export function OnboardingPage({
   const { min, max } = PICTURE_HEIGHT_RANGE;
   return (
     <Screen isFullBleed hasDarkHeader={hasDarkPicture}>
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} persistentScrollbar>
         <View style={[styles.header, { top: insets.top }]}>{header}</View>
         <Picture height={Math.round(clampValue(freeHeight, min, max))} />
         <View style={styles.content}>{children}</View>
