@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { TORONTO, TROMSO } from '@test/locations';
 
@@ -59,13 +59,30 @@ captureScreens('Panchang and festivals', async ({ page, t, openPath, saveScreens
   await saveScreenshot('festival-bhadra');
 });
 
-captureScreens('Karwa Chauth abroad', async ({ page, t, openPath, saveScreenshot }) => {
-  await openPath('/festival/karwa-chauth', {
-    settings: { location: TORONTO },
-    time: '2027-10-18T17:00:00-04:00',
+test.describe(() => {
+  test.use({ timezoneId: TORONTO.tz });
+
+  captureScreens('Karwa Chauth abroad', async ({ page, t, openPath, saveScreenshot }) => {
+    const festivalButton = page.getByRole('button', { name: /(Karwa Chauth|करवा चौथ).*7:59/ });
+    await openPath('/', { settings: { location: TORONTO }, time: '2027-10-18T19:00:00-04:00' });
+    await festivalButton.waitFor();
+    await saveScreenshot('today-festival');
+
+    await page.getByText(t('today:fullPanchang')).click();
+    await page.getByText(t('calendar:tapTerm')).waitFor();
+    await festivalButton.scrollIntoViewIfNeeded();
+    await saveScreenshot('panchang-festival');
+
+    await festivalButton.click();
+    await page.getByText(t('festivals:moonriseFast.moonrise')).scrollIntoViewIfNeeded();
+    await saveScreenshot('festival-moonrise');
   });
-  await page.getByText(t('festivals:prepare'), { exact: true }).waitFor();
-  await saveScreenshot('festival-moonrise');
+});
+
+captureScreens('Unknown festival', async ({ page, t, openPath, saveScreenshot }) => {
+  await openPath('/festival/withdrawn-festival');
+  await page.getByText(t('festivals:notFound.title')).waitFor();
+  await saveScreenshot('festival-not-found');
 });
 
 captureScreens('No location', async ({ page, t, openPath, saveScreenshot }) => {

@@ -9,5 +9,6 @@ export * from './supported-dates';
 export * from './time-zone-note';
 export * from './timing-note';
 export * from './use-festival-labels';
+export * from './use-festival-window-labels';
 export * from './use-panchang-names';
 export * from './use-today';

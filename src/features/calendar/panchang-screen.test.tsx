@@ -4,7 +4,7 @@ import { RahuKaalBanner } from '@/almanac';
 import { expectLabel, expectText, launchOffline } from '@test/calendar';
 import { createOnboardedPlatform, renderWithServices } from '@test/launch-app';
 import { pressLabel, pressText } from '@test/reader';
-import { TROMSO } from '@test/locations';
+import { TORONTO, TROMSO } from '@test/locations';
 
 test('a Wednesday in the week strip has its own Rahu Kaal and Brahma muhurat, and no Abhijit', async () => {
   await launchOffline('/panchang');
@@ -22,6 +22,31 @@ test('names the date of an end time after midnight', async () => {
 
   await expectLabel(/^Tithi, Dwadashi until 1:04 AM, 27 Oct/);
   await expectLabel(/^Nakshatra, Purva Phalguni until 2:34 PM, Uttara Phalguni/);
+});
+
+test("gives Karwa Chauth's row the same moonrise as the day", async () => {
+  await launchOffline('/panchang?date=2027-10-18', { location: TORONTO });
+
+  await expectText('Moonrise 7:59 PM');
+  await expectLabel('Moonrise, 7:59 PM');
+});
+
+test('names the date of a festival window that starts after midnight', async () => {
+  await launchOffline('/panchang?date=2027-03-21');
+
+  await expectText('Pooja 5:15 – 6:00 AM After midnight, on 22 March');
+});
+
+test('sunrise and the UTC offset follow the end of daylight saving time', async () => {
+  await launchOffline('/panchang?date=2027-11-06', { location: TORONTO });
+  await expectLabel('Sunrise, 8:00 AM');
+  await expectText(/UTC−4:00/);
+
+  await pressLabel('Next week');
+  await pressLabel(/^Sunday, 7 November/);
+
+  await expectLabel('Sunrise, 7:01 AM');
+  await expectText(/UTC−5:00/);
 });
 
 test('explains a tapped term', async () => {

@@ -59,6 +59,7 @@ describe('planFestivalAlerts', () => {
 
   test.each([
     ['karwa-chauth', '2023-10-29T11:00', 'Tuesday, 31 October', TORONTO],
+    ['karwa-chauth', '2027-10-16T11:00', 'Monday, 18 October', TORONTO],
     ['diwali', '2027-10-26T11:00', 'Thursday, 28 October', EDISON],
   ])(
     'abroad, the alert for %s fires at %s UTC and names %s',

@@ -27,8 +27,15 @@ describe('Festival detail', () => {
     await launchOffline('/festival/karwa-chauth?date=2023-11-01', { location: TORONTO });
 
     await expectText(/^Tuesday, 31 October 2023/);
-    await expectText('Moonrise for pooja');
+    await expectText('Moonrise');
     await expectText('7:48 PM');
+  });
+
+  test("gives the start of Karwa Chauth's fast and of its evening pooja", async () => {
+    await launchOffline('/festival/karwa-chauth?date=2027-10-18', { location: TORONTO });
+
+    await expectText(/^The fast begins at sunrise, 7:35 AM/);
+    await expectText('Around sunset, 6:29 PM, begin the pooja and katha.');
   });
 
   test('keeps the checklist after a restart, for that year only', async () => {

@@ -52,7 +52,7 @@ export function FestivalTiming({
         {windowProps && <PoojaWindowTimes {...windowProps} />}
       </Card>
       {windowProps && <PoojaWindowNotes {...windowProps} />}
-      <TimeZoneNote />
+      <TimeZoneNote date={occurrence.date} />
       {location === null && (
         <StatusBanner
           tone="info"

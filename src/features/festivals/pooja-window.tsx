@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TimingNote, usePanchangNames } from '@/almanac';
+import { TimingNote, useFestivalWindowLabels, usePanchangNames } from '@/almanac';
 import { AppText } from '@/components';
-import { roundToMinute } from '@/locales/formatters';
 import { useFormatters } from '@/locales/use-formatters';
 import {
   getCachedPanchang,
-  getDurationMs,
   getRahuKaal,
   hasOverlap,
   type FestivalOccurrence,
   type FestivalWindow,
   type GeoLocation,
+  type SunTimes,
 } from '@/panchang';
 import { useIsLargeText } from '@/styles/theme-context';
-import { addDays, getZonedDate } from '@/time/zoned-time';
 
 interface PoojaWindowProps {
   window: FestivalWindow;
@@ -23,52 +21,67 @@ interface PoojaWindowProps {
   location: GeoLocation;
 }
 
-function isAfterMidnight({ window, occurrence, location }: PoojaWindowProps): boolean {
-  return getZonedDate(roundToMinute(window.startMs), location.tz) > occurrence.date;
-}
-
-export function PoojaWindowTimes(props: PoojaWindowProps) {
-  const { t } = useTranslation('festivals');
-  const { formatDayAndMonth, formatTime, formatTimeRange } = useFormatters();
-  const { getPeriodName } = usePanchangNames();
-  const { window, occurrence, location } = props;
+export function PoojaWindowTimes({ window, occurrence, location }: PoojaWindowProps) {
+  const { getWindowLabels } = useFestivalWindowLabels();
+  const { name, times, afterMidnightNote } = getWindowLabels(window, occurrence.date, location.tz);
   const align = useIsLargeText() ? 'center' : 'left';
   return (
     <View accessible style={styles.times}>
       <AppText variant="label" color="success" align={align}>
-        {window.dayWindow
-          ? t('window.inPeriod', { period: getPeriodName(window.dayWindow) })
-          : t('window.moved')}
+        {name}
       </AppText>
       <AppText variant="subtitle" align={align}>
-        {getDurationMs(window) === 0
-          ? formatTime(window.startMs, location.tz)
-          : formatTimeRange(window, location.tz)}
+        {times}
       </AppText>
-      {isAfterMidnight(props) && (
+      {afterMidnightNote !== null && (
         <AppText variant="bodySmall" color="textSecondary" align={align}>
-          {t('window.afterMidnight', { date: formatDayAndMonth(addDays(occurrence.date, 1)) })}
+          {afterMidnightNote}
         </AppText>
       )}
     </View>
   );
 }
 
-export function PoojaWindowNotes(props: PoojaWindowProps) {
+/** A festival whose window is moonrise is a fast that starts at sunrise. */
+function MoonriseFastNotes({
+  sunTimes: { sunrise, sunset },
+  tz,
+}: {
+  sunTimes: SunTimes;
+  tz: string;
+}) {
+  const { t } = useTranslation('festivals', { keyPrefix: 'moonriseFast' });
+  const { formatTime } = useFormatters();
+  if (sunrise === null || sunset === null) return null;
+  return (
+    <>
+      <TimingNote icon="sunny-outline" text={t('sunrise', { time: formatTime(sunrise, tz) })} />
+      <TimingNote icon="flame-outline" text={t('sunset', { time: formatTime(sunset, tz) })} />
+      <TimingNote icon="moon-outline" text={t('moonrise')} />
+    </>
+  );
+}
+
+export function PoojaWindowNotes({ window, occurrence, location }: PoojaWindowProps) {
   const { t } = useTranslation('festivals');
   const { formatTimeRange } = useFormatters();
+  const { getWindowLabels } = useFestivalWindowLabels();
   const { getTithiName } = usePanchangNames();
-  const { window, occurrence, location } = props;
+  const { afterMidnightNote } = getWindowLabels(window, occurrence.date, location.tz);
   const { tithi } = occurrence.festival.dateRule;
-  const rahuKaal = getRahuKaal(getCachedPanchang(occurrence.date, location));
+  const panchang = getCachedPanchang(occurrence.date, location);
+  const rahuKaal = getRahuKaal(panchang);
   const isAfterBhadra = window.constraint === 'bhadra';
   return (
     <>
+      {window.dayWindow === 'moonrise' && (
+        <MoonriseFastNotes sunTimes={panchang} tz={location.tz} />
+      )}
       {window.constraint === 'tithi' && tithi !== undefined && (
         <TimingNote icon="moon-outline" text={t('window.tithi', { tithi: getTithiName(tithi) })} />
       )}
       {isAfterBhadra && <TimingNote icon="time-outline" text={t('window.bhadra')} />}
-      {isAfterBhadra && isAfterMidnight(props) && (
+      {isAfterBhadra && afterMidnightNote !== null && (
         <TimingNote icon="information-circle-outline" text={t('window.lateBhadra')} />
       )}
       {rahuKaal && hasOverlap(window, rahuKaal) && (

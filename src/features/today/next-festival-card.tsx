@@ -7,6 +7,7 @@ import {
   findNextFestival,
   getFestivalPath,
   useFestivalLabels,
+  useFestivalWindowLabels,
   useToday,
   type Today,
 } from '@/almanac';
@@ -22,6 +23,7 @@ export function NextFestivalCard() {
   const { t } = useTranslation('today');
   const { formatDate } = useFormatters();
   const { formatCountdown, getArtId } = useFestivalLabels();
+  const { formatWindowSummary } = useFestivalWindowLabels();
   const language = useLanguage();
   // Null in the first frame, which the search for the festival must not delay.
   const today = useDeferredValue<Today | null>(useToday(), null);
@@ -33,12 +35,16 @@ export function NextFestivalCard() {
 
   const dayCount = countDaysUntilFestival(occurrence, today);
   const date = formatDate(occurrence.date, 'short');
+  const detail =
+    dayCount === 0
+      ? (formatWindowSummary(occurrence, today.location) ?? t('festival.current', { date }))
+      : t('festival.upcoming', { date });
   return (
     <HeroCard
       gradient="maroon"
       label={formatCountdown(dayCount)}
       title={occurrence.festival.name[language]}
-      detail={t(dayCount === 0 ? 'festival.current' : 'festival.upcoming', { date })}
+      detail={detail}
       artId={getArtId(occurrence.festival)}
       onPress={() => router.push(getFestivalPath(occurrence))}
     />

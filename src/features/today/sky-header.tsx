@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StarField, usePanchangNames, type Today } from '@/almanac';
 import { AppText, Skyline } from '@/components';
+import { roundToMinute } from '@/locales/formatters';
 import { useFormatters } from '@/locales/use-formatters';
 import { useLanguage } from '@/locales/use-language';
 import { darkTheme, lightTheme, SKY_STOPS, spacing, type ColorName } from '@/styles/theme';
 import { ThemeContext, useTheme } from '@/styles/theme-context';
+import { getZonedDate } from '@/time/zoned-time';
 
 import { CelestialBody } from './celestial-body';
 import type { SkyPhase } from './sky-phase';
@@ -22,7 +24,7 @@ const GRADIENT_BY_PHASE = {
 
 function DayHeadline({ today, color }: { today: Today; color: ColorName }) {
   const { t } = useTranslation('today');
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const language = useLanguage();
   const names = usePanchangNames();
 
@@ -36,10 +38,19 @@ function DayHeadline({ today, color }: { today: Today; color: ColorName }) {
     };
   }
 
+  /** A festival often belongs to a tithi that starts after sunrise. Null if none starts on `date`. */
+  function formatNextTithi({ date, panchang, tz }: Today): string | null {
+    const [tithi, nextTithi] = panchang?.tithi ?? [];
+    if (!tithi || !nextTithi || getZonedDate(roundToMinute(tithi.endMs), tz) !== date) return null;
+    const time = formatTime(tithi.endMs, tz);
+    return t('nextTithi', { tithi: names.getTithiName(nextTithi.index), time });
+  }
+
   const lines = getLines(today);
+  const nextTithiLine = formatNextTithi(today);
   return (
     <View style={styles.headline}>
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} maxScale={1.4}>
         {lines.date}
       </AppText>
       <View style={styles.tithi}>
@@ -49,6 +60,11 @@ function DayHeadline({ today, color }: { today: Today; color: ColorName }) {
         <AppText variant="bodyMedium" color={color} maxScale={1.4}>
           {lines.detail}
         </AppText>
+        {nextTithiLine !== null && (
+          <AppText variant="label" color={color} maxScale={1.4}>
+            {nextTithiLine}
+          </AppText>
+        )}
       </View>
     </View>
   );

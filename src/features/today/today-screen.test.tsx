@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { MS_PER_MINUTE } from '@/time/zoned-time';
 import { expectLabel, expectText, launchOffline } from '@test/calendar';
 import { pressTab } from '@test/launch-app';
+import { TORONTO } from '@test/locations';
 import { pressText } from '@test/reader';
 
 test('moves to the next date, tithi, countdown and deity at midnight', async () => {
@@ -15,8 +16,32 @@ test('moves to the next date, tithi, countdown and deity at midnight', async () 
 
   await expectText('Wednesday, 27 October · Varanasi');
   await expectText('Trayodashi');
-  await expectText('Wed, 27 Oct · How to observe');
+  await expectText('Pooja 5:21 – 7:53 PM');
   await expectText('Wednesday with Ganesh ji');
+});
+
+describe('on Karwa Chauth in Toronto', () => {
+  const OPTIONS = { location: TORONTO, deviceTz: TORONTO.tz, time: '2027-10-18T20:25:00-04:00' };
+
+  test('shows the time of moonrise, even after it has passed', async () => {
+    await launchOffline('/', OPTIONS);
+
+    await expectText('Moonrise 7:59 PM');
+  });
+
+  test('names Chaturthi, which starts after sunrise', async () => {
+    await launchOffline('/', OPTIONS);
+
+    await expectText('Tritiya');
+    await expectText('Chaturthi from 8:22 AM');
+  });
+});
+
+test('omits a tithi that starts after midnight', async () => {
+  await launchOffline('/');
+  await expectText('Dwadashi');
+
+  expect(screen.queryByText(/^Trayodashi/)).toBeNull();
 });
 
 test('shows the Rahu Kaal banner on a return from the background, until it ends', async () => {

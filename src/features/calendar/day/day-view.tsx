@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PolarDayBanner, TimeZoneNote } from '@/almanac';
+import { PolarDayBanner, TimeZoneNote, useFestivalWindowLabels } from '@/almanac';
 import { useFestivals } from '@/catalog';
 import { ActionButton, AppText, RowGroup, ScreenScrollView, StatusBanner } from '@/components';
 import { useFormatters } from '@/locales/use-formatters';
@@ -34,7 +34,8 @@ interface DayViewProps {
   onSelectDate(date: IsoDate): void;
 }
 
-function DayObservances({ day }: { day: CalendarDay }) {
+function DayObservances({ day, location }: { day: CalendarDay; location: GeoLocation }) {
+  const { formatWindowSummary } = useFestivalWindowLabels();
   const explainTerm = useExplainTerm();
   if (day.observances.length === 0) return null;
   return (
@@ -44,6 +45,11 @@ function DayObservances({ day }: { day: CalendarDay }) {
           key={index}
           observance={observance}
           day={day}
+          detail={
+            observance.type === 'festival'
+              ? formatWindowSummary({ festival: observance.festival, date: day.date }, location)
+              : undefined
+          }
           onPressLunarDay={explainTerm}
         />
       ))}
@@ -87,7 +93,7 @@ export function DayView({ date, todayDate, nowMs, location, onSelectDate }: DayV
           onPress={() => onSelectDate(todayDate)}
         />
       )}
-      <TimeZoneNote />
+      <TimeZoneNote date={date} />
       {isToday && daytime && nowMs < daytime.startMs && (
         <StatusBanner
           tone="info"
@@ -100,7 +106,7 @@ export function DayView({ date, todayDate, nowMs, location, onSelectDate }: DayV
         />
       )}
       <TithiCard panchang={panchang} tz={tz} moonInstantMs={moonInstantMs} />
-      {selectedDay && <DayObservances day={selectedDay} />}
+      {selectedDay && <DayObservances day={selectedDay} location={location} />}
       {daytime ? (
         <SunArc {...sectionProps} daytime={daytime} />
       ) : (
