@@ -41,5 +41,8 @@ captureScreens('search with a failing host', async ({ page, t, openPath, saveScr
   await page.getByRole('textbox').fill('diwali');
   await page.getByText(t('search:hostFailed.title')).waitFor();
   await page.getByText(t('search:loading')).waitFor({ state: 'detached' });
-  await saveScreenshot('search-9-host-failed');
+  // The query is in Latin letters, so the English title explains the match.
+  await saveScreenshot('search-9-host-failed', {
+    expectedLatinPattern: /^(Diwali| Lakshmi Pooja)$/,
+  });
 });

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { FakeRelease } from '@test/fakes/fake-release';
 
+import { isPassageField } from './engine/field-matching';
 import { highlightExcerpt, highlightTitle, type TextSegment } from './engine/highlighting';
 import { listResultGroups } from './result-groups';
 import { getResultPath } from './result-path';
@@ -123,6 +124,10 @@ describe('verses', () => {
     ['यदा यदा ही धर्मस्य', 4, 7],
     ['karmanye vadikarasne ma faleshu', 2, 47],
     ['worn out clothes', 2, 22],
+    ['dhyan yog', 6, 1],
+    ['ध्यानयोग', 6, 1],
+    ['path of knowledge', 2, 1],
+    ['gita karma yoga', 3, 1],
   ])('"%s" finds Gita %i.%i', (query, chapter, verse) => {
     expect(listResults(query)[0]).toMatchObject({
       id: 'bhagavad-gita',
@@ -167,6 +172,21 @@ describe('verses', () => {
       expect(result.location).toEqual({ chapter: 3, verse: 1 });
     },
   );
+
+  test('one word of a chapter name is not an exact match', () => {
+    const result = listResults('knowledge').find(({ id }) => id === 'bhagavad-gita');
+
+    expect(result.isExact).toBeUndefined();
+  });
+
+  test.each(['राम', 'सीता', 'गंगा'])('no excerpt of a verse for %s is in English', (query) => {
+    const fields = listResults(query)
+      .map(({ field }) => field)
+      .filter(isPassageField);
+
+    expect(fields.length).toBeGreaterThan(3);
+    expect(fields.filter(({ text }) => /[a-z]/.test(text))).toEqual([]);
+  });
 
   test('an item with many matching verses has one result', () => {
     expect(listIds('arjuna').filter((id) => id === 'bhagavad-gita')).toHaveLength(1);

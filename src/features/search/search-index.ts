@@ -4,6 +4,7 @@ import { hasTypedWord, isPassageField } from './engine/field-matching';
 import { appendSegment, createEmptyIndex, generateSegments } from './engine/index-segments';
 import { matchNames, matchNamesPartially } from './engine/name-matching';
 import {
+  matchChapterName,
   matchPassagePartially,
   matchPassagePhrase,
   matchPassageWords,
@@ -57,6 +58,7 @@ const matchNamesOrNumber: ItemMatcher = (item, query) => {
 const matchAsTyped: ItemMatcher = (item, query) =>
   matchNamesOrNumber(item, query) ??
   matchMisspeltTitle(item, query) ??
+  matchChapterName(item, query) ??
   matchPassagePhrase(item, query) ??
   matchPassageWords(item, query);
 

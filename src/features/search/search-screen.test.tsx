@@ -68,6 +68,13 @@ test('choosing a deity searches for that name', async () => {
   expect(await screen.findByText('Hanuman Chalisa')).toBeOnTheScreen();
 });
 
+test.each(['kids', 'बच्चों की आरती'])('"%s" finds the texts for children', async (query) => {
+  await launchSearch(query);
+
+  expect(await screen.findByText('Hanuman Aarti')).toBeOnTheScreen();
+  expect(screen.queryByText('Hanuman Chalisa')).toBeNull();
+});
+
 test('a query without a match says what to try', async () => {
   await launchSearch('xyzzy');
 

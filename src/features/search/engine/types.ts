@@ -105,7 +105,7 @@ export interface Match {
   field: Field;
   /** Comparable between two names or between two passages. */
   score: number;
-  /** The query is a whole title or alias, or a verse number. */
+  /** The query is a whole title, alias or chapter name, or a verse number. */
   isExact?: boolean;
   location?: VerseLocation;
   /** The matching part of `field.phraseKey`. */

@@ -34,6 +34,7 @@ const SYNONYM_GROUPS = [
   'maa माँ mata',
   'prarthana prayer',
   'gita bg',
+  'yog marg',
 ].map(foldWords);
 
 const WEIGHT_BY_ROLE: Record<TermRole, number> = { specific: 5, generic: 3, optional: 1 };

@@ -20,7 +20,19 @@ export interface DeviceIndexPlan {
   revision: string;
 }
 
+const KIDS_ALIASES = ['For kids', 'For children', 'बच्चों के लिए', 'बाल पाठ'];
+
 const isSearchable = ({ kind }: IndexItem) => kind !== 'festival';
+
+/** Only the catalog index says which texts are for children. */
+function addKidsAliases(documents: SearchDocument[], items: IndexItem[]): SearchDocument[] {
+  const itemsById = mapById(items);
+  return documents.map((document) =>
+    itemsById.get(document.id)?.isKids
+      ? { ...document, aliases: [...document.aliases, ...KIDS_ALIASES] }
+      : document,
+  );
+}
 
 export function coversVersion(hostIndex: StoredIndex | null, version: number): boolean {
   return hostIndex !== null && Number(hostIndex.revision) >= version;
@@ -37,7 +49,11 @@ export async function buildTitleIndex(
 
 export async function fetchHostIndex(services: AppServices): Promise<StoredIndex> {
   const { version, documents } = await services.catalog.fetchSearchDocuments();
-  return buildStoredIndex(services, 'host', { revision: String(version), documents });
+  const { items } = services.catalog.store.getState().index;
+  return buildStoredIndex(services, 'host', {
+    revision: String(version),
+    documents: addKidsAliases(documents, items),
+  });
 }
 
 /** Selects the items that `hostIndex` lacks, or holds at an older version than the phone. */
@@ -70,7 +86,10 @@ export async function loadDeviceIndex(
     documents.push(await loadDeviceDocument(services.catalog, item));
     assertNotAborted(signal);
   }
-  return buildStoredIndex(services, 'device', { revision, documents });
+  return buildStoredIndex(services, 'device', {
+    revision,
+    documents: addKidsAliases(documents, items),
+  });
 }
 
 /** Returns an index of `items` only. A later one of `indexes` overrides an earlier one. */
