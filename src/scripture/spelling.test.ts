@@ -36,6 +36,8 @@ test.each([
   ['sa', 'mantra lakṣmī ūrdhva', 'man-tra laksh-mee oor-dhva'],
   ['sa', 'duḥkha saṃskṛta saṃjñā', 'duh-kha sams-kri-ta san-gyaa'],
   ['sa', 'namo’stu praüga gaurī', 'na-mos-tu pra-u-ga gau-ree'],
+  ['sa', 'sarvametatkṣamasva', 'sar-va-me-tat-ksha-mas-va'],
+  ['hi', 'kshan mein sei', 'kshan mein se-i'],
   ['hi', 'Jai Hanuman gyan gun sagar', 'Jai Ha-nu-man gyan gun sa-gar'],
   ['hi', 'Buddhiheen, Anjani-putra', 'Bud-dhi-heen An-ja-ni put-ra'],
   ['hi', 'Ramchandra janeu Aarti', 'Ram-chan-dra ja-ne-u Aar-ti'],

@@ -2,10 +2,12 @@ import type { OriginalLanguage } from '@/catalog/types';
 
 import { spellLetter, splitIastLetters, WORD_PATTERN } from './easy-spelling';
 
-const HINDI_SOUND_PATTERN = /aa|ee|oo|ai|au|chh|[kgcjtdpbs]h|\p{L}/giu;
+/** The `ei` of "mein" is one vowel. */
+const HINDI_SOUND_PATTERN = /aa|ee|oo|ai|au|ei(?=n$)|chh|[kgcjtdpbs]h|\p{L}/giu;
 /** Also matches `ri` and `li`, the spellings of the vowels ṛ and ḷ. */
 const VOWEL_PATTERN = /[aeiou]$/i;
-const SEMIVOWEL_PATTERN = /^[yrlvw]$/;
+/** Two consonants that can begin a syllable: kṣ, or any before a semivowel. */
+const ONSET_PAIR_PATTERN = /(?:ksh|[yrlvw])$/;
 const LONG_VOWEL_SPELLINGS: Record<string, string> = { ā: 'aa', ī: 'ee', ū: 'oo', ṝ: 'ree' };
 const WORD_SEPARATOR = '  ';
 
@@ -19,8 +21,8 @@ function splitSounds(word: string, language: OriginalLanguage): string[] {
 
 /** How many of the `consonants` between two vowels begin the second syllable: kar-ma, man-tra. */
 function countOnsetConsonants(consonants: string[]): number {
-  const endsInSemivowel = SEMIVOWEL_PATTERN.test(consonants.at(-1) ?? '');
-  return consonants.length > 2 && endsInSemivowel ? 2 : Math.min(1, consonants.length);
+  const endsInOnsetPair = ONSET_PAIR_PATTERN.test(consonants.join(''));
+  return consonants.length > 2 && endsInOnsetPair ? 2 : Math.min(1, consonants.length);
 }
 
 function groupIntoSyllables(sounds: string[]): string[] {
