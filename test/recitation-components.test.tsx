@@ -6,6 +6,7 @@ import { Profiler, useState } from 'react';
 import { ListenButton, PlaybackBar, usePlayback, VoiceSheet } from '@/audio';
 import { ActionButton, AppText } from '@/components';
 import { MantraCard, OriginalLines, ProvenanceRow, WordTiles } from '@/scripture';
+import { PRESS_INTERVAL_MS } from '@/services/use-press-throttle';
 import { AppProviders } from '@/shell/app-providers';
 import { SETTINGS_STORAGE_KEY } from '@/store/settings-store';
 import { lightTheme } from '@/styles/theme';
@@ -94,21 +95,34 @@ describe('PlaybackBar', () => {
     expect(screen.queryByText('Gita')).toBeNull();
   });
 
-  test('pauses, resumes and closes its request', async () => {
+  test.each(['Pause', 'Stop playing'])('ignores a tap on %s just as it appears', async (label) => {
     const { audio } = await renderScreen(<RecitationScreen />);
+
+    await pressControl('Recite');
+    await pressControl(label);
+
+    expect(audio.isPlaying).toBe(true);
+  });
+
+  test('pauses, resumes and closes its request', async () => {
+    const { audio, clock } = await renderScreen(<RecitationScreen />);
     await pressControl('Recite');
 
+    clock.nowMs += PRESS_INTERVAL_MS;
     await pressControl('Pause');
     expect(audio.isPlaying).toBe(false);
+    clock.nowMs += PRESS_INTERVAL_MS;
     await pressControl('Play');
     expect(audio.isPlaying).toBe(true);
+    clock.nowMs += PRESS_INTERVAL_MS;
     await pressControl('Stop playing');
     expect([audio.isPlaying, screen.queryByText('Gita')]).toEqual([false, null]);
   });
 
   test('shows a failure and retries', async () => {
-    const { audio } = await renderScreen(<RecitationScreen />);
+    const { audio, clock } = await renderScreen(<RecitationScreen />);
     await pressControl('Recite');
+    clock.nowMs += PRESS_INTERVAL_MS;
 
     await act(async () => audio.failClip());
     expect(screen.getByText('Could not play')).toBeOnTheScreen();

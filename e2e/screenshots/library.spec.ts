@@ -1,7 +1,11 @@
+import { expect } from '@playwright/test';
+
 import { captureScreens } from '../support/capture-screens';
 import { getVerseHeading, scrollToVerse } from '../support/reader';
 
 type Scenario = Parameters<Parameters<typeof captureScreens>[1]>[0];
+
+const LONGEST_CHAPTER_NAME = 'दैवासुरसम्पद्विभागयोग';
 
 function createActions({ page, t }: Scenario) {
   const getButton = (key: string, values?: object) =>
@@ -55,6 +59,16 @@ captureScreens('Gita and bookmarks', async (scenario) => {
 
   await pressButton('library:allChapters');
   await saveScreenshot('library-3-chapters');
+  const longestName = page.getByText(LONGEST_CHAPTER_NAME);
+  await longestName.scrollIntoViewIfNeeded();
+  await saveScreenshot('library-3-long-chapter-name');
+  const lineCount = await longestName.evaluate((element, nameLength) => {
+    const range = new Range();
+    range.setStart(element.firstChild, 0);
+    range.setEnd(element.firstChild, nameLength);
+    return range.getClientRects().length;
+  }, LONGEST_CHAPTER_NAME.length);
+  expect(lineCount).toBe(1);
   await pressButton('common:back');
   await getButton('library:continueReading').scrollIntoViewIfNeeded();
   await saveScreenshot('library-6-today-tile');
@@ -70,6 +84,7 @@ captureScreens('Gita and bookmarks', async (scenario) => {
   await saveScreenshot('bookmarks-2-list');
   const deleteButtons = getButton('library:bookmarks.delete', { reference: '' });
   await deleteButtons.nth(1).click();
+  await saveScreenshot('bookmarks-3-deleted');
   await deleteButtons.first().click();
   await saveScreenshot('bookmarks-3-empty');
 });
@@ -105,7 +120,7 @@ captureScreens('hymns and kathas', async (scenario) => {
 
 captureScreens('kids', async (scenario) => {
   const { page, t, openPath, saveScreenshot } = scenario;
-  const { getButton, scrollPage } = createActions(scenario);
+  const { getButton, pressButton, scrollPage } = createActions(scenario);
 
   await openPath('/kids');
   await getButton('library:kids.sayItWithMe').waitFor();
@@ -120,4 +135,21 @@ captureScreens('kids', async (scenario) => {
   await openPath('/kids/ganesh-aarti');
   await getButton('library:kids.nextVerse').waitFor();
   await saveScreenshot('kids-4-aarti');
+
+  await page.context().setOffline(true);
+  await pressButton('audio:play');
+  await getButton('common:retry').waitFor();
+  await saveScreenshot('kids-5-audio-failed');
+  await getButton('library:aboutText').click();
+  await saveScreenshot('kids-6-sources');
+});
+
+captureScreens('kids without the host', async ({ page, t, openPath, saveScreenshot }) => {
+  await page.route(
+    (url) => url.pathname.startsWith('/catalog/'),
+    (route) => route.abort(),
+  );
+  await openPath('/kids/karacharana-shloka');
+  await page.getByText(t('library:kids.noAudioDetail')).scrollIntoViewIfNeeded();
+  await saveScreenshot('kids-7-no-audio');
 });

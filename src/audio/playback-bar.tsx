@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppPressable, AppText, Icon, IconButton, ProgressBar, Thumbnail } from '@/components';
+import { usePressThrottle } from '@/services/use-press-throttle';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
 import { createThemedStyles, useTheme } from '@/styles/theme-context';
 
@@ -25,22 +26,36 @@ function RequestProgress({ requestId }: { requestId: string }) {
   return <ProgressBar fraction={usePlaybackState(requestId, getRequestFraction)} thickness={3} />;
 }
 
-function PlaybackToggle({ requestId }: { requestId: string }) {
+function PlaybackButtons({ requestId }: { requestId: string }) {
   const { t } = useTranslation(['audio', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();
   const playback = usePlayback();
   const status = usePlaybackStatus(requestId);
   const { icon, labelKey } = TOGGLE_APPEARANCES[status];
+  const runThrottled = usePressThrottle({ startsOnMount: true });
+  const togglePlayback = isRunning(status) ? playback.pause : playback.resume;
   return (
-    <AppPressable
-      aria-label={t(labelKey)}
-      aria-busy={status === 'loading'}
-      onPress={() => (isRunning(status) ? playback.pause(requestId) : playback.resume(requestId))}
-      style={styles.toggle}
-    >
-      {icon ? <Icon name={icon} color="onAccent" /> : <ActivityIndicator color={colors.onAccent} />}
-    </AppPressable>
+    <>
+      <AppPressable
+        aria-label={t(labelKey)}
+        aria-busy={status === 'loading'}
+        onPress={() => runThrottled(() => togglePlayback(requestId))}
+        style={styles.toggle}
+      >
+        {icon ? (
+          <Icon name={icon} color="onAccent" />
+        ) : (
+          <ActivityIndicator color={colors.onAccent} />
+        )}
+      </AppPressable>
+      <IconButton
+        icon="close"
+        label={t('stopPlayback')}
+        color="textSecondary"
+        onPress={() => runThrottled(() => playback.stop(requestId))}
+      />
+    </>
   );
 }
 
@@ -85,13 +100,7 @@ export function PlaybackBar({ hasBottomInset = false, onPress }: PlaybackBarProp
             </AppText>
           </View>
         </AppPressable>
-        <PlaybackToggle requestId={requestId} />
-        <IconButton
-          icon="close"
-          label={t('stopPlayback')}
-          color="textSecondary"
-          onPress={() => playback.stop(requestId)}
-        />
+        <PlaybackButtons requestId={requestId} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createOnboardedPlatform, launchApp } from '@test/launch-app';
 import { createSeededPlatform } from '@test/library';
@@ -26,6 +26,19 @@ describe('Library', () => {
     await pressLabel('Other, 1 text');
 
     expect(await screen.findByText('Lingashtakam')).toBeVisible();
+  });
+
+  test('one Back leaves a screen that a double tap opened', async () => {
+    await launchApp(createOnboardedPlatform(), '/library');
+    const category = await screen.findByLabelText(/^Chalisa,/);
+
+    await act(async () => {
+      fireEvent.press(category);
+      fireEvent.press(category);
+    });
+    await pressLabel('Back');
+
+    expect(screen.getByText('Stotram')).toBeVisible();
   });
 
   test('a text list filters by deity', async () => {

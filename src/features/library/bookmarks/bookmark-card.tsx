@@ -19,17 +19,20 @@ import { createThemedStyles } from '@/styles/theme-context';
 
 import { getNoteHref, getReaderHref } from '../routes';
 import { useReferencedVerse } from '../use-referenced-verse';
-import { useBookmarkActions } from './use-bookmarks';
 import { VersePreview } from './verse-preview';
 
-export const BookmarkCard = memo(function BookmarkCard({ bookmark }: { bookmark: Bookmark }) {
+interface BookmarkCardProps {
+  bookmark: Bookmark;
+  onDelete(bookmark: Bookmark): void;
+}
+
+export const BookmarkCard = memo(function BookmarkCard({ bookmark, onDelete }: BookmarkCardProps) {
   const { t } = useTranslation(['library', 'downloads']);
   const styles = useStyles();
   const getDeity = useDeityLookup();
-  const { removeBookmark } = useBookmarkActions();
   const { item, verse, reference, isLoading, isUnavailable, isVerseRemoved } =
     useReferencedVerse(bookmark);
-  const editNote = () => router.push(getNoteHref(bookmark, bookmark.id));
+  const editNote = () => router.navigate(getNoteHref(bookmark, bookmark.id));
 
   const heading = (
     <View style={styles.heading}>
@@ -47,7 +50,7 @@ export const BookmarkCard = memo(function BookmarkCard({ bookmark }: { bookmark:
   return (
     <Card style={styles.card}>
       {item ? (
-        <AppPressable onPress={() => router.push(getReaderHref(bookmark))}>
+        <AppPressable onPress={() => router.navigate(getReaderHref(bookmark))}>
           {heading}
           {verse && <VersePreview verse={verse} />}
           {isLoading && <Skeleton height={29} width="80%" />}
@@ -85,7 +88,7 @@ export const BookmarkCard = memo(function BookmarkCard({ bookmark }: { bookmark:
           icon="trash-outline"
           color="textSecondary"
           label={t('bookmarks.delete', { reference })}
-          onPress={() => removeBookmark(bookmark)}
+          onPress={() => onDelete(bookmark)}
         />
       </View>
     </Card>

@@ -85,6 +85,17 @@ describe('Bookmarks', () => {
     expect(await listBookmarks(database)).toEqual([BOOKMARK]);
   });
 
+  test('a double tap on Delete keeps the bookmark that moves under the finger', async () => {
+    const nextBookmark = { ...BOOKMARK, id: 'next', verse: 5 };
+    const platform = await createSeededPlatform({ bookmarks: [BOOKMARK, nextBookmark] });
+    const { database } = await launchApp(platform, '/bookmarks');
+
+    await pressLabel('Delete bookmark: Madhurashtakam · Verse 4');
+    await pressLabel('Delete bookmark: Madhurashtakam · Verse 5');
+
+    expect(await listBookmarks(database)).toEqual([nextBookmark]);
+  });
+
   test('a bookmark opens at its verse', async () => {
     const { platform } = await openBookmarks();
 

@@ -36,7 +36,7 @@ function ChapterList({ outline }: { outline: TextOutline }) {
             <DownloadButton itemId={outline.id} />
             <ActionButton
               label={t(position ? 'continueReading' : 'beginReading')}
-              onPress={() => router.push(getReaderHref({ textId: outline.id }))}
+              onPress={() => router.navigate(getReaderHref({ textId: outline.id }))}
               style={styles.mainAction}
             />
           </ActionBar>

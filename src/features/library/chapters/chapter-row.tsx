@@ -12,6 +12,9 @@ import { getReaderHref } from '../routes';
 import { getVerseUnit } from '../text-items';
 import { ChapterBadge, type ChapterStatus } from './chapter-badge';
 
+/** A Sanskrit name is one word. Above this scale, the longest overflows a row on a 360 pt screen. */
+const MAX_DETAIL_SCALE = 1.6;
+
 const STATUS_ICONS = {
   unread: { name: 'chevron-forward', color: 'textSecondary' },
   current: { name: 'arrow-forward', color: 'textAccent' },
@@ -59,13 +62,13 @@ export function ChapterRow(props: ChapterRowProps) {
         aria-label={[chapterName, title, progressText, status === 'read' && t('finished')]
           .filter(Boolean)
           .join(', ')}
-        onPress={() => router.push(getReaderHref(position))}
+        onPress={() => router.navigate(getReaderHref(position))}
         style={[styles.row, status === 'current' && styles.currentRow]}
       >
         <ChapterBadge number={chapter.number} status={status} />
         <View style={styles.text}>
           <AppText variant="subtitle">{title ?? chapterName}</AppText>
-          <AppText variant="bodySmall" color="textSecondary">
+          <AppText variant="bodySmall" color="textSecondary" maxScale={MAX_DETAIL_SCALE}>
             {chapter.sanskritName && chapter.sanskritName + separator}
             <TextSpan color={status === 'current' ? 'textAccent' : 'textSecondary'}>
               {progressText}

@@ -41,7 +41,7 @@ export function CategoryGrid({ items }: { items: IndexItem[] }) {
           <AppPressable
             key={category}
             aria-label={`${name}, ${t('textCount', { count })}`}
-            onPress={() => router.push(isKids ? '/kids' : `/texts/${category}`)}
+            onPress={() => router.navigate(isKids ? '/kids' : `/texts/${category}`)}
             style={[styles.cell, { width: cellWidth }]}
           >
             <ArchFrame artId={artId} width={archWidth} tint={isDark ? darkTint : lightTint} />

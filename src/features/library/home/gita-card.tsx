@@ -17,7 +17,7 @@ export function GitaCard({ item }: { item: IndexItem }) {
   const getDeity = useDeityLookup();
   const position = useResumePosition(item.id);
   const { chapterCount = 0, verseCount = 0 } = item;
-  const openChapters = () => router.push(`/text/${item.id}`);
+  const openChapters = () => router.navigate(`/text/${item.id}`);
 
   return (
     <View>
@@ -32,7 +32,9 @@ export function GitaCard({ item }: { item: IndexItem }) {
             ? t('continueAt', { chapter: position.chapter, verse: position.verse })
             : t('beginReading')
         }
-        onPress={position ? () => router.push(getReaderHref({ textId: item.id })) : openChapters}
+        onPress={
+          position ? () => router.navigate(getReaderHref({ textId: item.id })) : openChapters
+        }
       />
       {position && (
         <ActionButton

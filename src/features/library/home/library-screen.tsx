@@ -22,13 +22,13 @@ export function LibraryScreen() {
               icon="bookmark-outline"
               label={t('bookmarks.title')}
               hasSurface
-              onPress={() => router.push('/bookmarks')}
+              onPress={() => router.navigate('/bookmarks')}
             />
             <IconButton
               icon="search"
               label={t('common:search')}
               hasSurface
-              onPress={() => router.push('/search')}
+              onPress={() => router.navigate('/search')}
             />
           </>
         }

@@ -28,7 +28,7 @@ function RecentTextRow({ item, progress }: RecentText) {
           <ProgressRing size={30} thickness={4} fraction={progress.percent / 100} />
         )
       }
-      onPress={() => router.push(getReaderHref({ textId: item.id }))}
+      onPress={() => router.navigate(getReaderHref({ textId: item.id }))}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +20,12 @@ const OCCASION_ART: Record<Occasion, { artId?: ArtId; lightTint: string; darkTin
   bedtime: { artId: 'chandra', lightTint: '#DFD8F3', darkTint: '#2D2452' },
 };
 
-export function DailyPrayerGrid({ prayers }: { prayers: DailyPrayer[] }) {
+interface DailyPrayerGridProps {
+  prayers: DailyPrayer[];
+  onOpen(textId: string): void;
+}
+
+export function DailyPrayerGrid({ prayers, onOpen }: DailyPrayerGridProps) {
   const { t } = useTranslation('library');
   const language = useLanguage();
   const getDeity = useDeityLookup();
@@ -34,7 +38,7 @@ export function DailyPrayerGrid({ prayers }: { prayers: DailyPrayer[] }) {
         return (
           <AppPressable
             key={item.id}
-            onPress={() => router.push(`/kids/${item.id}`)}
+            onPress={() => onOpen(item.id)}
             style={[styles.card, { flexBasis, backgroundColor: isDark ? darkTint : lightTint }]}
           >
             <Artwork artId={artId ?? getDeity(item.deity).emblemId} size={84} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,8 +12,13 @@ import { getZonedTime } from '@/time/zoned-time';
 
 import { findPrayerForHour, type DailyPrayer } from './kids-texts';
 
+interface FeaturedPrayerCardProps {
+  prayers: DailyPrayer[];
+  onPlay(textId: string): void;
+}
+
 /** Starts the prayer for the present time of day with one touch. */
-export function FeaturedPrayerCard({ prayers }: { prayers: DailyPrayer[] }) {
+export function FeaturedPrayerCard({ prayers, onPlay }: FeaturedPrayerCardProps) {
   const { t } = useTranslation('library', { keyPrefix: 'kids' });
   const styles = useStyles();
   const language = useLanguage();
@@ -26,7 +30,7 @@ export function FeaturedPrayerCard({ prayers }: { prayers: DailyPrayer[] }) {
 
   const { item, occasion } = prayer;
   return (
-    <AppPressable onPress={() => router.push(`/kids/${item.id}?autoplay=1`)}>
+    <AppPressable onPress={() => onPlay(item.id)}>
       <Card isRaised style={styles.card}>
         {!isLargeText && <Artwork artId={getDeity(item.deity).emblemId} size={68} />}
         <View style={styles.text}>

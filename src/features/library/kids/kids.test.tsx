@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
+import { PRESS_INTERVAL_MS } from '@/services/use-press-throttle';
 import { LINE_DURATION_MS } from '@test/fakes/synthetic-audio';
 import { createOnboardedPlatform, launchApp } from '@test/launch-app';
 import { finishAllSounds, finishSound } from '@test/playback';
@@ -9,6 +11,7 @@ describe('Kids', () => {
   test('one touch plays each line three times, each followed by a silence', async () => {
     const platform = createOnboardedPlatform();
     await launchApp(platform, '/kids');
+    platform.clock.nowMs += PRESS_INTERVAL_MS;
 
     await pressText('Say it with me');
     await waitFor(() => expect(platform.audio.isPlaying).toBe(true));
@@ -48,6 +51,16 @@ describe('Kids', () => {
     );
   });
 
+  test('the next verse is shown from its top', async () => {
+    await launchApp(createOnboardedPlatform(), '/kids/ganesh-aarti');
+    await screen.findByLabelText('Next verse');
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await pressLabel('Next verse');
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+  });
+
   test("without a network, a prayer shows the child's meaning and explains the missing voice", async () => {
     const platform = createOnboardedPlatform();
     platform.network.setOnline(false);
@@ -55,5 +68,49 @@ describe('Kids', () => {
 
     expect(await screen.findByText(/^Dear Ganesha/)).toBeVisible();
     expect(screen.getByText('The voice needs the internet')).toBeVisible();
+  });
+});
+
+describe('a double tap', () => {
+  test('on Kids does not open the prayer that appears under the finger', async () => {
+    await launchApp(createOnboardedPlatform(), '/library');
+
+    await pressLabel(/^Kids,/);
+    await pressText('Bath time');
+
+    expect(screen.getByText('Through the day')).toBeVisible();
+  });
+
+  test('on Play leaves the prayer playing, and a later tap pauses it', async () => {
+    const platform = createOnboardedPlatform();
+    await launchApp(platform, '/kids/karacharana-shloka');
+
+    await pressLabel('Play');
+    await pressLabel('Pause');
+    expect(platform.audio.isPlaying).toBe(true);
+
+    platform.clock.nowMs += PRESS_INTERVAL_MS;
+    await pressLabel('Pause');
+    expect(platform.audio.isPlaying).toBe(false);
+  });
+
+  test('on Next advances by one verse', async () => {
+    await launchApp(createOnboardedPlatform(), '/kids/ganesh-aarti');
+
+    await pressLabel('Next verse');
+    await pressLabel('Next verse');
+
+    expect(screen.getByText('Say it with me · 2 of 6')).toBeVisible();
+  });
+
+  test('on a repeat count restarts the verse once', async () => {
+    const platform = createOnboardedPlatform();
+    await launchApp(platform, '/kids/karacharana-shloka');
+    await pressLabel('Play');
+
+    await pressText('Once');
+    await pressText('Once');
+
+    expect(platform.audio.audibleInputs).toHaveLength(2);
   });
 });

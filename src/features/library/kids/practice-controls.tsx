@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getCueFraction, isRunning, usePlaybackState } from '@/audio';
 import { ActionBar, AppPressable, AppText, Icon, IconButton, ProgressRing } from '@/components';
 import { isUserTurn } from '@/scripture';
+import { usePressThrottle } from '@/services/use-press-throttle';
 import { radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
 
@@ -63,10 +64,15 @@ function PlayButton({
   const turnFraction = usePlaybackState(requestId, (state) =>
     isUserTurn(state.cue) ? getCueFraction(state) : 0,
   );
+  const runThrottled = usePressThrottle();
   const action = isRunning(status) ? 'pause' : 'play';
   return (
     <ProgressRing size={88} thickness={5} color="success" fraction={turnFraction}>
-      <AppPressable aria-label={t(action)} onPress={togglePlayback} style={styles.playButton}>
+      <AppPressable
+        aria-label={t(action)}
+        onPress={() => runThrottled(togglePlayback)}
+        style={styles.playButton}
+      >
         <Icon name={action} size={34} color="onAccent" />
       </AppPressable>
     </ProgressRing>
@@ -77,6 +83,7 @@ export function PracticeControls({ practice }: { practice: RepeatPractice }) {
   const { t } = useTranslation('library', { keyPrefix: 'kids' });
   const styles = useStyles();
   const { verses, verseIndex, hasAudio, selectVerse } = practice;
+  const runThrottled = usePressThrottle();
   const hasSeveralVerses = verses.length > 1;
   if (!hasAudio && !hasSeveralVerses) return null;
 
@@ -91,7 +98,7 @@ export function PracticeControls({ practice }: { practice: RepeatPractice }) {
             hasSurface
             size={60}
             disabled={verseIndex === 0}
-            onPress={() => selectVerse(verseIndex - 1)}
+            onPress={() => runThrottled(() => selectVerse(verseIndex - 1))}
           />
         )}
         {hasAudio && <PlayButton practice={practice} />}
@@ -102,7 +109,7 @@ export function PracticeControls({ practice }: { practice: RepeatPractice }) {
             hasSurface
             size={60}
             disabled={verseIndex === verses.length - 1}
-            onPress={() => selectVerse(verseIndex + 1)}
+            onPress={() => runThrottled(() => selectVerse(verseIndex + 1))}
           />
         )}
       </View>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { useDeityLookup, useText, type Text } from '@/catalog';
 import {
@@ -37,7 +38,13 @@ function Practice({ text, shouldAutoplay }: { text: Text; shouldAutoplay: boolea
   const verse = verses[verseIndex];
   const positionLabel =
     verses.length > 1 && t('labelOfTotal', { label: verseIndex + 1, total: verses.length });
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasFailed = practice.status === 'failed';
   usePracticeMode();
+  // A new verse and the failure banner both begin at the top.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [verseIndex, hasFailed]);
 
   return (
     <Screen>
@@ -46,8 +53,8 @@ function Practice({ text, shouldAutoplay }: { text: Text; shouldAutoplay: boolea
         subtitle={[t('kids.sayItWithMe'), positionLabel].filter(Boolean).join(' · ')}
         actions={<DownloadControl itemId={text.id} isNarrow />}
       />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        {practice.status === 'failed' && (
+      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        {hasFailed && (
           <StatusBanner
             tone="warning"
             icon="cloud-offline-outline"

@@ -72,6 +72,7 @@ export function useRepeatPractice(text: Text, shouldAutoplay: boolean) {
       showVerse(index);
     },
     changeRepeatCount(lineRepeatCount: number) {
+      if (lineRepeatCount === repeatCount) return;
       updateSettings({ lineRepeatCount });
       if (isRunning(status)) playVerse(verseIndex, { repeatCount: lineRepeatCount });
       else playback.stop(requestId);

@@ -6,6 +6,7 @@ import type { TextChapter, TextOutline } from '@/catalog';
 import { ActionButton, FilterChip, OptionsSheet } from '@/components';
 import { listVerseReferences } from '@/scripture';
 import { MIN_TOUCH_SIZE, spacing } from '@/styles/theme';
+import { useIsLargeText } from '@/styles/theme-context';
 
 import { useVerseLabels } from '../use-verse-labels';
 
@@ -27,6 +28,8 @@ export function ContentsSheet({
 }: ContentsSheetProps) {
   const { t } = useTranslation('library');
   const names = useVerseLabels().listVerseNames(chapter, 1);
+  // Fits two digits, so that the chips form columns.
+  const chipStyle = { minWidth: useIsLargeText() ? 72 : 51, minHeight: MIN_TOUCH_SIZE };
 
   function openChapterList() {
     onClose();
@@ -56,7 +59,7 @@ export function ContentsSheet({
               label={isMainKind && number !== null ? number : name}
               isSelected={verseIndex === currentIndex}
               onPress={() => onSelect(verseIndex)}
-              style={styles.chip}
+              style={chipStyle}
             />
           );
         })}
@@ -67,5 +70,4 @@ export function ContentsSheet({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  chip: { minWidth: 51, minHeight: MIN_TOUCH_SIZE },
 });

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { listChapterProgress } from '@/database/chapter-progress-repository';
 import { findReadingProgress } from '@/database/reading-progress-repository';
 import { chooseScriptureVariant } from '@/scripture/scripture-variant';
+import { PRESS_INTERVAL_MS } from '@/services/use-press-throttle';
 import { createOnboardedPlatform, killApp, launchApp, pressControl } from '@test/launch-app';
 import { finishSound } from '@test/playback';
 import { layOutReader, pressLabel, pressText, pressVerseAction } from '@test/reader';
@@ -201,6 +202,7 @@ describe('recitation', () => {
     await pressVerseAction('Verse 4', 'Listen');
 
     await act(async () => platform.audio.interruptClip());
+    platform.clock.nowMs += PRESS_INTERVAL_MS;
     await pressLabel('Play');
 
     expect(screen.getByText('Verse 4 of 8')).toBeVisible();
@@ -255,7 +257,7 @@ describe('speed', () => {
     await act(async () => platform.network.setOnline(false));
     const parseSpy = jest.spyOn(JSON, 'parse');
 
-    await act(async () => router.push('/reader/satyanarayan-katha?chapter=2'));
+    await act(async () => router.navigate('/reader/satyanarayan-katha?chapter=2'));
     await screen.findByText(/^Suta said, “Now hear/);
 
     const parsedChapters = parseSpy.mock.results

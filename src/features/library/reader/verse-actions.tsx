@@ -63,7 +63,7 @@ export function VerseActions({
 
   function editNote() {
     onClose();
-    router.push(getNoteHref(position, bookmark?.id));
+    router.navigate(getNoteHref(position, bookmark?.id));
   }
 
   return (

@@ -42,7 +42,7 @@ export function TextListScreen() {
           <IconButton
             icon="search"
             label={t('common:search')}
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
         }
       />

@@ -56,7 +56,7 @@ export const TextRow = memo(function TextRow({ item, href }: TextRowProps) {
           <DownloadControl itemId={item.id} />
         </>
       }
-      onPress={() => router.push(href ?? defaultHref)}
+      onPress={() => router.navigate(href ?? defaultHref)}
     />
   );
 });

@@ -25,7 +25,7 @@ function RecentTextTile({ item, progress }: RecentText) {
       label={t(isFinished(progress) ? 'readAgain' : 'continueReading')}
       value={hasVerseNumber ? t('tile.gitaVerse', { chapter, verse }) : item.title[language]}
       detail={detail}
-      onPress={() => router.push(getReaderHref({ textId: item.id }))}
+      onPress={() => router.navigate(getReaderHref({ textId: item.id }))}
     />
   );
 }
@@ -44,7 +44,7 @@ export function ContinueReadingTile() {
       label={t('tile.start')}
       value={t('tile.beginGita')}
       isLoading={isPending}
-      onPress={() => router.push(gita ? getReaderHref({ textId: gita.id }) : '/library')}
+      onPress={() => router.navigate(gita ? getReaderHref({ textId: gita.id }) : '/library')}
     />
   );
 }

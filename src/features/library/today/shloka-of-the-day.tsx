@@ -43,7 +43,7 @@ export function ShlokaOfTheDay() {
             label={t('dailyShloka.read')}
             aria-label={t('dailyShloka.readTitle', { title: item.title[language] })}
             trailingIcon="chevron-forward"
-            onPress={() => router.push(getReaderHref(position))}
+            onPress={() => router.navigate(getReaderHref(position))}
             style={styles.link}
           />
         }
