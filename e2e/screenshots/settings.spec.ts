@@ -122,7 +122,8 @@ captureScreens('downloads', async ({ page, language, t, openPath, saveScreenshot
   findItem('hanuman-chalisa').version = index.version;
   await page.route('**/catalog/index', (route) => route.fulfill({ json: index }));
   await page.goto('/settings/downloads');
-  await getControl('durga-chalisa', 'failed').waitFor();
+  // The launch retries the failed text, and only then requests the havan's clips.
+  await page.waitForRequest('**/audio/*');
   await getControl('hanuman-chalisa', 'outdated').scrollIntoViewIfNeeded();
   await saveScreenshot('downloads-2-states');
 

@@ -15,7 +15,7 @@ export interface Download {
   requestedContent: DownloadContent;
   /** What the last completed run stored. Null until one completes. */
   savedContent: DownloadContent | null;
-  /** Size of `savedContent`. */
+  /** Size of `savedContent`. While that is null, size of the text that has been stored. */
   bytes: number;
   /** The item itself, and a pooja's mantras and texts. */
   entityIds: string[];

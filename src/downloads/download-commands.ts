@@ -60,7 +60,9 @@ export function createDownloadCommands(context: DownloadContext, queue: Download
 
     /** Keeps what each item had saved before its unfinished download or update. */
     async cancelDownloads(ids: string[]) {
-      await applyPlan(() => planCancellation(findDownloads(ids)));
+      await applyPlan(() =>
+        planCancellation(findDownloads(ids), catalog.store.getState().isOnline),
+      );
       await releaseContent(ids);
     },
 

@@ -18,10 +18,11 @@ const listEntryClips = (entries: CatalogEntry[]) =>
 const listAudioEntries = ({ download, entries }: ResolvedDownload) =>
   includesAudio(download) ? entries : [];
 
-function createPendingRow({ download, entries }: ResolvedDownload, clips: AudioFile[]): Download {
+function createPendingRow(resolvedDownload: ResolvedDownload, clips: AudioFile[]): Download {
+  const { download, entries, jsonBytes } = resolvedDownload;
   return {
     ...download,
-    entityIds: download.savedContent ? download.entityIds : listEntryIds(entries),
+    ...(!download.savedContent && { entityIds: listEntryIds(entries), bytes: jsonBytes }),
     pendingClipPaths: clips.map(({ path }) => path),
   };
 }

@@ -10,6 +10,8 @@ import { STORAGE_USAGE_QUERY_KEY } from './storage-usage';
 
 /** The texts of one job, which share a transaction and a screen update. */
 const TEXT_BATCH_SIZE = 16;
+/** Measuring the usage lists every clip, which is too slow to repeat after each batch of texts. */
+const USAGE_REFRESH_INTERVAL_MS = 5000;
 
 interface RunningJob {
   contentIds: string[];
@@ -38,6 +40,7 @@ function selectNextBatch(downloads: Download[], { itemsById }: CatalogState): Do
 export function createDownloadQueue(context: DownloadContext) {
   const { platform, queryClient, catalog, storage, lifetimeSignal } = context;
   let runningJob: RunningJob | null = null;
+  let usageRefreshedAtMs = 0;
 
   async function recordFailure(contentId: string, error: unknown, signal: AbortSignal) {
     const download = storage.store.getState().downloadsById.get(contentId);
@@ -62,8 +65,9 @@ export function createDownloadQueue(context: DownloadContext) {
   }
 
   function refreshStorageUsage() {
-    // Measuring lists every clip, which is too slow to repeat for each of hundreds of texts.
-    if (runningJob?.isTextOnly) return;
+    const nowMs = platform.clock.getNowMs();
+    if (runningJob?.isTextOnly && nowMs - usageRefreshedAtMs < USAGE_REFRESH_INTERVAL_MS) return;
+    usageRefreshedAtMs = nowMs;
     void queryClient.invalidateQueries({ queryKey: STORAGE_USAGE_QUERY_KEY });
   }
 

@@ -67,14 +67,20 @@ export function planRequeue(downloads: Download[]): StorageChanges {
   return { downloads: downloads.filter(({ state }) => state !== 'queued').map(markQueued) };
 }
 
-/** A cancelled download returns to what it had saved before, or is deleted if that is nothing. */
-export function planCancellation(downloads: Download[]): StorageChanges {
+/**
+ * A cancelled download returns to what it had saved before, or is deleted if that is nothing.
+ * Unless `isOnline`, it also keeps a text that has arrived, since that cannot be fetched again.
+ */
+export function planCancellation(downloads: Download[], isOnline: boolean): StorageChanges {
+  const getKeptContent = ({ savedContent, entityIds }: Download) =>
+    savedContent ?? (!isOnline && entityIds.length > 0 ? 'text' : null);
   return {
-    downloads: downloads.flatMap((download) =>
-      download.savedContent ? markDone(download, download.savedContent) : [],
-    ),
+    downloads: downloads.flatMap((download) => {
+      const keptContent = getKeptContent(download);
+      return keptContent ? markDone(download, keptContent) : [];
+    }),
     deletedContentIds: downloads
-      .filter((download) => !download.savedContent)
+      .filter((download) => !getKeptContent(download))
       .map((download) => download.contentId),
   };
 }

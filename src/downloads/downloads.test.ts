@@ -101,6 +101,18 @@ describe('a download', () => {
     expect(services.downloads.getStatus(TEXT_ID).state).toBe('textSaved');
     expect(services.platform.files.listPaths()).toEqual([]);
   });
+
+  test('that is cancelled offline keeps the text that has arrived', async () => {
+    const services = await startServices();
+    const { platform, downloads } = services;
+    await startHangingDownload(services);
+    platform.network.setOnline(false);
+
+    await downloads.cancelDownloads([TEXT_ID]);
+
+    const savedBytes = Buffer.byteLength(JSON.stringify(platform.host.getEntity(TEXT_ID)));
+    expect(downloads.getStatus(TEXT_ID)).toMatchObject({ state: 'textSaved', savedBytes });
+  });
 });
 
 describe('the queue', () => {

@@ -17,7 +17,7 @@ export function useDownloadDescription(id: string): string {
   const { t } = useTranslation('downloads');
   const { formatBytes } = useFormatters();
   const appendSize = useAppendSize();
-  const { state, bytes, savedBytes, failure } = useDownloadStatus(id);
+  const { state, isStored, bytes, savedBytes, failure } = useDownloadStatus(id);
   const progress = useDownloadProgress(id);
 
   switch (state) {
@@ -28,8 +28,10 @@ export function useDownloadDescription(id: string): string {
     case 'outdated':
       return t('descriptions.outdated');
     case 'notSaved':
+      return appendSize(t('descriptions.notSaved'), bytes);
     case 'queued':
-      return appendSize(t(`descriptions.${state}`), bytes);
+      if (isStored && bytes !== null && savedBytes === null) return t('descriptions.audioQueued');
+      return appendSize(t('descriptions.queued'), bytes);
     case 'textSaved':
     case 'saved':
       return appendSize(t(`descriptions.${state}`), savedBytes);

@@ -69,7 +69,7 @@ describe('a full disk', () => {
   });
 });
 
-describe('a stored clip that has vanished', () => {
+describe('a stored clip that is missing', () => {
   const CLIP_PATH = `/audio/${SAVED_TEXT_ID}.1.1.mp3`;
 
   test('is streamed, then downloaded again at the next launch', async () => {

@@ -61,6 +61,17 @@ test('a failed download can be retried', async () => {
   expect(await screen.findByRole('heading', { name: 'Saved' })).toBeVisible();
 });
 
+test('a download that loses the network during its clips says that its text is saved', async () => {
+  const { downloads } = await openDownloads();
+  platform.host.setFault('hang', /^\/audio/);
+  await downloads.enqueueDownload('ganesh-aarti');
+  await screen.findByText(/KB of /);
+
+  await act(async () => platform.network.setOnline(false));
+
+  expect(await screen.findByText('Text saved · Audio waiting')).toBeVisible();
+});
+
 test('an item with an update is listed before a larger one until it is updated', async () => {
   const listDeleteLabels = () =>
     screen.getAllByLabelText(/^Delete /).map(({ props }) => props.accessibilityLabel);
@@ -116,6 +127,20 @@ describe('Save all texts', () => {
     await pressControl('Stop saving texts');
 
     expect(await screen.findByText('1 saved')).toBeVisible();
+  });
+
+  test('shows the storage used before its last batch has finished', async () => {
+    const { downloads } = await openDownloads();
+    await act(async () => platform.network.setOnline(false));
+    await downloads.enqueueDownload('ganesh-aarti');
+    await screen.findByText('0 KB');
+    await pressControl('Save all texts');
+    await screen.findByText('0 of 2 · Waiting for internet');
+    platform.host.setFault('hang', /hanuman-chalisa/);
+
+    await act(async () => platform.network.setOnline(true));
+
+    expect(await screen.findByText(/^Texts \d+ KB$/)).toBeVisible();
   });
 
   test('counts its failures, and a second tap retries them', async () => {
