@@ -14,6 +14,7 @@ export * from './atoms/skeleton';
 export * from './atoms/tab-roles';
 export * from './atoms/toggle-switch';
 export * from './atoms/use-scroll-threshold';
+export * from './atoms/use-tab-press-scroll';
 export * from './molecules/checklist-row';
 export * from './molecules/confirmation-sheet';
 export * from './molecules/content-row';

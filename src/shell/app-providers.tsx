@@ -8,7 +8,7 @@ import { SheetProvider, ToastHost } from '@/components';
 import type { PlatformServices } from '@/platform/platform-services';
 import { useServices } from '@/services/services-context';
 import { darkTheme, lightTheme } from '@/styles/theme';
-import { FontScaleContext, ThemeContext } from '@/styles/theme-context';
+import { FontScaleContext, SystemFontScaleContext, ThemeContext } from '@/styles/theme-context';
 
 import { RenderErrorBoundary } from './render-error-boundary';
 import { ServicesProvider } from './services-provider';
@@ -39,13 +39,15 @@ export function AppProviders({
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <FontScaleContext value={systemFontScale}>
-          <ThemeContext value={systemTheme}>
-            <ServicesProvider platform={platform}>
-              <InterfaceProviders>{children}</InterfaceProviders>
-            </ServicesProvider>
-          </ThemeContext>
-        </FontScaleContext>
+        <SystemFontScaleContext value={systemFontScale}>
+          <FontScaleContext value={systemFontScale}>
+            <ThemeContext value={systemTheme}>
+              <ServicesProvider platform={platform}>
+                <InterfaceProviders>{children}</InterfaceProviders>
+              </ServicesProvider>
+            </ThemeContext>
+          </FontScaleContext>
+        </SystemFontScaleContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

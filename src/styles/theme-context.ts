@@ -14,6 +14,9 @@ export const ThemeContext = createContext(lightTheme);
  */
 export const FontScaleContext = createContext(1);
 
+/** The system's factor of FontScaleContext. */
+export const SystemFontScaleContext = createContext(1);
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, radii, spacing, type ColorName } from '@/styles/theme';
 import { useTheme } from '@/styles/theme-context';
 
 import { AppPressable, type AppPressableProps } from './app-pressable';
-import { AppText } from './app-text';
+import { AppText, MAX_BUTTON_TEXT_SCALE } from './app-text';
 import { Icon, type IconName } from './icon';
 
 type ButtonVariant = 'primary' | 'tonal' | 'surface' | 'outline' | 'text' | 'destructive' | 'hero';
@@ -69,7 +69,7 @@ export function ActionButton({
         variant={isCompact ? 'bodyStrong' : 'subtitle'}
         color={labelColor}
         align="center"
-        maxScale={1.6}
+        maxScale={MAX_BUTTON_TEXT_SCALE}
         style={styles.label}
       >
         {label}

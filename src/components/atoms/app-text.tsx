@@ -12,7 +12,9 @@ import type { ColorName } from '@/styles/theme';
 import { FontScaleContext, useTheme } from '@/styles/theme-context';
 import { getBaselineShiftEm, TEXT_VARIANTS, type TextVariant } from '@/styles/typography';
 
-const MAX_TEXT_SCALE = 2;
+export const MAX_TEXT_SCALE = 2;
+/** For a button's label, and for a message that must leave its buttons on screen. */
+export const MAX_BUTTON_TEXT_SCALE = 1.6;
 /** Text of this size or more is already large, and at MAX_TEXT_SCALE one word overflows a phone. */
 const HEADLINE_FONT_SIZE = 26;
 const MAX_HEADLINE_SCALE = 1.4;

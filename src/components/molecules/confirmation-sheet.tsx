@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { ActionButton } from '../atoms/action-button';
-import { AppText } from '../atoms/app-text';
+import { AppText, MAX_BUTTON_TEXT_SCALE } from '../atoms/app-text';
 import { OptionsSheet } from './options-sheet';
 
 interface ConfirmationSheetProps {
@@ -22,7 +22,12 @@ export function ConfirmationSheet(props: ConfirmationSheetProps) {
         <AppText role="heading" variant="title" align="center">
           {props.title}
         </AppText>
-        <AppText variant="bodyLarge" color="textSecondary" align="center">
+        <AppText
+          variant="bodyLarge"
+          color="textSecondary"
+          align="center"
+          maxScale={MAX_BUTTON_TEXT_SCALE}
+        >
           {props.message}
         </AppText>
       </View>

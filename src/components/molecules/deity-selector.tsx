@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Deity } from '@/catalog/types';
 import { useLanguage } from '@/locales/use-language';
@@ -9,6 +9,15 @@ import { createThemedStyles } from '@/styles/theme-context';
 import { AppPressable } from '../atoms/app-pressable';
 import { AppText } from '../atoms/app-text';
 import { Thumbnail } from '../atoms/artwork';
+
+const MIN_OPTION_WIDTH = 68;
+const START_PADDING = spacing.md;
+
+/** Leaves half an option at the window's edge, which shows that the row scrolls. */
+function calculateOptionWidth(windowWidth: number): number {
+  const rowWidth = windowWidth - START_PADDING;
+  return rowWidth / (Math.round(rowWidth / MIN_OPTION_WIDTH) - 0.5);
+}
 
 interface DeitySelectorProps {
   deities: readonly Deity[];
@@ -28,6 +37,7 @@ export function DeitySelector({
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const minWidth = calculateOptionWidth(useWindowDimensions().width);
   const options = [
     ...(hasAllOption ? [{ id: null, emblemId: 'om' as const, label: t('all') }] : []),
     ...deities.map(({ id, emblemId, name }) => ({ id, emblemId, label: name[language] })),
@@ -48,7 +58,7 @@ export function DeitySelector({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(id)}
-            style={styles.option}
+            style={[styles.option, { minWidth }]}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <Thumbnail artId={emblemId} size={56} />
@@ -56,6 +66,7 @@ export function DeitySelector({
             <AppText
               variant={isSelected ? 'label' : 'bodySmall'}
               color={isSelected ? 'textAccent' : 'textSecondary'}
+              style={styles.label}
             >
               {label}
             </AppText>
@@ -68,8 +79,9 @@ export function DeitySelector({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   selector: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  options: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  options: { paddingHorizontal: START_PADDING },
   option: { alignItems: 'center' },
+  label: { paddingHorizontal: spacing.xs },
   ring: { padding: 2, borderRadius: radii.full, borderWidth: 2.5, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.accent },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ArtId } from '@/styles/artwork';
 import { radii, spacing } from '@/styles/theme';
-import { createThemedStyles } from '@/styles/theme-context';
+import { createThemedStyles, useIsLargeText } from '@/styles/theme-context';
 import { useIsCompactLayout } from '@/styles/use-is-compact-layout';
 
 import { AppText } from '../atoms/app-text';
@@ -22,11 +22,12 @@ interface EmptyStateProps {
 
 export function EmptyState({ artId, badgeIcon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const hasMandala = !useIsLargeText();
   const [mandalaSize, archWidth] = useIsCompactLayout() ? [170, 100] : [290, 150];
   return (
     <View>
-      <View style={[styles.picture, { height: mandalaSize + spacing.lg }]}>
-        <Mandala size={mandalaSize} />
+      <View style={[styles.picture, hasMandala && { height: mandalaSize + spacing.lg }]}>
+        {hasMandala && <Mandala size={mandalaSize} />}
         <View>
           <ArchFrame artId={artId} width={archWidth} />
           {badgeIcon && (
@@ -48,7 +49,7 @@ export function EmptyState({ artId, badgeIcon, title, message, children }: Empty
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  picture: { alignItems: 'center', justifyContent: 'center' },
+  picture: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   badge: {
     position: 'absolute',
     right: -22,

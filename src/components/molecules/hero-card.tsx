@@ -7,7 +7,7 @@ import { radii, spacing } from '@/styles/theme';
 import { createThemedStyles, useIsLargeText, useTheme } from '@/styles/theme-context';
 
 import { AppPressable } from '../atoms/app-pressable';
-import { AppText } from '../atoms/app-text';
+import { AppText, MAX_BUTTON_TEXT_SCALE } from '../atoms/app-text';
 import { Artwork } from '../atoms/artwork';
 import { Icon } from '../atoms/icon';
 import { Glow, Mandala } from '../atoms/ornaments';
@@ -72,7 +72,12 @@ export function HeroCard({
           )}
           {actionLabel !== undefined && (
             <View style={styles.pill}>
-              <AppText variant="bodyStrong" color="onGradient" style={styles.pillLabel}>
+              <AppText
+                variant="bodyStrong"
+                color="onGradient"
+                maxScale={MAX_BUTTON_TEXT_SCALE}
+                style={styles.pillLabel}
+              >
                 {actionLabel}
               </AppText>
               <Icon name="arrow-forward" size={18} color="onGradient" />

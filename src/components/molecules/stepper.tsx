@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/styles/theme';
 
-import { AppText } from '../atoms/app-text';
+import { AppText, MAX_BUTTON_TEXT_SCALE } from '../atoms/app-text';
 import { IconButton } from '../atoms/icon-button';
 
 interface StepperProps {
@@ -24,7 +24,7 @@ export function Stepper({ value, range, decreaseLabel, increaseLabel, onChange }
         disabled={value <= range.min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText aria-live="polite" variant="subtitle" maxScale={1.6}>
+      <AppText aria-live="polite" variant="subtitle" maxScale={MAX_BUTTON_TEXT_SCALE}>
         {value}
       </AppText>
       <IconButton

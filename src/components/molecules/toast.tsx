@@ -1,16 +1,19 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
-import { createThemedStyles } from '@/styles/theme-context';
+import { createThemedStyles, useIsLargeText } from '@/styles/theme-context';
 
 import { AppPressable } from '../atoms/app-pressable';
-import { AppText } from '../atoms/app-text';
+import { AppText, MAX_BUTTON_TEXT_SCALE } from '../atoms/app-text';
 
 const TOAST_DURATION_MS = 5000;
 /** Clears the tab bar and an action bar. */
 const BOTTOM_OFFSET = 88;
+/** The library's default spring ignores reduced motion. */
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastContent {
   message: string;
@@ -29,9 +32,10 @@ export function hideToast() {
 
 function ToastView({ message, action }: ToastContent) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.toast}>
-      <AppText color="onHero" style={styles.message}>
+    <View style={[styles.toast, !isLargeText && styles.row]}>
+      <AppText color="onHero" maxScale={MAX_BUTTON_TEXT_SCALE} style={styles.message}>
         {message}
       </AppText>
       {action && (
@@ -42,7 +46,12 @@ function ToastView({ message, action }: ToastContent) {
             action.onPress();
           }}
         >
-          <AppText variant="bodyStrong" color="onHeroAccent">
+          <AppText
+            variant="bodyStrong"
+            color="onHeroAccent"
+            align="right"
+            maxScale={MAX_BUTTON_TEXT_SCALE}
+          >
             {action.label}
           </AppText>
         </AppPressable>
@@ -56,6 +65,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       type="message"
@@ -63,6 +73,7 @@ export function ToastHost() {
       position="bottom"
       bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
       visibilityTime={TOAST_DURATION_MS}
+      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
     />
   );
 }
@@ -71,14 +82,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
     minHeight: 56,
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     marginHorizontal: spacing.gutter,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.toast,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));
