@@ -16,11 +16,14 @@ async function listControls(page: Page) {
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
     .evaluateAll((elements: HTMLElement[]) =>
-      elements.map((element) => ({
-        label: element.ariaLabel ?? element.innerText,
-        hasRole: element.matches('[role], button, input, textarea'),
-        size: Math.min(element.offsetWidth, element.offsetHeight),
-      })),
+      // A virtualized list can remove a row between the query and this callback.
+      elements
+        .filter((element) => element.isConnected)
+        .map((element) => ({
+          label: element.ariaLabel ?? element.innerText,
+          hasRole: element.matches('[role], button, input, textarea'),
+          size: Math.min(element.offsetWidth, element.offsetHeight),
+        })),
     );
   return controls.map((control) => ({
     ...control,
