@@ -29,6 +29,7 @@ import {
   WordTiles,
 } from '@/scripture';
 import { spacing } from '@/styles/theme';
+import { useIsLargeText } from '@/styles/theme-context';
 
 import { FavouriteButton } from './favourite-button';
 
@@ -53,14 +54,17 @@ function MantraDetails({ mantra }: { mantra: Mantra }) {
   const { t } = useTranslation(['jaap', 'scripture']);
   const { emblemId } = useDeityLookup()(mantra.deity);
   const downloadDescription = useDownloadDescription(mantra.id);
+  const isLargeText = useIsLargeText();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   return (
     <>
       <ScreenScrollView>
-        <View style={styles.picture}>
-          <Mandala size={PICTURE_SIZE} />
-          <ArchFrame artId={emblemId} width={100} />
-        </View>
+        {!isLargeText && (
+          <View style={styles.picture}>
+            <Mandala size={PICTURE_SIZE} />
+            <ArchFrame artId={emblemId} width={100} />
+          </View>
+        )}
         <MantraCard mantra={mantra}>
           <MantraAudio mantra={mantra} />
         </MantraCard>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import {
   Skeleton,
   StatusBanner,
   TabHeader,
+  useTabPressScroll,
 } from '@/components';
 import { countMalas } from '@/practice/mala';
 import { useMantraTotals } from '@/practice/use-mantra-totals';
@@ -29,6 +30,8 @@ export function JaapCenterScreen() {
   const favouritesQuery = useFavouriteIds();
   const totals = useMantraTotals().data;
   const [deityId, setDeityId] = useState<string | null>(null);
+  const listRef = useRef<SectionList<Mantra, MantraSection>>(null);
+  useTabPressScroll(listRef);
 
   const getMalaCount = ({ id }: Mantra) =>
     countMalas(totals?.find((total) => total.mantraId === id)?.jaapCount ?? 0);
@@ -47,6 +50,7 @@ export function JaapCenterScreen() {
         }
       />
       <SectionList<Mantra, MantraSection>
+        ref={listRef}
         sections={
           favouritesQuery.isPending
             ? []

@@ -10,7 +10,7 @@ import { spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 
 import { FavouriteButton } from '../favourite-button';
-import { formatMantraPreview } from '../mantra-preview';
+import { formatMantraPreview } from '../mantra-text';
 import { MeaningButton } from './meaning-button';
 
 interface MantraRowProps {

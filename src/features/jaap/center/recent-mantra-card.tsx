@@ -13,7 +13,7 @@ import { useNowMs } from '@/time/use-now';
 
 import { getResumeCount } from '../counter/session-rules';
 import { MalaPicture } from '../mala/mala-picture';
-import { formatMantraPreview } from '../mantra-preview';
+import { formatMantraPreview } from '../mantra-text';
 
 /** The mantra that was counted last or, without one, the starter mantra. */
 export function RecentMantraCard() {

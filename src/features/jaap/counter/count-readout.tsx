@@ -28,9 +28,11 @@ export function CountReadout({ totalCount, goal, isPaused, scale }: CountReadout
   const digitScale = scale * Math.min(1, MAX_DIGIT_COUNT / String(totalCount).length);
   const isMalaComplete = getMilestone(totalCount, goal) === 'mala';
   const isSuccess = !isPaused && (isMalaComplete || totalCount >= goal);
+  const hasHintLine = scale >= MIN_HINT_SCALE;
 
   function getCaption() {
     if (isPaused) return t('paused');
+    if (totalCount === 0 && !hasHintLine) return t('hint');
     if (isMalaComplete) return t('malaComplete', { count: countMalas(totalCount) });
     return totalCount >= goal ? t('goalReached') : t('ofGoal', { goal });
   }
@@ -54,7 +56,7 @@ export function CountReadout({ totalCount, goal, isPaused, scale }: CountReadout
           {getCaption()}
         </AppText>
       </View>
-      {scale >= MIN_HINT_SCALE && (
+      {hasHintLine && (
         <AppText
           variant="bodySmall"
           color="textSecondary"

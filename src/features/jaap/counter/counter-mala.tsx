@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components';
 import { countMalas } from '@/practice/mala';
+import { spacing } from '@/styles/theme';
 
 import { Mala } from '../mala/mala';
 import { MALA_CENTER, MALA_SIZE } from '../mala/mala-geometry';
@@ -14,17 +15,23 @@ import { selectTotalCount, type JaapCounter } from './jaap-counter';
 
 /** A larger mala would blur, since Android scales the bitmap of each Svg. */
 const MAX_SCALE = 1.15;
-/** The centre line of the figures beside the tassel, in mala units. */
-const FIGURE_CENTER_Y = 404;
-const MAX_TEXT_SCALE = 1.15;
+/** The height beside the tassel, in mala units. Figures that need more extend upwards. */
+const FIGURE_ROW_HEIGHT = 104;
+const MAX_FIGURE_SCALE = 1.35;
 
 function Figure({ caption, children }: { caption: string; children: ReactNode }) {
   return (
     <View style={styles.figure}>
-      <AppText variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
+      <AppText variant="heading" align="center" maxScale={MAX_FIGURE_SCALE}>
         {children}
       </AppText>
-      <AppText variant="bodySmall" color="textSecondary" align="center" maxScale={MAX_TEXT_SCALE}>
+      <AppText
+        variant="bodySmall"
+        color="textSecondary"
+        align="center"
+        maxScale={MAX_FIGURE_SCALE}
+        style={styles.caption}
+      >
         {caption}
       </AppText>
     </View>
@@ -44,23 +51,23 @@ export function CounterMala({ counter }: { counter: JaapCounter }) {
     setScale(Math.min(MAX_SCALE, layout.width / MALA_SIZE.width, layout.height / MALA_SIZE.height));
   }
 
-  const getCenteringStyle = (y: number) => ({
-    transform: [{ translateY: (y - MALA_SIZE.height / 2) * scale }],
-  });
+  const readoutOffset = (MALA_CENTER.y - MALA_SIZE.height / 2) * scale;
 
   return (
     <View onLayout={handleLayout} style={styles.area}>
       <View style={[styles.layer, { opacity: isPaused ? 0.5 : 1, transform: [{ scale }] }]}>
         <Mala totalCount={totalCount} isGoalReached={totalCount >= goal} />
       </View>
-      <View style={[styles.layer, getCenteringStyle(MALA_CENTER.y)]}>
+      <View style={[styles.layer, { transform: [{ translateY: readoutOffset }] }]}>
         <CountReadout totalCount={totalCount} goal={goal} isPaused={isPaused} scale={scale} />
       </View>
-      <View style={[styles.layer, styles.figures, getCenteringStyle(FIGURE_CENTER_Y)]}>
-        <Figure caption={t('malas')}>{countMalas(totalCount)}</Figure>
-        <Figure caption={t('time')}>
-          <ActiveDuration counter={counter} />
-        </Figure>
+      <View style={[styles.layer, styles.figureLayer, { height: MALA_SIZE.height * scale }]}>
+        <View style={[styles.figures, { minHeight: FIGURE_ROW_HEIGHT * scale }]}>
+          <Figure caption={t('malas')}>{countMalas(totalCount)}</Figure>
+          <Figure caption={t('time')}>
+            <ActiveDuration counter={counter} />
+          </Figure>
+        </View>
       </View>
     </View>
   );
@@ -69,6 +76,8 @@ export function CounterMala({ counter }: { counter: JaapCounter }) {
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute' },
-  figures: { width: '100%', maxWidth: 460, flexDirection: 'row', gap: 80 },
+  figureLayer: { width: '100%', maxWidth: 460, justifyContent: 'flex-end' },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: 100 },
   figure: { flex: 1 },
+  caption: { marginTop: -spacing.xs },
 });

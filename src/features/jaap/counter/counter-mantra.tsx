@@ -8,7 +8,7 @@ import { useSetting } from '@/store/use-settings';
 import { spacing } from '@/styles/theme';
 import type { TextVariant } from '@/styles/typography';
 
-import { removeDandas } from '../mantra-preview';
+import { joinPadas, removeDandas } from '../mantra-text';
 
 /** In a shorter window, a verse in both scripts would leave too little room for the mala. */
 const TALL_WINDOW_HEIGHT = 760;
@@ -26,10 +26,7 @@ export function CounterMantra({ mantra }: { mantra: Mantra }) {
   const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const isVerse = splitLines(mantra.original).length > 1;
   const hasRoomForBothScripts = isTallWindow || !isVerse;
-  // A verse keeps only the line breaks that follow a danda.
-  const original = isVerse
-    ? mantra.original.replace(/([^।])\n/g, '$1 ')
-    : removeDandas(mantra.original);
+  const original = isVerse ? joinPadas(mantra.original) : removeDandas(mantra.original);
 
   return (
     <View style={styles.mantra}>

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { Mantra } from '@/catalog';
-import { hideToast, Screen, StatusBanner } from '@/components';
+import { hideToast, Screen } from '@/components';
 import { usePracticeMode } from '@/services/use-practice-mode';
-import { darkTheme, spacing } from '@/styles/theme';
+import { darkTheme } from '@/styles/theme';
 import { ThemeContext, useTheme } from '@/styles/theme-context';
 
 import { CounterFooter } from './counter-footer';
@@ -18,12 +17,12 @@ import { CountingSurface } from './counting-surface';
 import { ExitGuard } from './exit-guard';
 import type { CounterOptions } from './jaap-counter';
 import { LockOverlay } from './lock-overlay';
+import { SaveFailureBanner } from './save-failure-banner';
 import { useChant } from './use-chant';
 import { useJaapCounter } from './use-jaap-counter';
 
 /** Shared by the controls, the goal panel and the locked state, so the mala keeps its size. */
 const FOOTER_HEIGHT = 164;
-const BANNER_TOP_OFFSET = 60;
 
 interface CounterViewProps extends Pick<CounterOptions, 'lastSession' | 'requestedGoal'> {
   mantra: Mantra;
@@ -31,7 +30,6 @@ interface CounterViewProps extends Pick<CounterOptions, 'lastSession' | 'request
 
 /** Does not subscribe to the count: only the components that show it render on a tap. */
 export function CounterView({ mantra, lastSession, requestedGoal }: CounterViewProps) {
-  const { t } = useTranslation('jaap');
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const [isLocked, setIsLocked] = useState(false);
@@ -63,15 +61,7 @@ export function CounterView({ mantra, lastSession, requestedGoal }: CounterViewP
           </View>
         </View>
         {isLocked && <LockOverlay counter={counter} onUnlock={() => setIsLocked(false)} />}
-        {hasSaveFailed && (
-          <StatusBanner
-            tone="warning"
-            icon="alert-circle-outline"
-            title={t('saveFailure.title')}
-            detail={t('saveFailure.detail')}
-            style={[styles.banner, styles.inert, { top: insets.top + BANNER_TOP_OFFSET }]}
-          />
-        )}
+        {hasSaveFailed && <SaveFailureBanner />}
         <ExitGuard counter={counter} isLocked={isLocked} />
       </Screen>
     </ThemeContext>
@@ -81,5 +71,4 @@ export function CounterView({ mantra, lastSession, requestedGoal }: CounterViewP
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
-  banner: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
 });

@@ -9,7 +9,8 @@ import { spacing } from '@/styles/theme';
 import { CountingSurface } from './counting-surface';
 import type { JaapCounter } from './jaap-counter';
 
-const DIMMING_COLOR = 'rgba(0, 0, 0, 0.35)';
+/** A higher opacity would put the contrast of secondary text below 4.5. */
+const DIMMING_COLOR = 'rgba(0, 0, 0, 0.25)';
 const UNLOCK_PRESS_DURATION_MS = 1500;
 const MAX_HINT_SCALE = 1.3;
 

@@ -1,0 +1,39 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StatusBanner } from '@/components';
+import { spacing } from '@/styles/theme';
+import { FontScaleContext } from '@/styles/theme-context';
+
+const TOP_OFFSET = 56;
+/** At a larger scale the banner would cover the count on a small phone. */
+const MAX_BANNER_SCALE = 1.3;
+
+/** Lies over the mantra, and passes touches to the counting surface. */
+export function SaveFailureBanner() {
+  const { t } = useTranslation('jaap', { keyPrefix: 'saveFailure' });
+  const top = useSafeAreaInsets().top + TOP_OFFSET;
+  const fontScale = Math.min(useContext(FontScaleContext), MAX_BANNER_SCALE);
+  return (
+    <FontScaleContext value={fontScale}>
+      <StatusBanner
+        tone="warning"
+        icon="alert-circle-outline"
+        title={t('title')}
+        detail={t('detail')}
+        style={[styles.banner, { top }]}
+      />
+    </FontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'none',
+  },
+});
