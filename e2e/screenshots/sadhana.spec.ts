@@ -4,6 +4,8 @@ import { buildCompletion, buildDailySessions, buildSession } from '@test/fixture
 import { buildUserRecords } from '@test/fixtures/user-records';
 
 import { captureScreens } from '../support/capture-screens';
+import { failStatements } from '../support/fail-statements';
+import { tapMala } from '../support/tap-mala';
 
 const TODAY = '2027-10-26';
 /** Newest first. */
@@ -65,10 +67,28 @@ captureScreens('sadhana', async ({ page, t, openPath, saveScreenshot }) => {
 
   await getButton('sadhana:history.edit').click();
   await page.getByRole('button', { name: /4:30/ }).nth(1).click();
+  await getButton('common:undo').click({ trial: true });
   await saveScreenshot('sadhana-5-deleted');
 
-  await getButton('common:undo').click();
+  await getButton('common:undo').waitFor({ state: 'detached' });
   await page.getByRole('tab', { name: t('common:tabs.today') }).click();
   await getButton('sadhana:tile.label').scrollIntoViewIfNeeded();
   await saveScreenshot('sadhana-6-tile');
+});
+
+captureScreens('sadhana without a streak', async ({ page, t, openPath, saveScreenshot }) => {
+  const pressButton = (key: string) => page.getByRole('button', { name: t(key) }).click();
+
+  await openPath('/sadhana');
+  await pressButton('sadhana:empty.beginJaap');
+  await tapMala(page, 7);
+  await pressButton('common:back');
+  await page.getByText(t('sadhana:streak.goalPending')).waitFor();
+  await saveScreenshot('sadhana-7-goal-pending');
+
+  await page.goto('/jaap');
+  await failStatements(page, /FROM pooja_completions/);
+  await page.getByRole('tab', { name: t('common:tabs.sadhana') }).click();
+  await page.getByText(t('common:loadFailed')).waitFor();
+  await saveScreenshot('sadhana-8-load-failed');
 });

@@ -1,9 +1,9 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { usePanchangNames } from '@/almanac';
-import { ActionButton, AppText, SectionHeader } from '@/components';
+import { ActionButton, AppText, SectionHeader, useTabPressScroll } from '@/components';
 import type { HistoryEntry } from '@/database/practice-history-repository';
 import { useFormatters } from '@/locales/use-formatters';
 import { getCachedPanchang } from '@/panchang';
@@ -47,6 +47,8 @@ export function HistoryList({ sections, onEndReached, children }: HistoryListPro
   const today = useDeviceDate();
   const deleteEntry = useDeleteEntry();
   const [isEditing, setIsEditing] = useState(false);
+  const listRef = useRef<SectionList<HistoryEntry, HistorySection>>(null);
+  useTabPressScroll(listRef);
 
   const editButton = (
     <ActionButton
@@ -59,6 +61,7 @@ export function HistoryList({ sections, onEndReached, children }: HistoryListPro
   );
   return (
     <SectionList<HistoryEntry, HistorySection>
+      ref={listRef}
       sections={sections}
       stickySectionHeadersEnabled={false}
       windowSize={7}

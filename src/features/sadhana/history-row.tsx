@@ -52,6 +52,7 @@ export const HistoryRow = memo(function HistoryRow({
   const time = useFormatters().formatTime(entry.startedAt, clock.getTimeZone());
   const { amount, detail, status } = describeEntry(entry, t);
   const deleteEntry = () => onDelete(entry);
+  const lineStyle = [styles.line, isLargeText && styles.wrappingLine];
 
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
@@ -72,13 +73,13 @@ export const HistoryRow = memo(function HistoryRow({
             !isLargeText && <Thumbnail artId={emblemId} />
           )}
           <View accessible role="listitem" style={styles.fill}>
-            <View style={styles.line}>
+            <View style={lineStyle}>
               <AppText variant="bodyStrong" style={styles.shrinking}>
                 {title}
               </AppText>
               <AppText variant="bodyStrong">{amount}</AppText>
             </View>
-            <View style={[styles.line, isLargeText && styles.wrappingLine]}>
+            <View style={lineStyle}>
               <AppText variant="bodySmall" color="textSecondary" style={styles.shrinking}>
                 {time} · {detail}
               </AppText>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, ProgressBar, SectionHeader, Thumbnail } from '@/components';
 import type { MantraTotal } from '@/database/practice-statistics-repository';
 import { spacing } from '@/styles/theme';
+import { useIsLargeText } from '@/styles/theme-context';
 
 import { formatCount } from './format-count';
 import { useItemSummary } from './use-item-summary';
@@ -13,9 +14,10 @@ const COLLAPSED_ROW_COUNT = 3;
 
 function MantraTotalRow({ total, maxCount }: { total: MantraTotal; maxCount: number }) {
   const { title, emblemId } = useItemSummary(total.mantraId, 'jaap');
+  const isLargeText = useIsLargeText();
   return (
     <View accessible role="summary" style={styles.row}>
-      <Thumbnail artId={emblemId} />
+      {!isLargeText && <Thumbnail artId={emblemId} />}
       <View style={styles.column}>
         <View style={styles.row}>
           <AppText variant="bodyMedium" style={styles.column}>

@@ -45,6 +45,14 @@ describe('streak', () => {
     expect(await screen.findByText('Begin again today')).toBeOnTheScreen();
     expect(screen.getByText('Your longest is 3 days')).toBeOnTheScreen();
   });
+
+  test('says why five malas towards a goal of 1008 leave today unlit', async () => {
+    const session = buildSession(TODAY, { count: 540, goal: 1008, status: 'stopped' });
+
+    await launchWithHistory([session, buildSession(YESTERDAY)]);
+
+    expect(await screen.findByText(/^Reach your jaap goal/)).toBeOnTheScreen();
+  });
 });
 
 describe('totals', () => {

@@ -43,6 +43,13 @@ export function StreakCard({ streak, days }: { streak: Streak; days: DailyTotal[
   const { gradients } = useTheme();
   const isLargeText = useIsLargeText();
   const { currentDayCount, longestDayCount } = streak;
+  const today = days.at(-1);
+
+  function getDetail() {
+    if (today && today.jaapCount > 0 && today.completedCount === 0) return t('goalPending');
+    return longestDayCount > 0 ? t('longest', { count: longestDayCount }) : t('rule');
+  }
+
   return (
     <LinearGradient colors={gradients.maroon} start={[0, 0]} end={[1, 1]} style={styles.card}>
       {!isLargeText && <Mandala size={190} opacity={0.25} style={styles.mandala} />}
@@ -62,12 +69,12 @@ export function StreakCard({ streak, days }: { streak: Streak; days: DailyTotal[
           </AppText>
         )}
         <AppText variant="bodySmall" color="onHero">
-          {longestDayCount > 0 ? t('longest', { count: longestDayCount }) : t('rule')}
+          {getDetail()}
         </AppText>
       </View>
       <View style={styles.week}>
         {days.slice(-DAYS_PER_WEEK).map((day) => (
-          <StreakDay key={day.localDate} day={day} isToday={day === days.at(-1)} />
+          <StreakDay key={day.localDate} day={day} isToday={day === today} />
         ))}
       </View>
     </LinearGradient>
