@@ -7,7 +7,7 @@ import { readSamagriChecks } from '@/database/samagri-check-repository';
 import { MS_PER_MINUTE } from '@/time/zoned-time';
 import type { FakePlatform } from '@test/fakes/fake-platform';
 import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
-import { EDISON } from '@test/locations';
+import { EDISON, TORONTO } from '@test/locations';
 import { listTexts, seedProgress } from '@test/poojas';
 
 let platform: FakePlatform;
@@ -62,6 +62,15 @@ describe('timing', () => {
 
     await screen.findByText('Pradosh Kaal for pooja');
     expect(screen.getByText(suggestedRange)).toBeVisible();
+  });
+
+  test('a moonrise pooja suggests sunset to moonrise, and names the moonrise', async () => {
+    platform = createOnboardedPlatform({ location: TORONTO });
+    platform.clock.setTime('2027-10-18T12:00:00-04:00');
+    await openDetail('/pooja/karwa-chauth-pooja');
+
+    expect(screen.getByText('Best today: 6:29 – 7:59 PM')).toBeVisible();
+    expect(screen.getByText('Moonrise at 7:59 PM')).toBeVisible();
   });
 
   test('without a location, the prompt opens the city search', async () => {

@@ -36,7 +36,9 @@ export function SuggestedWindowBanner({ window, location }: SuggestedWindowBanne
   }
 
   const details = [
-    window.periodId && getPeriodName(window.periodId),
+    window.moonriseMs === undefined
+      ? window.periodId && getPeriodName(window.periodId)
+      : t('moonriseAt', { time: formatTime(window.moonriseMs, tz) }),
     isInstant && t('beginEarly'),
     civilDate > window.date && t('afterMidnight', { date: formatDayAndMonth(civilDate) }),
     rahuKaal &&

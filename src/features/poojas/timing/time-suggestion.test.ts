@@ -1,5 +1,6 @@
+import { roundToMinute } from '@/locales/formatters';
 import { calculateFestivalWindow, getCachedPanchang, getRahuKaal, hasOverlap } from '@/panchang';
-import { getZonedDate } from '@/time/zoned-time';
+import { getZonedDate, MS_PER_MINUTE } from '@/time/zoned-time';
 import { FakeRelease } from '@test/fakes/fake-release';
 import { TORONTO, TROMSO, VARANASI } from '@test/locations';
 
@@ -94,6 +95,35 @@ describe('Guru Purnima on Monday 3 July 2023, whose morning contains Rahu Kaal',
 
   test('the window moves after Rahu Kaal once the pooja no longer fits before it', () => {
     expect(suggestAt('06:45')).toMatchObject({ startMs: rahuKaal.endMs });
+  });
+});
+
+describe('Karwa Chauth on 18 October 2027, whose rite ends at moonrise', () => {
+  const formatInstant = (time: string) => `2027-10-18T${time}:00-04:00`;
+  const suggestAt = (time: string, location = TORONTO) =>
+    suggestForPooja('karwa-chauth-pooja', formatInstant(time), location);
+
+  test.each([
+    ['before moonrise, the window runs from sunset to moonrise', '12:00', '19:59'],
+    ['after moonrise, the window lasts one more hour', '20:25', '20:59'],
+  ])('%s', (_title, time, expectedEndTime) => {
+    const { startMs, endMs, moonriseMs } = suggestAt(time);
+
+    expect([startMs, endMs, moonriseMs].map(roundToMinute)).toEqual(
+      ['18:29', expectedEndTime, '19:59'].map(formatInstant).map(Date.parse),
+    );
+  });
+
+  test('the window has passed an hour after moonrise', () => {
+    expect(suggestAt('21:00')).toEqual({ type: 'passed' });
+  });
+
+  test('where the moon rises soon after sunset, the window still holds the whole pooja', () => {
+    const trondheim = { ...TROMSO, lat: 63.43, lon: 10.4 };
+
+    const { startMs, endMs, moonriseMs } = suggestAt('06:00', trondheim);
+
+    expect([startMs, endMs]).toEqual([moonriseMs - 50 * MS_PER_MINUTE, moonriseMs]);
   });
 });
 

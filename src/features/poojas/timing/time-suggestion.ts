@@ -18,6 +18,9 @@ import { getIsoWeekday, getStartOfDayMs, MS_PER_MINUTE, type IsoDate } from '@/t
 
 import type { PoojaOccurrence } from './pooja-occurrences';
 
+/** Buildings or clouds can hide the moon for this long after it rises. */
+const MOONRISE_GRACE_MS = 60 * MS_PER_MINUTE;
+
 export interface SuggestedWindow extends TimeRange {
   type: 'window';
   /** The date of the Hindu day, so a window after midnight has the previous civil date. */
@@ -25,6 +28,8 @@ export interface SuggestedWindow extends TimeRange {
   periodId: PeriodId | null;
   /** The festival's whole window. Present only when Rahu Kaal was removed from it. */
   festivalRange?: TimeRange;
+  /** Present only for a festival whose rite ends at moonrise. */
+  moonriseMs?: number;
 }
 
 /** `passed`: the festival is today and its window has ended. `unavailable`: polar day or night. */
@@ -53,6 +58,18 @@ function selectPart(
   );
 }
 
+/** Starts at `sunsetMs`, or earlier where the pooja would otherwise not end by `moonriseMs`. */
+function getMoonriseRiteRange(
+  moonriseMs: number,
+  sunsetMs: number | null,
+  { timing, nowMs }: SuggestionRequest,
+): TimeRange {
+  return {
+    startMs: Math.min(sunsetMs ?? Infinity, moonriseMs - timing.durationMin * MS_PER_MINUTE),
+    endMs: nowMs < moonriseMs ? moonriseMs : moonriseMs + MOONRISE_GRACE_MS,
+  };
+}
+
 /** Null when the festival has no window of its own outside Rahu Kaal. */
 function suggestFestivalTime(
   { festival, date }: FestivalOccurrence,
@@ -61,8 +78,13 @@ function suggestFestivalTime(
   const window = calculateFestivalWindow(festival, date, request.location);
   if (!window) return null;
 
-  const range = { startMs: window.startMs, endMs: window.endMs };
-  const rahuKaal = getRahuKaal(getCachedPanchang(date, request.location));
+  const panchang = getCachedPanchang(date, request.location);
+  const moonriseMs = window.dayWindow === 'moonrise' ? window.startMs : undefined;
+  const range =
+    moonriseMs === undefined
+      ? { startMs: window.startMs, endMs: window.endMs }
+      : getMoonriseRiteRange(moonriseMs, panchang.sunset, request);
+  const rahuKaal = getRahuKaal(panchang);
   const hasRahuKaal = rahuKaal !== null && getDurationMs(range) > 0 && hasOverlap(range, rahuKaal);
   const parts = hasRahuKaal ? subtractRange(range, rahuKaal) : [range];
   if (parts.length === 0) return null;
@@ -70,7 +92,7 @@ function suggestFestivalTime(
   const part = selectPart(parts, request);
   if (!part) return { type: 'passed' };
   const festivalRange = hasRahuKaal ? range : undefined;
-  return { type: 'window', ...part, date, periodId: window.dayWindow, festivalRange };
+  return { type: 'window', ...part, date, periodId: window.dayWindow, festivalRange, moonriseMs };
 }
 
 function suggestTimeOnDate(
