@@ -1,17 +1,26 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
-import { EDISON } from '@test/locations';
+import { EDISON, TORONTO } from '@test/locations';
 
 import { captureScreens } from '../support/capture-screens';
 import { fetchRite } from '../support/player';
 import { scrollUntilMounted } from '../support/scroll';
 
+const EKADASHI_PATTERN = /Ekadashi Pooja|एकादशी पूजा/;
 const DURING_RAHU_KAAL = '2027-10-26T14:52:00+05:30';
 /** The player ignores a tap that closely follows a change of its content. */
 const TAP_DELAY_MS = 600;
 
 const scrollToCenter = (locator: Locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+/** The distance from a card's deity line to its bottom edge, which the cards of a row share. */
+async function measureDeityLineInset(page: Page, titlePattern: RegExp, deityPattern: RegExp) {
+  const card = page.getByRole('button').filter({ hasText: titlePattern });
+  const cardBox = await card.boundingBox();
+  const deityBox = await card.getByText(deityPattern).boundingBox();
+  return cardBox.y + cardBox.height - deityBox.y;
+}
 
 captureScreens('pooja list', async ({ page, t, openPath, saveScreenshot }) => {
   const selectCategory = (category: string) =>
@@ -30,6 +39,14 @@ captureScreens('pooja list', async ({ page, t, openPath, saveScreenshot }) => {
   await scrollUntilMounted(chhathCard);
   await scrollToCenter(chhathCard);
   await saveScreenshot('poojas-03-offline');
+
+  await page.getByRole('button', { name: EKADASHI_PATTERN }).last().click();
+  await page.getByText(t('downloads:labels.queued'), { exact: true }).waitFor();
+  await saveScreenshot('poojas-03-queued');
+  expect(await measureDeityLineInset(page, EKADASHI_PATTERN, /^(Vishnu|विष्णु)$/)).toBeCloseTo(
+    await measureDeityLineInset(page, /Chhath Pooja|छठ पूजा/, /^(Surya|सूर्य)$/),
+    0,
+  );
 
   await chhathCard.click();
   await page.getByRole('heading', { name: t('downloads:whenOnline') }).waitFor();
@@ -86,6 +103,17 @@ captureScreens('festival pooja', async ({ page, t, openPath, saveScreenshot }) =
   await openPath('/pooja/saraswati-pooja');
   await scrollToCenter(page.getByText(t('poojas:plannedStart.title')));
   await saveScreenshot('poojas-10-festival-window');
+});
+
+captureScreens('moonrise pooja', async ({ page, t, openPath, saveScreenshot }) => {
+  for (const [name, time] of Object.entries({ before: '12:00', after: '20:25' })) {
+    await openPath('/pooja/karwa-chauth-pooja', {
+      settings: { location: TORONTO },
+      time: `2027-10-18T${time}:00-04:00`,
+    });
+    await scrollToCenter(page.getByText(/^Moonrise at 7:59|7:59 पर$/));
+    await saveScreenshot(`poojas-18-${name}-moonrise`);
+  }
 });
 
 captureScreens('pooja preparation', async ({ page, t, openPath, saveScreenshot }) => {

@@ -47,6 +47,11 @@ export const PoojaCard = memo(function PoojaCard({
             <View style={styles.fill}>
               {date !== undefined && <DateLabel date={date} todayDate={todayDate} />}
               <AppText variant="bodyStrong">{item.title[language]}</AppText>
+              {isUnavailable && (
+                <AppText variant="caption" color="textGold">
+                  {t('downloads:whenOnline')}
+                </AppText>
+              )}
             </View>
             <View style={styles.facts}>
               <AppText variant="bodySmall" color="textSecondary">
@@ -55,11 +60,6 @@ export const PoojaCard = memo(function PoojaCard({
               {item.durationMin !== undefined && (
                 <AppText variant="bodySmall" color="textSecondary">
                   {t('minutes', { minuteCount: item.durationMin })}
-                </AppText>
-              )}
-              {isUnavailable && (
-                <AppText variant="caption" color="textGold">
-                  {t('downloads:whenOnline')}
                 </AppText>
               )}
             </View>
