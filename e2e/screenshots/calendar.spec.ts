@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { TORONTO, TROMSO } from '@test/locations';
+import { EDISON, TORONTO, TROMSO } from '@test/locations';
 
 import { captureScreens } from '../support/capture-screens';
+import { failStatements } from '../support/fail-statements';
 
 async function scrollToText(page: Page, text: string) {
   const element = page.getByText(text, { exact: true }).first();
@@ -77,6 +78,24 @@ test.describe(() => {
     await page.getByText(t('festivals:moonriseFast.moonrise')).scrollIntoViewIfNeeded();
     await saveScreenshot('festival-moonrise');
   });
+
+  captureScreens('Diwali abroad', async ({ page, openPath, saveScreenshot }) => {
+    await openPath('/festival/diwali', { settings: { location: EDISON } });
+    await page.getByText(/^(In India|भारत में).*29/).scrollIntoViewIfNeeded();
+    await saveScreenshot('festival-india-date');
+  });
+});
+
+captureScreens('Failed checklist save', async ({ page, t, openPath, saveScreenshot }) => {
+  const checkbox = page.getByRole('checkbox').first();
+  await openPath('/festival/diwali');
+  await checkbox.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await failStatements(page, /INTO festival_checks/);
+
+  await checkbox.click();
+  await page.getByText(t('common:saveFailed')).waitFor();
+  await expect(checkbox).not.toBeChecked();
+  await saveScreenshot('festival-checklist-save-failed');
 });
 
 captureScreens('Unknown festival', async ({ page, t, openPath, saveScreenshot }) => {

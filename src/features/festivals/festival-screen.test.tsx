@@ -21,6 +21,17 @@ describe('Festival detail', () => {
 
     await expectText(/^Thursday, 28 October/);
     await expectText('5:59 – 8:40 PM');
+    await expectText('In India it is on Friday, 29 October. The date above is for your city.');
+  });
+
+  test.each([
+    ['is the same', '2027-10-18'],
+    ['is not published', '2023-11-01'],
+  ])("omits India's date when it %s", async (_title, date) => {
+    await launchOffline(`/festival/karwa-chauth?date=${date}`, { location: TORONTO });
+
+    await expectText('Moonrise');
+    expect(screen.queryByText(/^In India/)).toBeNull();
   });
 
   test("gives Karwa Chauth's local date, and moonrise as one time", async () => {
@@ -78,6 +89,17 @@ describe('Festival alerts', () => {
     await act(async () => platform.notifications.tapAlert(listDiwaliAlerts()[0]));
 
     await expectDiwaliOverToday();
+  });
+
+  test('a tap closes the sheet that would cover the festival', async () => {
+    const { platform, listDiwaliAlerts } = await launchWithAlerts();
+    await pressControl('Share');
+    await screen.findByLabelText('Close');
+
+    await act(async () => platform.notifications.tapAlert(listDiwaliAlerts()[0]));
+
+    await screen.findByRole('heading', { name: 'Diwali' });
+    expect(screen.queryAllByLabelText('Close', { includeHiddenElements: true })).toHaveLength(0);
   });
 
   test('a change of settings replaces the alert', async () => {

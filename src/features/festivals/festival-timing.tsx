@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { countDaysUntilFestival, TimeZoneNote, type Today } from '@/almanac';
+import { countDaysUntilFestival, TimeZoneNote, TimingNote, type Today } from '@/almanac';
 import { AppText, Card, StatusBanner } from '@/components';
+import { useFormatters } from '@/locales/use-formatters';
 import { calculateFestivalWindow, type FestivalOccurrence } from '@/panchang';
 import { spacing } from '@/styles/theme';
 import { createThemedStyles, useIsLargeText } from '@/styles/theme-context';
+import { parseIsoDate } from '@/time/zoned-time';
 
 import { PoojaWindowNotes, PoojaWindowTimes } from './pooja-window';
 
@@ -26,6 +28,15 @@ function Countdown({ dayCount }: { dayCount: number }) {
       )}
     </View>
   );
+}
+
+function IndiaDateNote({ festival: { publishedDates }, date }: FestivalOccurrence) {
+  const { t } = useTranslation('festivals');
+  const { formatDate } = useFormatters();
+  const { year } = parseIsoDate(date);
+  const indiaDate = publishedDates.find((isoDate) => parseIsoDate(isoDate).year === year);
+  if (indiaDate === undefined || publishedDates.includes(date)) return null;
+  return <TimingNote icon="earth-outline" text={t('indiaDate', { date: formatDate(indiaDate) })} />;
 }
 
 /** The countdown and the pooja window, with whatever qualifies them. */
@@ -52,13 +63,14 @@ export function FestivalTiming({
         {windowProps && <PoojaWindowTimes {...windowProps} />}
       </Card>
       {windowProps && <PoojaWindowNotes {...windowProps} />}
+      <IndiaDateNote {...occurrence} />
       <TimeZoneNote date={occurrence.date} />
       {location === null && (
         <StatusBanner
           tone="info"
           title={t('noLocation.title')}
           detail={t('noLocation.detail')}
-          action={{ label: t('panchang:setLocation'), onPress: () => router.push('/location') }}
+          action={{ label: t('panchang:setLocation'), onPress: () => router.navigate('/location') }}
         />
       )}
     </>
