@@ -52,3 +52,11 @@ captureScreens('change of location', async ({ page, t, openPath, saveScreenshot 
   await polarCityOption.click();
   await saveScreenshot('location-3-polar-night', { expectedLatinPattern: /^Longyearbyen/ });
 });
+
+captureScreens('unreadable city list', async ({ page, t, openPath, saveScreenshot }) => {
+  await page.route(/\/cities[^/]*\.txt/, (route) => route.abort());
+  await openPath('/location');
+  await page.getByRole('textbox').fill('अल्मोड़ा');
+  await page.getByText(t('location:cityListFailed')).waitFor();
+  await saveScreenshot('location-4-city-list-failed');
+});

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { createOnboardedPlatform, launchApp, pressControl } from '@test/launch-app';
@@ -19,11 +19,6 @@ function renderProviders(platform) {
 function renderWithFailingMigration(platform) {
   platform.database.failurePattern = /CREATE TABLE/;
   renderProviders(platform);
-}
-
-async function typeCityQuery(query: string) {
-  const searchField = await screen.findByLabelText('City or town');
-  await act(async () => fireEvent.changeText(searchField, query));
 }
 
 test("a failed migration is reported in the user's language", async () => {
@@ -55,19 +50,6 @@ test.each([
   await pressControl('Retry');
 
   expect(await screen.findByText('Started')).toBeVisible();
-});
-
-test('Retry restores the city search after a failed read of the city list', async () => {
-  const platform = createOnboardedPlatform();
-  await launchApp(platform, '/location');
-  jest.spyOn(platform.files, 'readDataAsset').mockRejectedValueOnce(new Error('read failed: EIO'));
-  await typeCityQuery('Almora');
-  await screen.findByText('Something went wrong');
-
-  await pressControl('Retry');
-  await typeCityQuery('Almora');
-
-  expect(await screen.findByRole('radio', { name: /^Almora/ })).toBeVisible();
 });
 
 test('a render error shows a recovery screen, whose Retry renders again', async () => {

@@ -88,6 +88,20 @@ test('the city list is not read before the first keystroke', async () => {
   expect(readDataAsset.mock.calls).toEqual([['catalog']]);
 });
 
+test('after a failed read of the city list, Retry searches for the typed query', async () => {
+  const platform = createOnboardedPlatform();
+  const { typeQuery } = await openLocationScreen(platform);
+  jest.spyOn(platform.files, 'readDataAsset').mockRejectedValueOnce(new Error('read failed: EIO'));
+  await typeQuery('Almora');
+  await screen.findByText('Could not load the list of cities');
+  expect(screen.getByLabelText('City or town')).toHaveDisplayValue('Almora');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByRole('radio', { name: /^Almora/ })).toBeVisible();
+  expect(screen.queryByText('Could not load the list of cities')).toBeNull();
+});
+
 test('a small town typed in Hindi is shown without Latin letters', async () => {
   await launchApp(createOnboardedPlatform({ language: 'hi' }), '/location');
   const searchField = await screen.findByLabelText('शहर या कस्बा');

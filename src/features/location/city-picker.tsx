@@ -41,7 +41,7 @@ export function CityPicker({
   const isCompact = useIsCompactLayout();
   const [query, setQuery] = useState('');
   const [selectedCity, setSelectedCity] = useState<City | null>(null);
-  const cities = useCitySearch(query);
+  const search = useCitySearch(query);
   const isSearching = query.trim() !== '';
 
   function changeQuery(text: string) {
@@ -67,7 +67,7 @@ export function CityPicker({
         />
         {isSearching ? (
           <CityResults
-            cities={cities}
+            search={search}
             query={query}
             selectedCity={selectedCity}
             onSelect={selectCity}

@@ -5,17 +5,22 @@ import { radii } from '@/styles/theme';
 
 import type { City } from './city-list';
 import { CityRow } from './city-row';
+import type { useCitySearch } from './use-city-search';
 
 interface CityResultsProps {
-  /** Undefined while loading. */
-  cities: City[] | undefined;
+  search: ReturnType<typeof useCitySearch>;
   query: string;
   selectedCity: City | null;
   onSelect(city: City): void;
 }
 
-export function CityResults({ cities, query, selectedCity, onSelect }: CityResultsProps) {
-  const { t } = useTranslation('location');
+export function CityResults({ search, query, selectedCity, onSelect }: CityResultsProps) {
+  const { t } = useTranslation(['location', 'common']);
+  const { cities, isError, retryLoad } = search;
+  if (isError) {
+    const action = { label: t('common:retry'), onPress: retryLoad };
+    return <StatusBanner tone="warning" title={t('cityListFailed')} action={action} />;
+  }
   if (!cities) return <Skeleton height={208} borderRadius={radii.card} />;
   if (cities.length === 0) {
     return (

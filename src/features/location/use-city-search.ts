@@ -3,22 +3,23 @@ import { useDeferredValue, useMemo } from 'react';
 
 import { usePlatform } from '@/services/services-context';
 
-import { loadCityList, type City } from './city-list';
+import { loadCityList } from './city-list';
 import { createCityIndex, searchCities } from './city-search';
 
-/** Undefined while `query` is blank, and until the first search has loaded the city list. */
-export function useCitySearch(query: string): City[] | undefined {
+/** `cities` is undefined while `query` is blank, and until a search has loaded the city list. */
+export function useCitySearch(query: string) {
   const { files } = usePlatform();
   const deferredQuery = useDeferredValue(query.trim());
-  const { data: index } = useQuery({
+  const indexQuery = useQuery({
     queryKey: ['city-index'],
     queryFn: async () => createCityIndex(await loadCityList(files)),
     enabled: deferredQuery !== '',
     staleTime: 'static',
-    throwOnError: true,
   });
-  return useMemo(
+  const index = indexQuery.data;
+  const cities = useMemo(
     () => (index && deferredQuery !== '' ? searchCities(index, deferredQuery) : undefined),
     [index, deferredQuery],
   );
+  return { cities, isError: indexQuery.isError, retryLoad: () => void indexQuery.refetch() };
 }
