@@ -47,6 +47,9 @@ captureScreens('settings', async ({ page, t, openPath, saveScreenshot }) => {
   await saveScreenshot('settings-05-backup-empty');
   await pickFile('settings:backup.import', backupText.slice(0, 1000));
   await saveScreenshot('settings-06-backup-rejected');
+  await pickFile('settings:backup.rejection.retry', backupText.replace('"note"', '"nte"'));
+  await page.getByText(t('settings:backup.rejection.invalidRecord.title')).waitFor();
+  await saveScreenshot('settings-06-backup-damaged');
   await pickFile('settings:backup.rejection.retry', backupText);
   await saveScreenshot('settings-07-backup-preview');
   await pressButton(page, t('settings:backup.preview.confirm'));

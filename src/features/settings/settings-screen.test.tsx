@@ -176,6 +176,16 @@ describe('backup', () => {
     expect(await screen.findByText('Found in this backup')).toBeVisible();
   });
 
+  test('a damaged record is named by its kind and its number', async () => {
+    const file = JSON.parse(fileText);
+    file.records.jaap_sessions[3].count = -1;
+    await launchApp(platform, '/settings/backup');
+
+    await pickFile(JSON.stringify(file));
+
+    expect(await screen.findByText(/^Record 4 under “Jaap sessions” is/)).toBeVisible();
+  });
+
   test('an import onto a full disk is reported, and can be repeated', async () => {
     await launchApp(platform, '/settings/backup');
     await pickFile(fileText);

@@ -69,16 +69,17 @@ test.each([
   ['pooja_completions', 'startedAt', 9e15],
   ['samagri_checks', 'checkedItemIds', 'diya'],
   ['favourites', 'updatedAt', undefined],
-])('%s.%s of %j is reported by its path', (table, column, value) => {
+])('%s.%s of %j is reported by its table and row number', (table, column, value) => {
   const result = parseEditedFile((file) => (file.records[table][0][column] = value));
 
-  expect(result).toEqual({ failure: 'invalidField', fieldPath: `records.${table}[0].${column}` });
+  expect(result).toEqual({ failure: 'invalidRecord', record: { table, rowNumber: 1 } });
 });
 
-test('an export time in seconds is reported by its name', () => {
-  const result = parseEditedFile((file) => (file.exportedAt /= 1000));
-
-  expect(result).toEqual({ failure: 'invalidField', fieldPath: 'exportedAt' });
+test.each([
+  ['an export time in seconds', (file) => (file.exportedAt /= 1000)],
+  ['a missing table', (file) => delete file.records.bookmarks],
+])('%s is an invalid field outside any record', (_, editFile) => {
+  expect(parseEditedFile(editFile)).toEqual({ failure: 'invalidField' });
 });
 
 test('a record made on the day that the clock was reset to 1970 is accepted', () => {
@@ -94,7 +95,7 @@ test('a note is limited to 500 code points, as in the database', () => {
     parseEditedFile((file) => (file.records.bookmarks[0].note = note));
 
   expect(parseWithNote('🙏'.repeat(500))).toHaveProperty('backup');
-  expect(parseWithNote('🙏'.repeat(501))).toHaveProperty('failure', 'invalidField');
+  expect(parseWithNote('🙏'.repeat(501))).toHaveProperty('failure', 'invalidRecord');
 });
 
 test('an invalid setting is dropped, and the others are kept', () => {

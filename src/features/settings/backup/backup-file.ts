@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { instantSchema, userRecordsSchema } from '@/database/backup-schema';
+import { instantSchema, userRecordsSchema, type UserTableName } from '@/database/backup-schema';
 import { pickValidSettings } from '@/store/settings';
 
 const BACKUP_FORMAT = 'vidhivat-backup';
@@ -33,9 +33,10 @@ export interface BackupRejection {
     | 'malformed'
     | 'foreign'
     | 'newerVersion'
-    | 'invalidField';
-  /** Of the first invalid field, such as `records.bookmarks[3].verse`. */
-  fieldPath?: string;
+    | 'invalidField'
+    | 'invalidRecord';
+  /** Present for `invalidRecord`. `rowNumber` is one-based. */
+  record?: { table: UserTableName; rowNumber: number };
 }
 
 export type BackupReadResult = { backup: Backup } | BackupRejection;
@@ -50,8 +51,11 @@ function classifyInvalidJson(text: string): BackupRejection['failure'] {
   return FILE_END_PATTERN.test(text) ? 'malformed' : 'truncated';
 }
 
-function formatFieldPath(issue: v.GenericIssue): string | undefined {
-  return v.getDotPath(issue)?.replace(/\.(\d+)/g, '[$1]');
+function classifyIssue({ path }: v.GenericIssue): BackupRejection {
+  const [, table, rowIndex] = path?.map(({ key }) => key) ?? [];
+  if (typeof rowIndex !== 'number') return { failure: 'invalidField' };
+  const record = { table: table as UserTableName, rowNumber: rowIndex + 1 };
+  return { failure: 'invalidRecord', record };
 }
 
 function validateBackup(value: unknown): BackupReadResult {
@@ -60,8 +64,7 @@ function validateBackup(value: unknown): BackupReadResult {
   if (header.output.version > BACKUP_VERSION) return { failure: 'newerVersion' };
 
   const result = v.safeParse(backupSchema, value, { abortEarly: true });
-  if (result.success) return { backup: result.output };
-  return { failure: 'invalidField', fieldPath: formatFieldPath(result.issues[0]) };
+  return result.success ? { backup: result.output } : classifyIssue(result.issues[0]);
 }
 
 export function parseBackup(bytes: Uint8Array): BackupReadResult {

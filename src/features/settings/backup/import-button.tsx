@@ -9,7 +9,7 @@ import { getZonedDate, parseIsoDate } from '@/time/zoned-time';
 
 import type { Backup, BackupRejection } from './backup-file';
 import { importBackup, MAX_BACKUP_BYTES, pickBackup } from './backup-transfer';
-import { RecordSummary } from './record-summary';
+import { getCategoryName, RecordSummary } from './record-summary';
 
 function PreviewSheet({ backup, onClose }: { backup: Backup; onClose(): void }) {
   const { t } = useTranslation('settings', { keyPrefix: 'backup.preview' });
@@ -50,18 +50,24 @@ interface RejectionSheetProps extends BackupRejection {
   onClose(): void;
 }
 
-function RejectionSheet({ failure, fieldPath, onRetry, onClose }: RejectionSheetProps) {
-  const { t } = useTranslation('settings', { keyPrefix: 'backup.rejection' });
+function RejectionSheet({ failure, record, onRetry, onClose }: RejectionSheetProps) {
+  const { t } = useTranslation('settings', { keyPrefix: 'backup' });
   const maxSize = useFormatters().formatBytes(MAX_BACKUP_BYTES);
+  const category = record && t(`categories.${getCategoryName(record.table)}`);
   return (
-    <OptionsSheet isOpen title={t('title')} subtitle={t('unchanged')} onClose={onClose}>
+    <OptionsSheet
+      isOpen
+      title={t('rejection.title')}
+      subtitle={t('rejection.unchanged')}
+      onClose={onClose}
+    >
       <StatusBanner
         tone="warning"
         icon="alert-circle-outline"
-        title={t(`${failure}.title`, { maxSize })}
-        detail={t(`${failure}.detail`, { fieldPath })}
+        title={t(`rejection.${failure}.title`, { maxSize })}
+        detail={t(`rejection.${failure}.detail`, { category, rowNumber: record?.rowNumber })}
       />
-      <ActionButton label={t('retry')} onPress={onRetry} />
+      <ActionButton label={t('rejection.retry')} onPress={onRetry} />
     </OptionsSheet>
   );
 }

@@ -16,6 +16,12 @@ const CATEGORIES = [
   { name: 'checklists', artId: 'thali', tables: ['samagri_checks', 'festival_checks'] },
 ] as const;
 
+/** The fallback is for `chapter_progress`, whose rows no category counts. */
+export function getCategoryName(table: UserTableName) {
+  const category = CATEGORIES.find(({ tables }) => tables.some((name) => name === table));
+  return category?.name ?? 'readingPositions';
+}
+
 /** Omits the categories that have no records. */
 export function RecordSummary({ getRowCount }: { getRowCount(table: UserTableName): number }) {
   const { t } = useTranslation('settings', { keyPrefix: 'backup' });
