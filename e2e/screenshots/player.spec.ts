@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Pooja } from '@/catalog/types';
+import { TORONTO } from '@test/locations';
 
 import { captureScreens } from '../support/capture-screens';
 import { fetchRite, skipClip } from '../support/player';
@@ -166,4 +167,16 @@ captureScreens('player with a failing database', async ({ page, t, openPath, sav
   await pressButton('player:finish');
   await page.getByText(t('player:completion.title.pooja')).waitFor();
   await saveScreenshot('player-25-completion-save-failed');
+});
+
+captureScreens('moonrise step', async ({ page, t, openPath, saveScreenshot }) => {
+  const rite = await fetchRite(page, 'pooja', 'karwa-chauth-pooja');
+
+  await openPath('/player/karwa-chauth-pooja', {
+    settings: { location: TORONTO },
+    time: '2027-10-18T19:20:00-04:00',
+  });
+  await createPlayerDriver(page, t, rite).selectStep('wait-for-moon');
+  await expect(page.getByText(/7:59/).last()).toBeInViewport();
+  await saveScreenshot('player-moonrise');
 });
