@@ -11,6 +11,9 @@ export interface SerializedSearchIndex {
   chunks: string[];
 }
 
+/** No reader requests this version, so an index that has it counts as absent. */
+const INCOMPLETE_FORMAT_VERSION = -1;
+
 /** Returns null also when the stored index has another `formatVersion`. */
 export async function readSearchIndex(
   database: Database,
@@ -33,23 +36,33 @@ export async function readSearchIndex(
   return header && { source, formatVersion, ...header, chunks: chunkRows.map((row) => row.json) };
 }
 
-export function saveSearchIndex(
+/**
+ * Commits each chunk separately, so that another query waits for one chunk instead of megabytes.
+ * A later call with the same `source` and another `revision` cancels this one.
+ */
+export async function saveSearchIndex(
   database: Database,
   { source, formatVersion, revision, chunks }: SerializedSearchIndex,
 ): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    // REPLACE deletes the previous row, which cascades to its chunks.
-    await transaction.run('REPLACE INTO search_indexes VALUES (?, ?, ?)', [
-      source,
-      formatVersion,
-      revision,
-    ]);
-    for (const [position, json] of chunks.entries()) {
-      await transaction.run('INSERT INTO search_index_chunks VALUES (?, ?, ?)', [
-        source,
-        position,
-        json,
-      ]);
-    }
-  });
+  const condition = 'WHERE source = ? AND revision = ?';
+  // REPLACE would cascade to every previous chunk in one statement.
+  await database.run(
+    `INSERT INTO search_indexes VALUES (?, ?, ?) ON CONFLICT DO UPDATE
+     SET formatVersion = excluded.formatVersion, revision = excluded.revision`,
+    [source, INCOMPLETE_FORMAT_VERSION, revision],
+  );
+  for (const [position, json] of chunks.entries()) {
+    const { changedRowCount } = await database.run(
+      `REPLACE INTO search_index_chunks SELECT source, ?, ? FROM search_indexes ${condition}`,
+      [position, json, source, revision],
+    );
+    if (changedRowCount === 0) return;
+  }
+  await database.run(
+    `DELETE FROM search_index_chunks
+     WHERE position >= ? AND source = (SELECT source FROM search_indexes ${condition})`,
+    [chunks.length, source, revision],
+  );
+  const parameters = [formatVersion, source, revision];
+  await database.run(`UPDATE search_indexes SET formatVersion = ? ${condition}`, parameters);
 }

@@ -1,5 +1,6 @@
 import { extractChapter, extractOutline, isText, joinText } from '@/catalog/text-parts';
 import type { CatalogEntry, Entity, IndexItem, TextChapter, TextOutline } from '@/catalog/types';
+import type { SqlValue } from '@/platform/platform-services';
 
 import type { Database, Transaction } from './database';
 
@@ -50,22 +51,35 @@ export async function readEntity(database: Database, item: IndexItem): Promise<E
   return outline && joinText(outline, chapters);
 }
 
-export async function saveEntity(transaction: Transaction, { item, entity }: CatalogEntry) {
-  // REPLACE deletes the previous row, which cascades to its chapters.
-  await transaction.run('REPLACE INTO stored_entities VALUES (?, ?, ?, ?)', [
+/**
+ * Appends `rows` to `sqlPrefix` as one statement. Each statement of a transaction waits for the
+ * JavaScript thread, so one per row would block the queue for seconds while that thread is busy.
+ */
+async function insertRows(transaction: Transaction, sqlPrefix: string, rows: SqlValue[][]) {
+  if (rows.length === 0) return;
+  const placeholders = rows.map((row) => `(${row.map(() => '?').join()})`).join();
+  await transaction.run(`${sqlPrefix} VALUES ${placeholders}`, rows.flat());
+}
+
+/** The IDs of `entries` must be distinct. */
+export async function saveEntities(transaction: Transaction, entries: CatalogEntry[]) {
+  const entityRows = entries.map(({ item, entity }) => [
     entity.id,
     JSON.stringify(item),
     JSON.stringify(entity.audioFiles?.map((file) => file.path) ?? []),
     JSON.stringify(isText(entity) ? extractOutline(entity) : entity),
   ]);
-  if (!isText(entity)) return;
-  for (const { number } of entity.chapters) {
-    await transaction.run('INSERT INTO stored_chapters VALUES (?, ?, ?)', [
-      entity.id,
+  const texts = entries.map(({ entity }) => entity).filter(isText);
+  const chapterRows = texts.flatMap((text) =>
+    text.chapters.map(({ number }) => [
+      text.id,
       number,
-      JSON.stringify(extractChapter(entity, number)),
-    ]);
-  }
+      JSON.stringify(extractChapter(text, number)),
+    ]),
+  );
+  // REPLACE deletes the previous row, which cascades to its chapters.
+  await insertRows(transaction, 'REPLACE INTO stored_entities', entityRows);
+  await insertRows(transaction, 'INSERT INTO stored_chapters', chapterRows);
 }
 
 export async function deleteEntities(database: Database, ids: string[]) {

@@ -26,6 +26,17 @@ test('bundled items are refreshed after an index fetch, with one state change', 
   expect(handleChange).toHaveBeenCalledTimes(1);
 });
 
+test('storing every bundled item blocks the database for only a few statements', async () => {
+  const { platform, catalog, downloads } = await startServices();
+  await downloads.waitUntilIdle();
+  platform.database.statementCount = 0;
+
+  await downloads.refreshBundledItems();
+
+  expect(catalog.store.getState().databaseItemsById.size).toBeGreaterThan(50);
+  expect(platform.database.statementCount).toBeLessThan(10);
+});
+
 test('a later refresh fetches only the changed item, which is kept for offline use', async () => {
   const services = await startServices();
   const { host } = services.platform;

@@ -33,7 +33,7 @@ export async function createDownloadStorage(
     const { entries = [], downloads = [], deletedContentIds = [] } = changes;
     if (entries.length + downloads.length + deletedContentIds.length === 0) return;
     await database.runTransaction(async (transaction) => {
-      for (const entry of entries) await entityRepository.saveEntity(transaction, entry);
+      await entityRepository.saveEntities(transaction, entries);
       await downloadRepository.saveDownloads(transaction, downloads);
       await downloadRepository.deleteDownloads(transaction, deletedContentIds);
     });

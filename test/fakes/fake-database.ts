@@ -10,6 +10,7 @@ import type { DatabaseService, SqlConnection } from '@/platform/platform-service
 export class FakeDatabaseService implements DatabaseService {
   /** Statements that match this pattern fail, as they do on a full disk. */
   failurePattern: RegExp | null = null;
+  statementCount = 0;
   private readonly path = join(globalThis.temporaryDirectory, `${randomUUID()}.db`);
   private connection: Database | null = null;
 
@@ -22,6 +23,7 @@ export class FakeDatabaseService implements DatabaseService {
     const runStatement = async (sql: string, operation: () => any) => {
       if (!connection.isOpen) return new Promise(() => undefined);
       if (this.failurePattern?.test(sql)) throw new Error('database or disk is full');
+      this.statementCount += 1;
       return operation();
     };
     return {
