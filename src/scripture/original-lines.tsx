@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import type { Verse } from '@/catalog/types';
 import { AppText } from '@/components';
@@ -9,19 +9,19 @@ import type { ColorName } from '@/styles/theme';
 import { splitLines } from './passage';
 import { chooseScriptureVariant } from './scripture-variant';
 
-interface OriginalLinesProps {
+interface OriginalLinesProps extends Pick<ViewProps, 'onLayout'> {
   passage: Pick<Verse, 'original' | 'speaker' | 'speakerLineIndex'>;
   recitedLineIndex?: number | null;
   color?: ColorName;
 }
 
-export function OriginalLines({ passage, recitedLineIndex, color }: OriginalLinesProps) {
+export function OriginalLines({ passage, recitedLineIndex, color, onLayout }: OriginalLinesProps) {
   const language = useLanguage();
   const { speaker, speakerLineIndex = 0 } = passage;
   const lines = splitLines(passage.original);
   const variant = chooseScriptureVariant(lines);
   return (
-    <View>
+    <View onLayout={onLayout}>
       {lines.map((line, lineIndex) => (
         <Fragment key={lineIndex}>
           {speaker && lineIndex === speakerLineIndex && (

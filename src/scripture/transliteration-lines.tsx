@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components';
 import { useSetting } from '@/store/use-settings';
@@ -7,7 +7,7 @@ import { getTransliteration } from './easy-spelling';
 import { isProse, splitLines, type Passage } from './passage';
 import { formatSyllables } from './syllables';
 
-interface TransliterationLinesProps {
+interface TransliterationLinesProps extends Pick<ViewProps, 'onLayout'> {
   passage: Pick<Passage, 'language' | 'transliteration'>;
   recitedLineIndex?: number | null;
   /** Pronunciation help: larger, upright and in easy spelling, whatever the setting. */
@@ -18,6 +18,7 @@ export function TransliterationLines({
   passage,
   recitedLineIndex,
   isSyllabified = false,
+  onLayout,
 }: TransliterationLinesProps) {
   const style = useSetting('transliterationStyle');
   if (isProse(passage)) return null;
@@ -27,7 +28,7 @@ export function TransliterationLines({
     : splitLines(getTransliteration(passage, style));
   const color = isSyllabified ? 'textPrimary' : 'textSecondary';
   return (
-    <View>
+    <View onLayout={onLayout}>
       {lines.map((line, lineIndex) => (
         <AppText
           key={lineIndex}

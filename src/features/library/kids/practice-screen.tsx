@@ -1,29 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isRunning } from '@/audio';
 import { useDeityLookup, useText, type Text } from '@/catalog';
 import {
   AppText,
   Screen,
   ScreenHeader,
-  ScreenScrollView,
   SegmentedControl,
   StatusBanner,
   Thumbnail,
 } from '@/components';
 import { DownloadControl } from '@/downloads';
 import { useLanguage } from '@/locales/use-language';
-import { getVerseMeaning, MantraCard, ProvenanceRow } from '@/scripture';
+import { ProvenanceRow } from '@/scripture';
+import { AutoScrollView } from '@/scripture/auto-scroll';
 import { usePracticeMode } from '@/services/use-practice-mode';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 
 import { PendingTextScreen } from '../pending-text-screen';
-import { KIDS_TRANSLATION_ID } from '../text-items';
 import { VoiceNote } from '../voice-note';
 import { PracticeControls } from './practice-controls';
+import { PracticeVerse } from './practice-verse';
 import { useRepeatPractice } from './use-repeat-practice';
 
 const REPEAT_COUNTS = [1, 2, 3];
@@ -38,13 +39,9 @@ function Practice({ text, shouldAutoplay }: { text: Text; shouldAutoplay: boolea
   const verse = verses[verseIndex];
   const positionLabel =
     verses.length > 1 && t('labelOfTotal', { label: verseIndex + 1, total: verses.length });
-  const scrollViewRef = useRef<ScrollView>(null);
+  const insets = useSafeAreaInsets();
   const hasFailed = practice.status === 'failed';
   usePracticeMode();
-  // A new verse and the failure banner both begin at the top.
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [verseIndex, hasFailed]);
 
   return (
     <Screen>
@@ -53,7 +50,7 @@ function Practice({ text, shouldAutoplay }: { text: Text; shouldAutoplay: boolea
         subtitle={[t('kids.sayItWithMe'), positionLabel].filter(Boolean).join(' · ')}
         actions={<DownloadControl itemId={text.id} isNarrow />}
       />
-      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <AutoScrollView requestId={practice.requestId} resetKey={`${verseIndex}/${hasFailed}`}>
         {hasFailed && (
           <StatusBanner
             tone="warning"
@@ -68,9 +65,10 @@ function Practice({ text, shouldAutoplay }: { text: Text; shouldAutoplay: boolea
           </View>
         )}
         {verse && (
-          <MantraCard
-            mantra={{ ...verse, meaning: getVerseMeaning(verse, KIDS_TRANSLATION_ID) }}
-            isSyllabified={language === 'en'}
+          <PracticeVerse
+            key={`${verseIndex}/${practice.repeatCount}`}
+            verse={verse}
+            isActive={isRunning(practice.status)}
           />
         )}
         {practice.hasAudio ? (
@@ -97,8 +95,10 @@ function Practice({ text, shouldAutoplay }: { text: Text; shouldAutoplay: boolea
             detail={t('kids.noAudioDetail')}
           />
         )}
-        <ProvenanceRow provenance={text.provenance} title={t('aboutText')} />
-      </ScreenScrollView>
+        <View style={{ paddingBottom: insets.bottom }}>
+          <ProvenanceRow provenance={text.provenance} title={t('aboutText')} />
+        </View>
+      </AutoScrollView>
       <PracticeControls practice={practice} />
     </Screen>
   );
@@ -112,7 +112,6 @@ export function PracticeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm },
   art: { alignItems: 'center' },
   repeatOptions: { gap: spacing.xs },
 });

@@ -7,10 +7,11 @@ import { useLanguage } from '@/locales/use-language';
 import {
   getTransliteration,
   MeaningText,
+  PronunciationButton,
   splitLines,
   useRecitedLineIndex,
-  PronunciationButton,
 } from '@/scripture';
+import { AutoScrollView, ScrollTarget } from '@/scripture/auto-scroll';
 import { useSetting } from '@/store/use-settings';
 import { clampValue } from '@/styles/clamp-value';
 import { spacing, type ColorName } from '@/styles/theme';
@@ -19,7 +20,6 @@ import { useIsLargeText } from '@/styles/theme-context';
 import { getAhutiChant, type AhutiChant } from '../rules/ahuti-chant';
 import { getAhutiCount, getStep, type PlayerState } from '../rules/player-state';
 import { AhutiCounter } from './ahuti-counter';
-import { AutoScrollView, ScrollTarget } from './auto-scroll';
 import type { StepProps } from './player-props';
 import { StepInstruction } from './step-instruction';
 

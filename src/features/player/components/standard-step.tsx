@@ -4,14 +4,15 @@ import { RahuKaalBanner } from '@/almanac';
 import { AppText, Thumbnail } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { MantraCard, PronunciationButton } from '@/scripture';
+import { AutoScrollView, ORIGINAL_HEIGHT_FRACTION, ScrollTarget } from '@/scripture/auto-scroll';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 import { useNowMs } from '@/time/use-now';
 
 import { getStep, type PlayerState } from '../rules/player-state';
 import { SankalpCard } from '../sankalp/sankalp-card';
-import { AutoScrollView, ORIGINAL_HEIGHT_FRACTION, ScrollTarget } from './auto-scroll';
 import { DeityPicture } from './deity-picture';
+import { MoonriseBanner } from './moonrise-banner';
 import type { StepProps } from './player-props';
 import { StepInstruction } from './step-instruction';
 import { StepText } from './step-text';
@@ -20,7 +21,7 @@ function InstructionSection({ state }: { state: PlayerState }) {
   const language = useLanguage();
   const nowMs = useNowMs();
   const isLargeText = useIsLargeText();
-  const { title, illustrationId, purpose } = getStep(state);
+  const { title, illustrationId, purpose, mantra, pauseSec } = getStep(state);
   const isSpoken = state.segment.type === 'instruction';
   // The instruction returns to view while the user acts on it, unless they may still be reading.
   const isActedOn = !purpose && ['countdown', 'awaitingUser'].includes(state.segment.type);
@@ -33,6 +34,7 @@ function InstructionSection({ state }: { state: PlayerState }) {
           {title[language]}
         </AppText>
       </View>
+      {pauseSec === undefined && !mantra && <MoonriseBanner festivalId={state.rite.festivalId} />}
       <StepInstruction state={state} variant="bodyLarge" />
     </ScrollTarget>
   );

@@ -5,12 +5,12 @@ import type { Verse } from '@/catalog';
 import { AppPressable, AppText, Skeleton, StatusBanner, VerseCard } from '@/components';
 import { useLanguage } from '@/locales/use-language';
 import { getVerseMeaning, isProse, MantraCard, MeaningText } from '@/scripture';
+import { ORIGINAL_HEIGHT_FRACTION, ScrollTarget } from '@/scripture/auto-scroll';
 import { radii } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
 
 import { getStepText } from '../rules/player-state';
 import { listVerses } from '../rules/rite';
-import { ORIGINAL_HEIGHT_FRACTION, ScrollTarget } from './auto-scroll';
 import type { PlayerProps } from './player-props';
 
 const OUTLINE_WIDTH = 2;

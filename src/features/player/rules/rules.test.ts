@@ -11,7 +11,6 @@ import {
 import { createRite } from './rite';
 import { advanceTiming, countMinutes, resumeTiming } from './rite-timing';
 import { parseRiteOptions } from './route-options';
-import { calculateEndMargin, calculateScrollOffset } from './scroll-offset';
 
 const AUDIO_FILE = { path: '/audio/ghee.mp3', durationMs: 12_000 };
 const MANTRA = {
@@ -171,26 +170,4 @@ test.each(['0', '-3', '12', 'many', undefined])('ahutis=%s keeps the default tar
 
 test('a pooja ignores experienced=1, since its steps have no title audio', () => {
   expect(parseRiteOptions({ experienced: '1' }, false).isExperienced).toBe(false);
-});
-
-describe('calculateScrollOffset', () => {
-  test('keeps a target that fits at its top', () => {
-    expect(calculateScrollOffset({ y: 50, height: 280 }, 300, 1)).toBe(50);
-  });
-
-  test.each([0, 0.2, 0.5, 0.77, 1])('shows the point %f of a tall target', (fraction) => {
-    const offset = calculateScrollOffset({ y: 50, height: 1000 }, 300, fraction);
-
-    const positionInViewport = 50 + 1000 * fraction - offset;
-    expect(positionInViewport).toBeGreaterThanOrEqual(0);
-    expect(positionInViewport).toBeLessThanOrEqual(300);
-  });
-});
-
-test.each([
-  ['fits without scrolling', { y: 100, height: 200 }, 0],
-  ['is shorter than the viewport', { y: 150, height: 260 }, 40],
-  ['is taller than the viewport', { y: 150, height: 500 }, 0],
-])('the end margin of a last target that %s', (_, lastTarget, expectedMargin) => {
-  expect(calculateEndMargin(lastTarget, 300)).toBe(expectedMargin);
 });

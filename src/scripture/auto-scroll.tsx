@@ -4,6 +4,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -16,7 +17,12 @@ import { getCueFraction, usePlaybackState } from '@/audio';
 import { spacing } from '@/styles/theme';
 import { useTheme } from '@/styles/theme-context';
 
-import { calculateEndMargin, calculateScrollOffset } from '../rules/scroll-offset';
+import {
+  calculateEndMargin,
+  calculateLineOffset,
+  calculateScrollOffset,
+  type RecitedLines,
+} from './scroll-offset';
 
 const TOP_PADDING = spacing.sm;
 const BOTTOM_PADDING = spacing.lg;
@@ -27,14 +33,15 @@ const AutoScrollContext = createContext({
   scrollToOffset: (_offset: number): void => undefined,
 });
 
-/** Keeps what request `requestId` is playing in view, since a hands-free user cannot scroll. */
-export function AutoScrollView({
-  requestId,
-  children,
-}: {
+interface AutoScrollViewProps {
   requestId: string;
+  /** A change scrolls to the top. */
+  resetKey?: string;
   children: ReactNode;
-}) {
+}
+
+/** Keeps what request `requestId` is playing in view, since a hands-free user cannot scroll. */
+export function AutoScrollView({ requestId, resetKey, children }: AutoScrollViewProps) {
   const { background } = useTheme().colors;
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -48,6 +55,10 @@ export function AutoScrollView({
     () => ({ requestId, viewportHeight, scrollToOffset }),
     [requestId, scrollToOffset, viewportHeight],
   );
+  // Runs before the effect of a ScrollTarget, whose offset takes precedence.
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
   const transparentBackground = `${background}00`;
 
   return (
@@ -79,19 +90,21 @@ interface ScrollTargetProps extends ViewProps {
   /** Nothing follows it in the AutoScrollView. */
   isLast?: boolean;
   /** The part of its height, from the top, that the current cue reads out. */
-  spokenFraction: number;
+  spokenFraction?: number;
+  /** Replaces `spokenFraction` when each cue is one line. `y` is relative to the target. */
+  lines?: RecitedLines;
 }
 
 /** Is kept in view while `isActive`. No View may lie between it and the AutoScrollView. */
 export function ScrollTarget(props: ScrollTargetProps) {
-  const { isActive, isLast = false, spokenFraction, style, ...viewProps } = props;
+  const { isActive, isLast = false, spokenFraction = 0, lines, style, ...viewProps } = props;
   const { requestId, viewportHeight, scrollToOffset } = useContext(AutoScrollContext);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const offset = usePlaybackState(requestId, (state) =>
-    isActive && layout
-      ? calculateScrollOffset(layout, viewportHeight, getCueFraction(state) * spokenFraction)
-      : null,
-  );
+  const offset = usePlaybackState(requestId, (state) => {
+    if (!isActive || !layout) return null;
+    if (lines) return calculateLineOffset({ ...lines, y: layout.y + lines.y }, viewportHeight);
+    return calculateScrollOffset(layout, viewportHeight, getCueFraction(state) * spokenFraction);
+  });
   useEffect(() => {
     if (offset !== null) scrollToOffset(offset);
   }, [offset, scrollToOffset]);

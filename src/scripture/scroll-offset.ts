@@ -20,6 +20,15 @@ export function calculateScrollOffset(
   return target.y + Math.min(pageIndex * pageHeight, overflowHeight);
 }
 
+/** A verse's lines. `fraction` is 0 while the first is recited, and 1 during the last. */
+export type RecitedLines = TargetLayout & { fraction: number };
+
+/** The least scroll offset that shows all of `lines`, or else one that shows the recited line. */
+export function calculateLineOffset(lines: RecitedLines, viewportHeight: number): number {
+  const overflowHeight = lines.height - viewportHeight;
+  return Math.max(0, lines.y + overflowHeight * (overflowHeight > 0 ? lines.fraction : 1));
+}
+
 /**
  * The margin that lets the last target scroll to the top of the viewport. Without it, scrolling
  * stops early and clips a line of the text above. 0 when all of the content fits.
