@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing, type ColorName } from '@/styles/theme';
+import { useTheme } from '@/styles/theme-context';
 
 import { AppText } from '../atoms/app-text';
 import { IconButton } from '../atoms/icon-button';
@@ -76,14 +77,17 @@ export function ScreenHeader({ title, subtitle, color, leading, actions }: Scree
 
 interface TabHeaderProps {
   tab: 'poojas' | 'jaap' | 'library' | 'sadhana';
+  /** Marks the edge that scrolled content passes under. */
+  hasDivider?: boolean;
   actions?: ReactNode;
 }
 
 /** The header of a tab. In English the Hindi name follows the title. */
-export function TabHeader({ tab, actions }: TabHeaderProps) {
+export function TabHeader({ tab, hasDivider = false, actions }: TabHeaderProps) {
   const { t, i18n } = useTranslation();
+  const { border } = useTheme().colors;
   return (
-    <View style={styles.tabHeader}>
+    <View style={[styles.tabHeader, { borderColor: hasDivider ? border : 'transparent' }]}>
       <View style={styles.tabTitles}>
         <AppText role="heading" variant="title">
           {t(`tabs.${tab}`)}
@@ -115,6 +119,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    borderBottomWidth: 1,
   },
   tabTitles: {
     flex: 1,

@@ -1,6 +1,6 @@
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { usePanchangNames } from '@/almanac';
 import { ActionButton, AppText, SectionHeader, useTabPressScroll } from '@/components';
@@ -37,12 +37,13 @@ const DateHeading = memo(function DateHeading({ date, today }: Record<'date' | '
 
 interface HistoryListProps {
   sections: HistorySection[];
+  scrollProps: ScrollViewProps;
   onEndReached(): void;
   /** Scrolls with the list, above it. */
   children: ReactNode;
 }
 
-export function HistoryList({ sections, onEndReached, children }: HistoryListProps) {
+export function HistoryList({ sections, scrollProps, onEndReached, children }: HistoryListProps) {
   const { t } = useTranslation(['sadhana', 'common']);
   const today = useDeviceDate();
   const deleteEntry = useDeleteEntry();
@@ -62,6 +63,7 @@ export function HistoryList({ sections, onEndReached, children }: HistoryListPro
   return (
     <SectionList<HistoryEntry, HistorySection>
       ref={listRef}
+      {...scrollProps}
       sections={sections}
       stickySectionHeadersEnabled={false}
       windowSize={7}

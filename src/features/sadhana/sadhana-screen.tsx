@@ -11,6 +11,7 @@ import {
   Skeleton,
   StatusBanner,
   TabHeader,
+  useScrollThreshold,
 } from '@/components';
 import { STARTER_GOAL, STARTER_JAAP_PATH } from '@/practice/starter-jaap';
 import { useMantraTotals } from '@/practice/use-mantra-totals';
@@ -54,6 +55,7 @@ export function SadhanaScreen() {
   const daysQuery = useDailyTotals(CHART_DAY_COUNT);
   const mantrasQuery = useMantraTotals();
   const historyQuery = useHistory();
+  const { isPastThreshold: isScrolled, scrollProps } = useScrollThreshold(0);
   const queries = [streakQuery, daysQuery, mantrasQuery, historyQuery];
   const todayTotal = daysQuery.data?.at(-1);
 
@@ -70,6 +72,7 @@ export function SadhanaScreen() {
     if (historyQuery.data?.length === 0) return <EmptySadhana />;
     return (
       <HistoryList
+        scrollProps={scrollProps}
         sections={historyQuery.data ?? []}
         onEndReached={() =>
           historyQuery.hasNextPage && historyQuery.fetchNextPage({ cancelRefetch: false })
@@ -98,7 +101,7 @@ export function SadhanaScreen() {
 
   return (
     <Screen>
-      <TabHeader tab="sadhana" />
+      <TabHeader tab="sadhana" hasDivider={isScrolled} />
       {renderContent()}
     </Screen>
   );
