@@ -1,11 +1,30 @@
-import { expect } from '@playwright/test';
+import { expect, test, type Locator } from '@playwright/test';
 
 import { captureScreens } from '../support/capture-screens';
+import { failStatements } from '../support/fail-statements';
 import { getVerseHeading, scrollToVerse } from '../support/reader';
+import { scrollUntilMounted } from '../support/scroll';
 
 type Scenario = Parameters<Parameters<typeof captureScreens>[1]>[0];
 
+const RECITATION_TIMEOUT_MS = 45_000;
 const LONGEST_CHAPTER_NAME = 'दैवासुरसम्पद्विभागयोग';
+const LONGEST_TITLE_WORDS = [
+  { category: 'stotram', word: 'महिषासुरमर्दिनी' },
+  { category: 'shloka', word: 'मारुततुल्यवेगम्' },
+  { category: 'shloka', word: 'सर्वमङ्गलमाङ्गल्ये' },
+  { category: 'shloka', word: 'कुन्देन्दुतुषारहारधवला' },
+];
+
+function countWordLines(locator: Locator, word: string): Promise<number> {
+  return locator.evaluate(({ firstChild }, text) => {
+    const startIndex = firstChild.textContent.indexOf(text);
+    const range = new Range();
+    range.setStart(firstChild, startIndex);
+    range.setEnd(firstChild, startIndex + text.length);
+    return range.getClientRects().length;
+  }, word);
+}
 
 function createActions({ page, t }: Scenario) {
   const getButton = (key: string, values?: object) =>
@@ -62,13 +81,7 @@ captureScreens('Gita and bookmarks', async (scenario) => {
   const longestName = page.getByText(LONGEST_CHAPTER_NAME);
   await longestName.scrollIntoViewIfNeeded();
   await saveScreenshot('library-3-long-chapter-name');
-  const lineCount = await longestName.evaluate((element, nameLength) => {
-    const range = new Range();
-    range.setStart(element.firstChild, 0);
-    range.setEnd(element.firstChild, nameLength);
-    return range.getClientRects().length;
-  }, LONGEST_CHAPTER_NAME.length);
-  expect(lineCount).toBe(1);
+  expect(await countWordLines(longestName, LONGEST_CHAPTER_NAME)).toBe(1);
   await pressButton('common:back');
   await getButton('library:continueReading').scrollIntoViewIfNeeded();
   await saveScreenshot('library-6-today-tile');
@@ -87,6 +100,41 @@ captureScreens('Gita and bookmarks', async (scenario) => {
   await saveScreenshot('bookmarks-3-deleted');
   await deleteButtons.first().click();
   await saveScreenshot('bookmarks-3-empty');
+});
+
+captureScreens('bookmark failures', async (scenario) => {
+  const { page, language, t, openPath, saveScreenshot } = scenario;
+  const { pressButton, getVerseName } = createActions(scenario);
+  const note = { en: 'Ask Papa what this means.', hi: 'पापा से इसका अर्थ पूछना है।' }[language];
+
+  await openPath('/reader/bhagavad-gita');
+  await pressButton('library:verse.options', { name: getVerseName('shloka', '1.1') });
+  await pressButton('library:note.title');
+  await page.getByRole('textbox').fill(note);
+  await failStatements(page, /INTO bookmarks/);
+  await pressButton('common:save');
+  await page.getByText(t('common:saveFailed')).waitFor();
+  await saveScreenshot('bookmarks-4-save-failed');
+  await expect(page.getByRole('textbox')).toHaveValue(note);
+
+  await page.goto('/library');
+  await failStatements(page, /FROM bookmarks/);
+  await pressButton('library:bookmarks.title');
+  await page.getByText(t('common:loadFailed')).waitFor();
+  await saveScreenshot('bookmarks-5-load-failed');
+});
+
+captureScreens('long text titles', async ({ page, language, openPath, saveScreenshot }) => {
+  test.skip(language !== 'hi', 'Only the Hindi titles contain these words');
+  for (const [index, { category, word }] of LONGEST_TITLE_WORDS.entries()) {
+    await openPath(`/texts/${category}`);
+    await page.mouse.move(180, 400);
+    const title = page.getByText(word).first();
+    await scrollUntilMounted(title);
+    await title.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await saveScreenshot(`library-8-long-title-${index + 1}`);
+    expect.soft(await countWordLines(title, word), word).toBe(1);
+  }
 });
 
 captureScreens('hymns and kathas', async (scenario) => {
@@ -142,6 +190,18 @@ captureScreens('kids', async (scenario) => {
   await saveScreenshot('kids-5-audio-failed');
   await getButton('library:aboutText').click();
   await saveScreenshot('kids-6-sources');
+});
+
+captureScreens('kids with a long verse', async (scenario) => {
+  const { page, openPath, saveScreenshot } = scenario;
+  const lastLine = page.getByText(/^जय जय करुणाब्धे/);
+
+  await openPath('/kids/karacharana-shloka', { settings: { lineRepeatCount: 1 }, time: null });
+  const idleColor = await lastLine.evaluate((element) => getComputedStyle(element).color);
+  await createActions(scenario).pressButton('audio:play');
+  await expect(lastLine).not.toHaveCSS('color', idleColor, { timeout: RECITATION_TIMEOUT_MS });
+  await saveScreenshot('kids-8-last-line');
+  await expect(lastLine).toBeInViewport({ ratio: 1 });
 });
 
 captureScreens('kids without the host', async ({ page, t, openPath, saveScreenshot }) => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -13,6 +13,7 @@ import {
   type DownloadStatus,
 } from '@/downloads';
 import { useLanguage } from '@/locales/use-language';
+import { FontScaleContext, useIsLargeText } from '@/styles/theme-context';
 
 import { getRecitedPosition } from '../reader/recitation';
 import { getReaderHref } from '../routes';
@@ -20,6 +21,9 @@ import { hasChapters } from '../text-items';
 
 /** In every other state, the row describes the download instead of the text. */
 const SETTLED_STATES: DownloadStatus['state'][] = ['notSaved', 'textSaved', 'saved'];
+const LONG_WORD_PATTERN = /\S{20}/;
+/** Above this scale, a word that matches LONG_WORD_PATTERN overflows a row on a 360 pt screen. */
+const MAX_LONG_WORD_SCALE = 1.6;
 
 interface TextRowProps {
   item: IndexItem;
@@ -30,6 +34,9 @@ interface TextRowProps {
 export const TextRow = memo(function TextRow({ item, href }: TextRowProps) {
   const { t } = useTranslation('library');
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
+  const fontScale = useContext(FontScaleContext);
+  const maxScale = LONG_WORD_PATTERN.test(item.title[language]) ? MAX_LONG_WORD_SCALE : Infinity;
   const deity = useDeityLookup()(item.deity);
   const { state } = useDownloadStatus(item.id);
   const downloadDescription = useDownloadDescription(item.id);
@@ -40,23 +47,26 @@ export const TextRow = memo(function TextRow({ item, href }: TextRowProps) {
   const summary = hasChapters(item)
     ? t('chapterCount', { count: item.chapterCount ?? 0 })
     : (item.firstLine ?? deity.name[language]);
+  const maxSummaryLines = isLargeText ? 2 : 1;
   const isSettled = SETTLED_STATES.includes(state);
   const defaultHref = hasChapters(item) ? `/text/${item.id}` : getReaderHref({ textId: item.id });
 
   return (
-    <ContentRow
-      artId={deity.emblemId}
-      title={item.title[language]}
-      titleColor={isRecited ? 'textAccent' : undefined}
-      detail={isSettled ? summary : downloadDescription}
-      maxDetailLines={isSettled ? 1 : undefined}
-      trailing={
-        <>
-          {isRecited && <Icon name="stats-chart" size={18} color="textAccent" />}
-          <DownloadControl itemId={item.id} />
-        </>
-      }
-      onPress={() => router.navigate(href ?? defaultHref)}
-    />
+    <FontScaleContext value={Math.min(fontScale, maxScale)}>
+      <ContentRow
+        artId={isLargeText ? undefined : deity.emblemId}
+        title={item.title[language]}
+        titleColor={isRecited ? 'textAccent' : undefined}
+        detail={isSettled ? summary : downloadDescription}
+        maxDetailLines={isSettled ? maxSummaryLines : undefined}
+        trailing={
+          <>
+            {isRecited && <Icon name="stats-chart" size={18} color="textAccent" />}
+            <DownloadControl itemId={item.id} />
+          </>
+        }
+        onPress={() => router.navigate(href ?? defaultHref)}
+      />
+    </FontScaleContext>
   );
 });
