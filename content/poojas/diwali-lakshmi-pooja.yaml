@@ -9,7 +9,7 @@ overview:
   hi: "दीपावली की संध्या को सूर्यास्त के बाद माँ लक्ष्मी का साफ़ और जगमगाते घर में अतिथि की तरह स्वागत किया जाता है। पहले गणेश जी की पूजा होती है, फिर लक्ष्मी जी की, और उसके बाद कलम-बही, कुबेर और दीपों की। यह पूरी पूजा आप बिना पंडित के, अकेले भी कर सकते हैं; मंत्र न आएँ तो सुनना पर्याप्त है, और जो वस्तु न मिले उसे मन से अर्पित कर दें। यह उत्तर भारतीय घरों की विधि है; आपके परिवार की रीति अलग हो तो उसे ही निभाएँ।"
   en: "After sunset on Diwali, Lakshmi, the goddess of plenty, is welcomed into a clean, bright home like an honoured guest. You worship Ganesha first, then Lakshmi, and then your pen and books, Kubera the keeper of wealth, and the lamps themselves. You can do all of it alone, without a priest: listening to the mantras is enough, and anything you cannot find may be offered in your mind. This is North Indian household practice; where your family's custom differs, follow it."
 sankalpPurpose:
-  original: "दीपावलीपर्वणि श्रीमहालक्ष्मीप्रीत्यर्थं गणेशसरस्वतीकुबेरपूजनसहितं श्रीमहालक्ष्मीपूजनं करिष्ये॥"
+  original: "दीपावलीपर्वणि श्रीमहालक्ष्मीप्रीत्यर्थं गणेश-सरस्वती-कुबेर-पूजनसहितं श्रीमहालक्ष्मीपूजनं करिष्ये॥"
   meaning:
     hi: "मेरा संकल्प दीपावली के पर्व पर श्री महालक्ष्मी की प्रसन्नता के लिए गणेश, सरस्वती और कुबेर सहित उनका पूजन करने का है।"
     en: "On this festival of Diwali I resolve to worship Shri Mahalakshmi, with Ganesha, Saraswati and Kubera, that she may be pleased."
