@@ -5,7 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -55,6 +63,8 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const navigation = useContext(NavigationContext);
+  const handleBlur = useEffectEvent(onClose);
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -65,6 +75,9 @@ function OpenSheet({ onClose, title, subtitle, children }: Omit<OptionsSheetProp
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => subscription.remove();
   }, []);
+
+  // A sheet lies above every screen, so it would cover one that an alert or a link opens.
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 
   // Without a dismissal, a sheet that is unmounted before its opening animation stays on screen.
   useLayoutEffect(() => {
