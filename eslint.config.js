@@ -67,6 +67,11 @@ module.exports = defineConfig([
           { object: 'Intl', property: 'ListFormat' },
           { object: 'Intl', property: 'Segmenter' },
         ].map((restriction) => ({ ...restriction, message: MISSING_IN_HERMES })),
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open two screens. Use router.navigate.',
+        },
       ],
       'no-restricted-syntax': [
         'error',
@@ -77,6 +82,10 @@ module.exports = defineConfig([
         {
           selector: 'BinaryExpression > Literal[value="web"]',
           message: 'Hand a stand-in in from dev/preview.',
+        },
+        {
+          selector: 'JSXAttribute[name.name="aria-live"]',
+          message: 'iOS ignores aria-live. Use LiveText or useLiveRegion.',
         },
         {
           selector: 'Property[key.name=/^(fontWeight|fontStyle|letterSpacing)$/]',

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -6,7 +7,6 @@ import { Profiler, useState } from 'react';
 import { ListenButton, PlaybackBar, usePlayback, VoiceSheet } from '@/audio';
 import { ActionButton, AppText } from '@/components';
 import { MantraCard, OriginalLines, ProvenanceRow, WordTiles } from '@/scripture';
-import { PRESS_INTERVAL_MS } from '@/services/use-press-throttle';
 import { AppProviders } from '@/shell/app-providers';
 import { SETTINGS_STORAGE_KEY } from '@/store/settings-store';
 import { lightTheme } from '@/styles/theme';
@@ -108,13 +108,13 @@ describe('PlaybackBar', () => {
     const { audio, clock } = await renderScreen(<RecitationScreen />);
     await pressControl('Recite');
 
-    clock.nowMs += PRESS_INTERVAL_MS;
+    clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
     await pressControl('Pause');
     expect(audio.isPlaying).toBe(false);
-    clock.nowMs += PRESS_INTERVAL_MS;
+    clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
     await pressControl('Play');
     expect(audio.isPlaying).toBe(true);
-    clock.nowMs += PRESS_INTERVAL_MS;
+    clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
     await pressControl('Stop playing');
     expect([audio.isPlaying, screen.queryByText('Gita')]).toEqual([false, null]);
   });
@@ -122,7 +122,7 @@ describe('PlaybackBar', () => {
   test('shows a failure and retries', async () => {
     const { audio, clock } = await renderScreen(<RecitationScreen />);
     await pressControl('Recite');
-    clock.nowMs += PRESS_INTERVAL_MS;
+    clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
 
     await act(async () => audio.failClip());
     expect(screen.getByText('Could not play')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppPressable, AppText, Icon, IconButton, ProgressBar, Thumbnail } from '@/components';
-import { usePressThrottle } from '@/services/use-press-throttle';
+import { usePressThrottle } from '@/services/double-tap';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
 import { createThemedStyles, useTheme } from '@/styles/theme-context';
 

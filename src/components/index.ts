@@ -7,6 +7,7 @@ export * from './atoms/card';
 export * from './atoms/filter-chip';
 export * from './atoms/icon-button';
 export * from './atoms/icon';
+export * from './atoms/live-region';
 export * from './atoms/ornaments';
 export * from './atoms/progress';
 export * from './atoms/row-group-item';

@@ -40,7 +40,7 @@ export function SavedTextSuggestion({ unavailableItem }: { unavailableItem?: Ind
           artId={getDeity(text.deity).emblemId}
           title={text.title[language]}
           detail={t(audioEntityIds.has(text.id) ? 'descriptions.saved' : 'descriptions.textSaved')}
-          onPress={() => router.push(`/reader/${text.id}`)}
+          onPress={() => router.navigate(`/reader/${text.id}`)}
         />
       </RowGroup>
     </View>

@@ -11,7 +11,7 @@ import {
   type Cue,
 } from '@/audio';
 import type { AudioFile, LocalizedText } from '@/catalog';
-import { ActionButton, AppText, OptionsSheet, ToggleSwitch } from '@/components';
+import { ActionButton, LiveText, OptionsSheet, ToggleSwitch } from '@/components';
 import { spacing } from '@/styles/theme';
 
 import { MantraCard } from './mantra-card';
@@ -73,13 +73,9 @@ function PracticeControls({ passage, audioFile }: { passage: Passage; audioFile:
         isOn={rate === SLOW_RATE}
         onChange={(isSlow) => changeRate(isSlow ? SLOW_RATE : 1)}
       />
-      <AppText
-        aria-live="polite"
-        variant="label"
-        color={status === 'failed' ? 'warning' : hintColor}
-      >
+      <LiveText variant="label" color={status === 'failed' ? 'warning' : hintColor}>
         {t(status === 'failed' ? 'audio:playbackFailed' : hintKey)}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

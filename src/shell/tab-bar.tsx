@@ -41,7 +41,11 @@ function TabList({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...TAB_LIST_PROPS}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ routeName, labelKey, icon, activeIcon }) => {
         const isActive = routeName === activeRouteName;
         const color = isActive ? 'textAccent' : 'textSecondary';

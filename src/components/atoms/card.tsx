@@ -22,7 +22,12 @@ export function Divider() {
 export function RowGroup({ children, style, ...cardProps }: CardProps) {
   const styles = useStyles();
   return (
-    <Card {...cardProps} style={[styles.rowGroup, style]}>
+    // A collapsable view loses its children, and with them the effect of its role.
+    <Card
+      collapsable={cardProps.role === undefined}
+      {...cardProps}
+      style={[styles.rowGroup, style]}
+    >
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, rowIndex) => (

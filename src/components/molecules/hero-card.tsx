@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ArtId } from '@/styles/artwork';
 import { radii, spacing } from '@/styles/theme';
@@ -13,6 +13,9 @@ import { Icon } from '../atoms/icon';
 import { Glow, Mandala } from '../atoms/ornaments';
 
 const ART_SIZE = 112;
+/** Below this screen width the artwork takes less room, so that the action stays on one line. */
+const NARROW_SCREEN_WIDTH = 380;
+const NARROW_ART_SIZE = 96;
 /** A longer title takes the smaller heading size, so that it stays clear of the artwork. */
 const MAX_LARGE_TITLE_LENGTH = 13;
 
@@ -54,6 +57,7 @@ export function HeroCard({
   const styles = useStyles();
   const { gradients } = useTheme();
   const isLargeText = useIsLargeText();
+  const artSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? NARROW_ART_SIZE : ART_SIZE;
   const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <AppPressable onPress={onPress}>
@@ -85,8 +89,8 @@ export function HeroCard({
           )}
         </View>
         {!isLargeText && (
-          <HeroArt size={ART_SIZE}>
-            {art ?? (artId && <Artwork artId={artId} size={ART_SIZE} />)}
+          <HeroArt size={artSize}>
+            {art ?? (artId && <Artwork artId={artId} size={artSize} />)}
           </HeroArt>
         )}
       </LinearGradient>

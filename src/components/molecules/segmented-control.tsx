@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" collapsable={false} aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
         return (

@@ -7,6 +7,7 @@ import { useIsLargeText, useTheme } from '@/styles/theme-context';
 import { ActionButton } from '../atoms/action-button';
 import { AppText } from '../atoms/app-text';
 import { Icon, type IconName } from '../atoms/icon';
+import { useLiveRegion } from '../atoms/live-region';
 
 const TONE_COLORS = {
   success: { text: 'success', fill: 'successSurface' },
@@ -39,9 +40,14 @@ export function StatusBanner({
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { text, fill } = TONE_COLORS[tone];
+  const liveRegionProps = useLiveRegion(title, { announcesOnMount: tone === 'warning' });
   const actionButton = action && <ActionButton variant="surface" isCompact {...action} />;
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
+    <View
+      {...liveRegionProps}
+      collapsable={false}
+      style={[styles.banner, { backgroundColor: colors[fill] }, style]}
+    >
       <View style={styles.row}>
         {leading ?? (icon && <Icon name={icon} size={24} color={text} />)}
         <View style={styles.text}>

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/styles/theme';
 
-import { AppText, MAX_BUTTON_TEXT_SCALE } from '../atoms/app-text';
+import { MAX_BUTTON_TEXT_SCALE } from '../atoms/app-text';
 import { IconButton } from '../atoms/icon-button';
+import { LiveText } from '../atoms/live-region';
 
 interface StepperProps {
   value: number;
@@ -24,9 +25,9 @@ export function Stepper({ value, range, decreaseLabel, increaseLabel, onChange }
         disabled={value <= range.min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText aria-live="polite" variant="subtitle" maxScale={MAX_BUTTON_TEXT_SCALE}>
+      <LiveText variant="subtitle" maxScale={MAX_BUTTON_TEXT_SCALE}>
         {value}
-      </AppText>
+      </LiveText>
       <IconButton
         icon="add"
         label={increaseLabel}

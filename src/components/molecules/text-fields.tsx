@@ -9,6 +9,7 @@ import { TEXT_VARIANTS } from '@/styles/typography';
 import { AppText } from '../atoms/app-text';
 import { Icon } from '../atoms/icon';
 import { IconButton } from '../atoms/icon-button';
+import { useLiveRegion } from '../atoms/live-region';
 
 const MAX_INPUT_SCALE = 1.6;
 
@@ -59,6 +60,7 @@ export function TextField({
   ...inputProps
 }: InputProps & { hint?: string; error?: string }) {
   const styles = useStyles();
+  const liveRegionProps = useLiveRegion(error);
   const footnote = error ?? hint;
   return (
     <View style={styles.field}>
@@ -67,7 +69,11 @@ export function TextField({
       </AppText>
       <InputBox {...inputProps} />
       {footnote !== undefined && (
-        <AppText aria-live="polite" variant="bodySmall" color={error ? 'warning' : 'textSecondary'}>
+        <AppText
+          {...liveRegionProps}
+          variant="bodySmall"
+          color={error ? 'warning' : 'textSecondary'}
+        >
           {footnote}
         </AppText>
       )}

@@ -8,6 +8,7 @@ import { createThemedStyles, SystemFontScaleContext } from '@/styles/theme-conte
 import { AppPressable } from '../atoms/app-pressable';
 import { AppText, MAX_TEXT_SCALE } from '../atoms/app-text';
 import { Icon } from '../atoms/icon';
+import { LiveText } from '../atoms/live-region';
 
 const STEP_PERCENT = 10;
 
@@ -65,9 +66,9 @@ export function TextSizeControl({ fontScale, range, onChange }: TextSizeControlP
           <AppText variant="label" color="textSecondary" maxScale={1.3}>
             {t('title')}
           </AppText>
-          <AppText aria-live="polite" variant="label" color="textSecondary" maxScale={1.3}>
+          <LiveText variant="label" color="textSecondary" maxScale={1.3}>
             {`${currentPercent}%`}
-          </AppText>
+          </LiveText>
         </View>
         <View style={styles.segments}>
           {percents.map((percent) => (

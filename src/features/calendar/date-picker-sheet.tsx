@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { clampDate, useToday } from '@/almanac';
-import { ActionButton, AppPressable, AppText, IconButton, OptionsSheet } from '@/components';
+import {
+  ActionButton,
+  AppPressable,
+  AppText,
+  IconButton,
+  LiveText,
+  OptionsSheet,
+} from '@/components';
 import { useFormatters } from '@/locales/use-formatters';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
@@ -51,17 +58,17 @@ export function DatePickerSheet({ selectedDate, onSelect, onClose }: DatePickerS
       <View style={styles.stepper}>
         {renderStepButton('previousDecade')}
         {renderStepButton('previousYear')}
-        <AppText aria-live="polite" variant="subtitle" align="center" style={styles.stepperValue}>
+        <LiveText variant="subtitle" align="center" style={styles.stepperValue}>
           {year}
-        </AppText>
+        </LiveText>
         {renderStepButton('nextYear')}
         {renderStepButton('nextDecade')}
       </View>
       <View style={styles.stepper}>
         {renderStepButton('previousMonth')}
-        <AppText aria-live="polite" variant="subtitle" align="center" style={styles.stepperValue}>
+        <LiveText variant="subtitle" align="center" style={styles.stepperValue}>
           {formatMonth(month)}
-        </AppText>
+        </LiveText>
         {renderStepButton('nextMonth')}
       </View>
       <View style={styles.grid}>

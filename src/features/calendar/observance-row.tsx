@@ -30,7 +30,7 @@ export function ObservanceRow({ observance, day, detail, onPressLunarDay }: Obse
         title={title}
         detail={detail}
         artId={getArtId(festival)}
-        onPress={() => router.push(getFestivalPath({ festival, date: day.date }))}
+        onPress={() => router.navigate(getFestivalPath({ festival, date: day.date }))}
       />
     );
   }

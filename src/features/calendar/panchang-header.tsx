@@ -25,7 +25,7 @@ export function PanchangHeader({ location, viewMode, onSelectViewMode }: Panchan
       <BackButton />
       <AppPressable
         aria-label={t('changeLocation', { city })}
-        onPress={() => router.push('/location')}
+        onPress={() => router.navigate('/location')}
         style={styles.titles}
       >
         <AppText variant="subtitle" maxScale={1.3}>

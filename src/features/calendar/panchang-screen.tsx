@@ -25,7 +25,7 @@ function MissingLocationScreen() {
         >
           <ActionButton
             label={t('panchang:setLocation')}
-            onPress={() => router.push('/location')}
+            onPress={() => router.navigate('/location')}
           />
         </EmptyState>
       </ScreenScrollView>

@@ -27,7 +27,7 @@ export function AlertButton() {
       icon={isEnabled ? 'notifications' : 'notifications-outline'}
       label={t(isEnabled ? 'bell.manage' : 'bell.enable')}
       color="onHero"
-      onPress={isEnabled ? () => router.push('/settings') : handleEnable}
+      onPress={isEnabled ? () => router.navigate('/settings') : handleEnable}
     />
   );
 }

@@ -13,7 +13,7 @@ import { createAlertScheduler } from './alert-scheduler';
 function openFestivalOverToday(festivalId: string) {
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
-  router.push(`/festival/${festivalId}`);
+  router.navigate(`/festival/${festivalId}`);
 }
 
 /** Keeps the pending alerts current, and opens the festival of a tapped one. Renders nothing. */
@@ -50,7 +50,7 @@ export function FestivalAlerts() {
       platform.notifications.subscribeToTaps((festivalId) => {
         // A running pooja or jaap stays beneath the festival, so that Back returns to it.
         if (hasPracticeRoute(navigationRef.current?.getRootState()))
-          router.push(`/festival/${festivalId}`);
+          router.navigate(`/festival/${festivalId}`);
         else openFestivalOverToday(festivalId);
       }),
     [navigationRef, platform],

@@ -40,7 +40,7 @@ export function FestivalDetail({
             <ActionButton
               label={t('openPooja', { title: pooja.title[language] })}
               trailingIcon="arrow-forward"
-              onPress={() => router.push(`/${pooja.kind}/${pooja.id}`)}
+              onPress={() => router.navigate(`/${pooja.kind}/${pooja.id}`)}
               style={styles.action}
             />
           </ActionBar>

@@ -81,7 +81,12 @@ export function LanguageScreen() {
           {t('language.prompt', { lng: 'en' })}
         </AppText>
       </View>
-      <View role="radiogroup" aria-label={t('language.prompt')} style={styles.options}>
+      <View
+        role="radiogroup"
+        collapsable={false}
+        aria-label={t('language.prompt')}
+        style={styles.options}
+      >
         {LANGUAGES.map((language) => (
           <LanguageOption
             key={language}

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -5,9 +6,8 @@ import { StyleSheet } from 'react-native';
 import { lightTheme } from '@/styles/theme';
 import { LINE_DURATION_MS } from '@test/fakes/synthetic-audio';
 import { createOnboardedPlatform, killApp, launchApp, pressControl } from '@test/launch-app';
+import { TORONTO } from '@test/locations';
 import { finishAllSounds, finishSound } from '@test/playback';
-
-import { TAP_GUARD_MS } from './use-tap-guard';
 
 let platform;
 let services;
@@ -27,7 +27,7 @@ async function openPlayer(idAndQuery = 'ganesh-pooja') {
 
 /** Presses once the guard against a double tap has expired. */
 async function pressAfterGuard(name) {
-  platform.clock.nowMs += TAP_GUARD_MS;
+  platform.clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
   await pressControl(name);
 }
 
@@ -44,6 +44,30 @@ async function openStep(poojaId, stepId) {
 async function closeSheet() {
   await act(async () => fireEvent.press(screen.getAllByLabelText('Close').at(-1)));
 }
+
+describe('the moonrise', () => {
+  async function openStepInToronto(date, poojaId, stepId) {
+    platform = createOnboardedPlatform({ location: TORONTO });
+    platform.clock.setTime(`${date}T19:20:00-04:00`);
+    await openStep(poojaId, stepId);
+  }
+
+  test('is shown on the step that waits for it', async () => {
+    await openStepInToronto('2027-10-18', 'karwa-chauth-pooja', 'wait-for-moon');
+
+    expect(screen.getByText('Moonrise 7:59 PM')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['on a step with a mantra', '2027-10-18', 'karwa-chauth-pooja', 'give-bayna'],
+    ['before the day of the festival', '2027-10-17', 'karwa-chauth-pooja', 'wait-for-moon'],
+    ['for a festival with another window', '2027-10-28', 'diwali-lakshmi-pooja', 'get-ready'],
+  ])('is not shown %s', async (_title, date, poojaId, stepId) => {
+    await openStepInToronto(date, poojaId, stepId);
+
+    expect(screen.queryByText(/^(Moonrise|Pooja) \d/)).toBeNull();
+  });
+});
 
 describe('a step', () => {
   test('shows its instruction and its mantra in three forms, and highlights the recited line', async () => {
@@ -264,7 +288,7 @@ describe('the completion', () => {
 
   test('is saved once and stays on screen after a double tap', async () => {
     await openStep('ganesh-pooja', 'share-prasad');
-    platform.clock.nowMs += TAP_GUARD_MS;
+    platform.clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
     const finishButton = screen.getByRole('button', { name: 'Finish' });
 
     await act(async () => {

@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText, ScreenScrollView } from '@/components';
+import { LiveText, ScreenScrollView } from '@/components';
 import { spacing } from '@/styles/theme';
 
 import { AvailabilityBanner } from './availability-banner';
@@ -51,9 +51,9 @@ export const SearchContent = memo(function SearchContent({
         <View style={styles.notices}>
           {banner}
           {(isLoading || isPartial) && (
-            <AppText aria-live="polite" variant="bodySmall" color="textSecondary">
+            <LiveText variant="bodySmall" color="textSecondary">
               {t(isLoading ? 'loading' : 'partialMatch')}
-            </AppText>
+            </LiveText>
           )}
         </View>
       }

@@ -20,7 +20,10 @@ export function ProfileCard() {
   const gotra = useSetting('gotra');
 
   return (
-    <AppPressable accessibilityHint={t('title')} onPress={() => router.push('/sankalp-profile')}>
+    <AppPressable
+      accessibilityHint={t('title')}
+      onPress={() => router.navigate('/sankalp-profile')}
+    >
       <LinearGradient
         colors={isDark ? gradients.maroon : [colors.surfaceAccent, gradients.skyMorning[1]]}
         start={{ x: 0, y: 0 }}

@@ -21,18 +21,18 @@ function StorageGroup() {
         icon="download"
         title={t('downloads.title')}
         value={totalBytes ? formatBytes(totalBytes) : undefined}
-        onPress={() => router.push('/settings/downloads')}
+        onPress={() => router.navigate('/settings/downloads')}
       />
       <LinkRow
         icon="archive"
         title={t('backup.title')}
-        onPress={() => router.push('/settings/backup')}
+        onPress={() => router.navigate('/settings/backup')}
       />
       <LinkRow
         icon="trash"
         title={t('clearData.title')}
         isDestructive
-        onPress={() => router.push('/settings/clear-data')}
+        onPress={() => router.navigate('/settings/clear-data')}
       />
     </RowGroup>
   );
@@ -58,7 +58,7 @@ export function SettingsScreen() {
           <LinkRow
             icon="information-circle"
             title={t('about.title')}
-            onPress={() => router.push('/settings/about')}
+            onPress={() => router.navigate('/settings/about')}
           />
         </RowGroup>
       </ScreenScrollView>

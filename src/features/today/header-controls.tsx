@@ -16,7 +16,7 @@ function SearchLink() {
   const { t } = useTranslation('today');
   const styles = useStyles();
   return (
-    <AppPressable onPress={() => router.push('/search')} style={styles.search}>
+    <AppPressable onPress={() => router.navigate('/search')} style={styles.search}>
       <Icon name="search" color="textSecondary" />
       <AppText color="textSecondary" numberOfLines={1} maxScale={1.2} style={styles.flexibleText}>
         {t('searchPlaceholder')}
@@ -32,7 +32,7 @@ function SettingsLink() {
       icon="settings-outline"
       label={t('settings')}
       hasSurface
-      onPress={() => router.push('/settings')}
+      onPress={() => router.navigate('/settings')}
     />
   );
 }

@@ -46,7 +46,7 @@ export function NextFestivalCard() {
       title={occurrence.festival.name[language]}
       detail={detail}
       artId={getArtId(occurrence.festival)}
-      onPress={() => router.push(getFestivalPath(occurrence))}
+      onPress={() => router.navigate(getFestivalPath(occurrence))}
     />
   );
 }

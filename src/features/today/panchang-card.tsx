@@ -91,7 +91,7 @@ export function PanchangCard() {
   const daytime = getDaytime(panchang);
   const nakshatra = findSegmentAt(getPanchangAt(nowMs, location).nakshatra, nowMs);
   return (
-    <AppPressable onPress={() => router.push('/panchang')}>
+    <AppPressable onPress={() => router.navigate('/panchang')}>
       <Card isRaised style={styles.card}>
         {daytime ? (
           <DayTimes panchang={panchang} daytime={daytime} nowMs={nowMs} tz={tz} />

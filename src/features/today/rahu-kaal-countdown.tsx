@@ -17,7 +17,7 @@ export function RahuKaalCountdown({ today: { nowMs, tz, location } }: { today: T
 
   const remainingFraction = 1 - getElapsedFraction(rahuKaal, nowMs);
   return (
-    <AppPressable onPress={() => router.push('/panchang')}>
+    <AppPressable onPress={() => router.navigate('/panchang')}>
       <StatusBanner
         tone="warning"
         title={t('rahuKaal.title')}

@@ -20,7 +20,10 @@ export function SetLocationCard() {
           </View>
         }
       />
-      <ActionButton label={t('panchang:setLocation')} onPress={() => router.push('/location')} />
+      <ActionButton
+        label={t('panchang:setLocation')}
+        onPress={() => router.navigate('/location')}
+      />
     </Card>
   );
 }

@@ -19,7 +19,7 @@ export function ShortcutTile({ shortcut: { type, artId, item, path } }: { shortc
   return (
     <AppPressable
       aria-label={`${label}: ${item.title[language]}`}
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
       style={{ flexGrow: 1, flexBasis }}
     >
       <LinearGradient

@@ -1,9 +1,8 @@
-import { useScrollToTop } from 'expo-router';
 import { useRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/almanac';
-import { Screen, useScrollThreshold } from '@/components';
+import { Screen, useScrollThreshold, useTabPressScroll } from '@/components';
 import { spacing } from '@/styles/theme';
 
 import { HeaderControls, PinnedControls, TITLE_ROW_HEIGHT } from './header-controls';
@@ -17,7 +16,7 @@ export function TodayLayout({ children }: PropsWithChildren) {
   const skyPhase = getSkyPhase(today);
   const { isPastThreshold: isPinned, scrollProps } = useScrollThreshold(TITLE_ROW_HEIGHT);
   const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollViewRef);
+  useTabPressScroll(scrollViewRef);
 
   return (
     <Screen isFullBleed hasDarkHeader={skyPhase === 'night' && !isPinned}>

@@ -19,7 +19,7 @@ function MantraLink({ mantra }: { mantra: Mantra }) {
   const language = useLanguage();
   const transliterationStyle = useSetting('transliterationStyle');
   return (
-    <AppPressable onPress={() => router.push(`/mantra/${mantra.id}`)} style={styles.mantraLink}>
+    <AppPressable onPress={() => router.navigate(`/mantra/${mantra.id}`)} style={styles.mantraLink}>
       <AppText variant="scriptureCompact" color="textAccent">
         {mantra.original}
       </AppText>

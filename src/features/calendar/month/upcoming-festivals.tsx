@@ -37,7 +37,7 @@ export function UpcomingFestivals({
         {occurrences.map(({ festival, date }) => (
           <AppPressable
             key={festival.id}
-            onPress={() => router.push(getFestivalPath({ festival, date }))}
+            onPress={() => router.navigate(getFestivalPath({ festival, date }))}
           >
             <ContentRow
               artId={getArtId(festival)}

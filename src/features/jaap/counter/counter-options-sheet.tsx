@@ -21,7 +21,7 @@ export function CounterOptionsSheet({ mantraId, isOpen, onClose }: CounterOption
 
   function openMantra() {
     onClose();
-    router.push(`/mantra/${mantraId}`);
+    router.navigate(`/mantra/${mantraId}`);
   }
 
   return (

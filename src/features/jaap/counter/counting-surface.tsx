@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import { useLiveRegion } from '@/components';
 import type { Clock } from '@/platform/platform-services';
 import { usePlatform } from '@/services/services-context';
 
@@ -35,13 +36,15 @@ function CountButton({ counter, children }: { counter: JaapCounter; children: Re
   const totalCount = useStore(counter.store, selectTotalCount);
   const goal = useStore(counter.store, (state) => state.session.goal);
   const isPaused = useStore(counter.store, (state) => state.isPaused);
+  const label = t('counter.progress', { totalCount, goal });
+  const liveRegionProps = useLiveRegion(label);
   return (
     <View
       accessible
       role="button"
-      aria-label={t('counter.progress', { totalCount, goal })}
+      aria-label={label}
       aria-disabled={isPaused}
-      aria-live="polite"
+      {...liveRegionProps}
       accessibilityActions={[{ name: 'activate', label: t('counter.addCount') }]}
       onAccessibilityAction={() => counter.addCount()}
       onAccessibilityTap={() => counter.addCount()}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton, AppText } from '@/components';
+import { ActionButton, AppText, useLiveRegion } from '@/components';
 import { BEADS_PER_MALA } from '@/practice/mala';
 import { radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
@@ -21,11 +21,13 @@ export function GoalPanel({ goal, onDismiss, onFinish }: GoalPanelProps) {
   const { t } = useTranslation('jaap');
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const title = t(goal === BEADS_PER_MALA ? 'goalPanel.malaTitle' : 'goalPanel.title', { goal });
+  const liveRegionProps = useLiveRegion(title, { announcesOnMount: true });
   return (
     <Animated.View entering={ENTRANCE_ANIMATION} style={[styles.panel, { paddingBottom }]}>
-      <View aria-live="polite">
+      <View {...liveRegionProps} collapsable={false}>
         <AppText role="heading" variant="heading" align="center" maxScale={MAX_TEXT_SCALE}>
-          {t(goal === BEADS_PER_MALA ? 'goalPanel.malaTitle' : 'goalPanel.title', { goal })}
+          {title}
         </AppText>
         <AppText color="textSecondary" align="center" maxScale={MAX_TEXT_SCALE}>
           {t('goalPanel.message')}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlaybackBar } from '@/audio';
 import { EmptyState, Screen, ScreenHeader, Skeleton } from '@/components';
 import type { Bookmark } from '@/database/bookmark-repository';
-import { usePressThrottle } from '@/services/use-press-throttle';
+import { usePressThrottle } from '@/services/double-tap';
 import { radii, spacing } from '@/styles/theme';
 
 import { OpenLibraryButton } from '../open-library-button';

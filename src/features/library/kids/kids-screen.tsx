@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PlaybackBar } from '@/audio';
 import { useCatalogIndex, type IndexItem } from '@/catalog';
 import { HeroScreen, RowGroup, SectionHeader } from '@/components';
-import { usePressThrottle } from '@/services/use-press-throttle';
+import { usePressThrottle } from '@/services/double-tap';
 
 import { TextRow } from '../texts/text-row';
 import { DailyPrayerGrid } from './daily-prayer-grid';

@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { PRESS_INTERVAL_MS } from '@/services/use-press-throttle';
+import { spacing } from '@/styles/theme';
 import { LINE_DURATION_MS } from '@test/fakes/synthetic-audio';
 import { createOnboardedPlatform, launchApp } from '@test/launch-app';
 import { finishAllSounds, finishSound } from '@test/playback';
@@ -11,7 +12,7 @@ describe('Kids', () => {
   test('one touch plays each line three times, each followed by a silence', async () => {
     const platform = createOnboardedPlatform();
     await launchApp(platform, '/kids');
-    platform.clock.nowMs += PRESS_INTERVAL_MS;
+    platform.clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
 
     await pressText('Say it with me');
     await waitFor(() => expect(platform.audio.isPlaying).toBe(true));
@@ -61,6 +62,26 @@ describe('Kids', () => {
     expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
   });
 
+  test('a verse that exceeds the screen scrolls to the recited line', async () => {
+    const platform = createOnboardedPlatform();
+    await launchApp(platform, '/kids/vakratunda-shloka');
+    await pressText('Once');
+    const fireLayout = (element, y: number, height: number) =>
+      act(async () => fireEvent(element, 'layout', { nativeEvent: { layout: { y, height } } }));
+    // An event reaches the nearest ancestor with a handler: here, the scroll view.
+    await fireLayout(screen.getByText('About this text'), 0, 400);
+    await fireLayout(screen.getByTestId('practice-verse'), 0, 1500);
+    await fireLayout(screen.getByText(/^vak-/), 300, 600);
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+
+    await pressLabel('Play');
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 300 - spacing.sm, animated: true });
+
+    await act(() => finishSound(platform));
+    await act(() => finishSound(platform));
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 300 + 600 - 400 + spacing.lg, animated: true });
+  });
+
   test("without a network, a prayer shows the child's meaning and explains the missing voice", async () => {
     const platform = createOnboardedPlatform();
     platform.network.setOnline(false);
@@ -89,7 +110,7 @@ describe('a double tap', () => {
     await pressLabel('Pause');
     expect(platform.audio.isPlaying).toBe(true);
 
-    platform.clock.nowMs += PRESS_INTERVAL_MS;
+    platform.clock.nowMs += DOUBLE_TAP_INTERVAL_MS;
     await pressLabel('Pause');
     expect(platform.audio.isPlaying).toBe(false);
   });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getCueFraction, isRunning, usePlaybackState } from '@/audio';
 import { ActionBar, AppPressable, AppText, Icon, IconButton, ProgressRing } from '@/components';
 import { isUserTurn } from '@/scripture';
-import { usePressThrottle } from '@/services/use-press-throttle';
+import { usePressThrottle } from '@/services/double-tap';
 import { radii, spacing } from '@/styles/theme';
 import { createThemedStyles } from '@/styles/theme-context';
 

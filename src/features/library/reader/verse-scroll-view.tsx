@@ -97,6 +97,9 @@ export function VerseScrollView({
         <ScrollView
           key={overlayIndex}
           aria-hidden
+          // Unlike View, ScrollView does not derive these two from `aria-hidden`.
+          accessibilityElementsHidden
+          importantForAccessibility="no-hide-descendants"
           testID="opening-overlay"
           bounces={false}
           showsVerticalScrollIndicator={false}

@@ -13,7 +13,9 @@ import {
   Screen,
   StatusBanner,
   Toran,
+  useLiveRegion,
 } from '@/components';
+import { useTapGuard } from '@/services/double-tap';
 import { clampValue } from '@/styles/clamp-value';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText, useTheme } from '@/styles/theme-context';
@@ -21,7 +23,6 @@ import { useIsLargeText, useTheme } from '@/styles/theme-context';
 import { SaveFailure } from '../components/player-banners';
 import type { PlayerProps } from '../components/player-props';
 import { getRiteKind, listTextIds } from '../rules/rite';
-import { useTapGuard } from '../use-tap-guard';
 import { CompletionPicture } from './completion-picture';
 import { CompletionStatistics } from './completion-statistics';
 
@@ -34,11 +35,13 @@ const LAYOUTS = {
 
 function SavedNote() {
   const { t } = useTranslation('player');
+  const message = t('completion.saved');
+  const liveRegionProps = useLiveRegion(message, { announcesOnMount: true });
   return (
-    <View aria-live="polite" style={styles.savedNote}>
+    <View {...liveRegionProps} collapsable={false} style={styles.savedNote}>
       <Icon name="checkmark-circle" size={18} color="success" />
       <AppText variant="bodySmall" color="success" maxScale={1.3} style={styles.savedText}>
-        {t('completion.saved')}
+        {message}
       </AppText>
     </View>
   );
@@ -57,7 +60,7 @@ function CompletionActions({ state }: Pick<PlayerProps, 'state'>) {
           variant="text"
           isCompact
           label={t('completion.singAarti')}
-          onPress={() => runGuarded(() => router.push(`/reader/${aartiId}?chapter=1&verse=1`))}
+          onPress={() => runGuarded(() => router.navigate(`/reader/${aartiId}?chapter=1&verse=1`))}
         />
       )}
     </View>

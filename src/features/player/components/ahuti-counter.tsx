@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppPressable, AppText, Artwork, Glow } from '@/components';
+import { AppPressable, AppText, Artwork, Glow, useLiveRegion } from '@/components';
 import { FADE_OPTIONS } from '@/styles/motion';
 import { spacing } from '@/styles/theme';
 
@@ -67,10 +67,12 @@ export function AhutiCounter({ count, target, size, onPress }: AhutiCounterProps
   const { t } = useTranslation('player');
   const hasLargeDigits = size >= MIN_SIZE_FOR_LARGE_DIGITS;
   const hasKund = size >= MIN_SIZE_FOR_KUND;
+  const label = t('ahuti.counterLabel', { offered: count, target });
+  const liveRegionProps = useLiveRegion(label);
   return (
     <AppPressable
-      aria-label={t('ahuti.counterLabel', { offered: count, target })}
-      aria-live="polite"
+      aria-label={label}
+      {...liveRegionProps}
       accessibilityHint={t('ahuti.counterHint')}
       onPress={onPress}
       style={[styles.counter, { width: size, height: size }]}

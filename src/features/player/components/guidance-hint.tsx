@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isRunning, usePlaybackState } from '@/audio';
-import { AppText } from '@/components';
+import { LiveText } from '@/components';
 import { spacing } from '@/styles/theme';
 
 import { countRemainingAhutis, getStep, isLastStep, type PlayerState } from '../rules/player-state';
@@ -33,16 +33,9 @@ export function GuidanceHint({ session, state }: PlayerProps) {
   const hint = getHint(t, state, isAudioRunning);
   if (hint === null) return null;
   return (
-    <AppText
-      aria-live="polite"
-      variant="label"
-      color="textGold"
-      align="center"
-      maxScale={1.15}
-      style={styles.hint}
-    >
+    <LiveText variant="label" color="textGold" align="center" maxScale={1.15} style={styles.hint}>
       {hint}
-    </AppText>
+    </LiveText>
   );
 }
 

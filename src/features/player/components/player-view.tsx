@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { VoiceSheet } from '@/audio';
 import { ConfirmationSheet, Screen, useLeaveConfirmation } from '@/components';
 import { PronunciationSheet } from '@/scripture';
+import { useTapGuard } from '@/services/double-tap';
 import { usePracticeMode } from '@/services/use-practice-mode';
 
 import {
@@ -14,7 +15,6 @@ import {
   type PlayerState,
 } from '../rules/player-state';
 import { getRiteKind } from '../rules/rite';
-import { useTapGuard } from '../use-tap-guard';
 import { AhutiStep } from './ahuti-step';
 import { PaceControl } from './pace-control';
 import { FailureBanners } from './player-banners';

@@ -78,7 +78,12 @@ export function GotraField({ gotra, onChange }: { gotra: string; onChange(gotra:
         title={t('profile.chooseGotra')}
         onClose={() => setIsSheetOpen(false)}
       >
-        <View role="radiogroup" aria-label={t('profile.gotra')} style={styles.chips}>
+        <View
+          role="radiogroup"
+          collapsable={false}
+          aria-label={t('profile.gotra')}
+          style={styles.chips}
+        >
           {COMMON_GOTRAS.map((commonGotra) => (
             <FilterChip
               key={commonGotra.en}

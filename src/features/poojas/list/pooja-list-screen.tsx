@@ -1,10 +1,10 @@
-import { router, useScrollToTop } from 'expo-router';
+import { router } from 'expo-router';
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/almanac';
-import { IconButton, Screen, TabHeader, useScrollThreshold } from '@/components';
+import { IconButton, Screen, TabHeader, useScrollThreshold, useTabPressScroll } from '@/components';
 import { spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 
@@ -30,7 +30,7 @@ export function PoojaListScreen() {
   const listRef = useRef<SectionList<PoojaEntry[]>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const { isPastThreshold: areChipsPinned, scrollProps } = useScrollThreshold(headerHeight);
-  useScrollToTop(listRef);
+  useTabPressScroll(listRef);
 
   function selectCategory(selectedCategory: ListCategory) {
     setCategory(selectedCategory);

@@ -48,7 +48,7 @@ export const DownloadRow = memo(function DownloadRow({ item, onDelete }: Downloa
           )}
         </View>
       }
-      onPress={() => router.push(getItemRoute(item))}
+      onPress={() => router.navigate(getItemRoute(item))}
     />
   );
 });

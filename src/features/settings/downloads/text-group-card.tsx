@@ -61,7 +61,7 @@ export function TextGroupCard({ textDownloads }: TextGroupProps) {
         detail={formatDetail()}
         detailColor={failedCount > 0 && !isSaving ? 'warning' : 'textSecondary'}
         trailing={isSaving ? <CancelButton textDownloads={textDownloads} /> : undefined}
-        onPress={totalCount > 0 ? () => router.push('/settings/saved-texts') : undefined}
+        onPress={totalCount > 0 ? () => router.navigate('/settings/saved-texts') : undefined}
       />
       {!isComplete && (
         <View style={styles.footer}>

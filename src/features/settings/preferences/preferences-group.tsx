@@ -51,7 +51,7 @@ export function PreferencesGroup() {
         icon="location"
         title={t('location')}
         value={location?.cityName[language] ?? t('noLocation')}
-        onPress={() => router.push('/location')}
+        onPress={() => router.navigate('/location')}
       />
       <ChoiceRow
         icon="moon"
