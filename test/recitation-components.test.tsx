@@ -1,4 +1,3 @@
-import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -7,6 +6,7 @@ import { Profiler, useState } from 'react';
 import { ListenButton, PlaybackBar, usePlayback, VoiceSheet } from '@/audio';
 import { ActionButton, AppText } from '@/components';
 import { MantraCard, OriginalLines, ProvenanceRow, WordTiles } from '@/scripture';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { AppProviders } from '@/shell/app-providers';
 import { SETTINGS_STORAGE_KEY } from '@/store/settings-store';
 import { lightTheme } from '@/styles/theme';

@@ -1,6 +1,6 @@
-import { readBundledCatalog } from '@test/data-assets';
 import { ReadableStream } from 'node:stream/web';
 
+import { readBundledCatalog } from '@test/data-assets';
 import { FakeClock } from '@test/fakes/fake-clock';
 
 import { requestIndex } from './catalog-client';

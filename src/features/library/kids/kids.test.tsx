@@ -1,7 +1,7 @@
-import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { spacing } from '@/styles/theme';
 import { LINE_DURATION_MS } from '@test/fakes/synthetic-audio';
 import { createOnboardedPlatform, launchApp } from '@test/launch-app';

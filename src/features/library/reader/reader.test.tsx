@@ -1,10 +1,10 @@
-import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { listChapterProgress } from '@/database/chapter-progress-repository';
 import { findReadingProgress } from '@/database/reading-progress-repository';
 import { chooseScriptureVariant } from '@/scripture/scripture-variant';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/services/double-tap';
 import { createOnboardedPlatform, killApp, launchApp, pressControl } from '@test/launch-app';
 import { finishSound } from '@test/playback';
 import { layOutReader, pressLabel, pressText, pressVerseAction } from '@test/reader';
