@@ -60,6 +60,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-export function pressTab(name: string) {
-  return pressControl(name, TAB_ROLE);
+/** On iOS, only its selection state distinguishes a tab from a button of the same name. */
+export async function pressTab(name: string) {
+  const controls = await screen.findAllByRole(TAB_ROLE, { name });
+  const tabs = controls.filter(({ props }) => props.accessibilityState.selected !== undefined);
+  expect(tabs.length).toBe(1);
+  await act(async () => fireEvent.press(tabs[0]));
 }
