@@ -98,6 +98,13 @@ test('a prefix match precedes a match on a later word', () => {
   ]);
 });
 
+test('a Devanagari prefix finds an Indian city before a larger one abroad', () => {
+  expect(searchLabels('वार').slice(0, 2)).toEqual([
+    'Varanasi, Uttar Pradesh',
+    'Warangal, Telangana',
+  ]);
+});
+
 test('cities of one name are ordered by population', () => {
   expect(searchLabels('Gorakhpur').slice(0, 2)).toEqual([
     'Gorakhpur, Uttar Pradesh',

@@ -50,12 +50,26 @@ function findCityIds(keys: string[], fragment: string): number[] {
   return ids;
 }
 
-/** Exact matches, then prefix matches, then matches on a later word. */
-const matchSpelling: NameMatcher = ({ spellingKeys }, name) => {
+const isInIndia = ({ tz }: City) => tz === 'Asia/Kolkata';
+
+/**
+ * Exact matches, then prefix matches, then matches on a later word. For a name in Devanagari, the
+ * prefix matches start with those that are well known or in India.
+ */
+const matchSpelling: NameMatcher = ({ getCity, spellingKeys }, name) => {
   const candidateIds = findCityIds(spellingKeys, name);
-  return [`|${name}|`, `|${name}`, ` ${name}`].flatMap((fragment) =>
-    candidateIds.filter((id) => spellingKeys[id]?.includes(fragment)),
-  );
+  const filterCandidates = (fragment: string) =>
+    candidateIds.filter((id) => spellingKeys[id]?.includes(fragment));
+  const prefixIds = filterCandidates(`|${name}`);
+  const preferredCities = hasDevanagari(name)
+    ? prefixIds.map(getCity).filter((city) => city.isWellKnown || isInIndia(city))
+    : [];
+  return [
+    ...filterCandidates(`|${name}|`),
+    ...preferredCities.map(({ id }) => id),
+    ...prefixIds,
+    ...filterCandidates(` ${name}`),
+  ];
 };
 
 /** Exact matches in India, then exact matches elsewhere, then prefix matches. */
@@ -66,7 +80,7 @@ const matchPronunciation: NameMatcher = ({ getCity, getPronunciationKeys }, name
   const exactIds = prefixIds.filter((id) =>
     sounds.some((sound) => keys[id]?.includes(`|${sound}|`)),
   );
-  return [...exactIds.filter((id) => getCity(id).tz === 'Asia/Kolkata'), ...exactIds, ...prefixIds];
+  return [...exactIds.filter((id) => isInIndia(getCity(id))), ...exactIds, ...prefixIds];
 };
 
 /** The areas that have a word starting with each of `prefixes`. */
