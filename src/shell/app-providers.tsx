@@ -19,7 +19,7 @@ function InterfaceProviders({ children }: PropsWithChildren) {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider>
-        <RenderErrorBoundary queryClient={queryClient}>
+        <RenderErrorBoundary>
           <SheetProvider>{children}</SheetProvider>
           <ToastHost />
         </RenderErrorBoundary>
