@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppPressable, AppText, Icon, showToast } from '@/components';
+import { AppPressable, AppText, Icon, MAX_BUTTON_TEXT_SCALE, showToast } from '@/components';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/styles/theme';
 import { createThemedStyles, useTheme } from '@/styles/theme-context';
 
@@ -53,7 +53,7 @@ export function ListenButton({ path, rate, isIconOnly = false, style }: ListenBu
         <Icon name={canStop ? 'stop' : 'volume-high'} size={20} color="textAccent" />
       )}
       {!isIconOnly && (
-        <AppText variant="bodyStrong" color="textAccent" maxScale={1.6}>
+        <AppText variant="bodyStrong" color="textAccent" maxScale={MAX_BUTTON_TEXT_SCALE}>
           {label}
         </AppText>
       )}

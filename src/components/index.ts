@@ -5,6 +5,7 @@ export * from './atoms/arch-frame';
 export * from './atoms/artwork';
 export * from './atoms/card';
 export * from './atoms/filter-chip';
+export * from './atoms/font-scale-limit';
 export * from './atoms/icon-button';
 export * from './atoms/icon';
 export * from './atoms/live-region';

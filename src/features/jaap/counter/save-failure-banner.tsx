@@ -1,11 +1,9 @@
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StatusBanner } from '@/components';
+import { FontScaleLimit, StatusBanner } from '@/components';
 import { spacing } from '@/styles/theme';
-import { FontScaleContext } from '@/styles/theme-context';
 
 const TOP_OFFSET = 56;
 /** At a larger scale the banner would cover the count on a small phone. */
@@ -15,9 +13,8 @@ const MAX_BANNER_SCALE = 1.3;
 export function SaveFailureBanner() {
   const { t } = useTranslation('jaap', { keyPrefix: 'saveFailure' });
   const top = useSafeAreaInsets().top + TOP_OFFSET;
-  const fontScale = Math.min(useContext(FontScaleContext), MAX_BANNER_SCALE);
   return (
-    <FontScaleContext value={fontScale}>
+    <FontScaleLimit maxScale={MAX_BANNER_SCALE}>
       <StatusBanner
         tone="warning"
         icon="alert-circle-outline"
@@ -25,7 +22,7 @@ export function SaveFailureBanner() {
         detail={t('detail')}
         style={[styles.banner, { top }]}
       />
-    </FontScaleContext>
+    </FontScaleLimit>
   );
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TextChapter, TextOutline } from '@/catalog';
 import { ActionButton, FilterChip, OptionsSheet } from '@/components';
 import { listVerseReferences } from '@/scripture';
-import { MIN_TOUCH_SIZE, spacing } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 import { useIsLargeText } from '@/styles/theme-context';
 
 import { useVerseLabels } from '../use-verse-labels';
@@ -29,7 +29,7 @@ export function ContentsSheet({
   const { t } = useTranslation('library');
   const names = useVerseLabels().listVerseNames(chapter, 1);
   // Fits two digits, so that the chips form columns.
-  const chipStyle = { minWidth: useIsLargeText() ? 72 : 51, minHeight: MIN_TOUCH_SIZE };
+  const chipStyle = { minWidth: useIsLargeText() ? 72 : 51 };
 
   function openChapterList() {
     onClose();

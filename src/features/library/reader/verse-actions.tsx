@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton, AppPressable, AppText, Icon, type IconName } from '@/components';
+import {
+  ActionButton,
+  AppPressable,
+  AppText,
+  Icon,
+  MAX_BUTTON_TEXT_SCALE,
+  type IconName,
+} from '@/components';
 import type { VersePosition } from '@/database/reading-progress-repository';
 import { radii, spacing } from '@/styles/theme';
 import { createThemedStyles, useIsLargeText } from '@/styles/theme-context';
@@ -28,7 +35,7 @@ function ActionTile({ icon, label, isActive = false, onPress }: ActionTileProps)
       style={[styles.tile, isLargeText && styles.halfWidthTile, isActive && styles.activeTile]}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="label" color={color} align="center" maxScale={1.6}>
+      <AppText variant="label" color={color} align="center" maxScale={MAX_BUTTON_TEXT_SCALE}>
         {label}
       </AppText>
     </AppPressable>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { memo, useContext } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { usePlayback } from '@/audio';
 import { useDeityLookup, type IndexItem } from '@/catalog';
-import { ContentRow, Icon } from '@/components';
+import { ContentRow, FontScaleLimit, Icon } from '@/components';
 import {
   DownloadControl,
   useDownloadDescription,
@@ -13,7 +13,7 @@ import {
   type DownloadStatus,
 } from '@/downloads';
 import { useLanguage } from '@/locales/use-language';
-import { FontScaleContext, useIsLargeText } from '@/styles/theme-context';
+import { useIsLargeText } from '@/styles/theme-context';
 
 import { getRecitedPosition } from '../reader/recitation';
 import { getReaderHref } from '../routes';
@@ -35,7 +35,6 @@ export const TextRow = memo(function TextRow({ item, href }: TextRowProps) {
   const { t } = useTranslation('library');
   const language = useLanguage();
   const isLargeText = useIsLargeText();
-  const fontScale = useContext(FontScaleContext);
   const maxScale = LONG_WORD_PATTERN.test(item.title[language]) ? MAX_LONG_WORD_SCALE : Infinity;
   const deity = useDeityLookup()(item.deity);
   const { state } = useDownloadStatus(item.id);
@@ -52,7 +51,7 @@ export const TextRow = memo(function TextRow({ item, href }: TextRowProps) {
   const defaultHref = hasChapters(item) ? `/text/${item.id}` : getReaderHref({ textId: item.id });
 
   return (
-    <FontScaleContext value={Math.min(fontScale, maxScale)}>
+    <FontScaleLimit maxScale={maxScale}>
       <ContentRow
         artId={isLargeText ? undefined : deity.emblemId}
         title={item.title[language]}
@@ -67,6 +66,6 @@ export const TextRow = memo(function TextRow({ item, href }: TextRowProps) {
         }
         onPress={() => router.navigate(href ?? defaultHref)}
       />
-    </FontScaleContext>
+    </FontScaleLimit>
   );
 });
